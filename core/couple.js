@@ -1,0 +1,11 @@
+import { DAY_MS, millisBetween, wallClock } from './time.js';
+
+export const GENDERS = ['female', 'male', 'other'];
+export const DEFAULT_THEME_COLOR = '#D6336C';
+export const DEFAULT_CAR_EMOJIS = ['🚗', '🚙'];
+
+/** The start date is day 1. Until the couple sets one, the pairing day is. */
+export function daysTogether({ startDate, pairedAt }, now, timeZone) {
+  const firstDay = startDate ?? wallClock(pairedAt, timeZone).date;
+  return Math.max(1, millisBetween(firstDay, wallClock(now, timeZone).date) / DAY_MS + 1);
+}

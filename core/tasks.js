@@ -1,0 +1,91 @@
+import { millisBetween, SECOND_MS } from './time.js';
+
+export const UNDERWAY_STATES = ['in_progress', 'arrived'];
+const OPEN_STATES = ['requested', 'accepted', ...UNDERWAY_STATES];
+export const TASK_STATES = [...OPEN_STATES, 'completed', 'cancelled'];
+
+const STEPS = {
+  edit: { by: 'requesterId', from: ['requested'] },
+  accept: { by: 'helperId', from: ['requested'] },
+  start: { by: 'helperId', from: ['accepted'] },
+  arrive: { by: 'helperId', from: ['in_progress'] },
+  complete: { by: 'helperId', from: UNDERWAY_STATES },
+  decline: { by: 'helperId', from: OPEN_STATES },
+  cancel: { by: 'requesterId', from: OPEN_STATES },
+};
+
+export const TASK_ACTIONS = Object.keys(STEPS);
+export const EDITABLE_FIELDS = ['pickup', 'destination', 'wantedAt', 'note'];
+
+export const isOpen = (task) => OPEN_STATES.includes(task.state);
+export const isUnderway = (task) => UNDERWAY_STATES.includes(task.state);
+
+export function newPickup(request) {
+  return {
+    kind: 'pickup',
+    state: 'requested',
+    version: 1,
+    seenAt: null,
+    acceptedAt: null,
+    startedAt: null,
+    arrivedAt: null,
+    completedAt: null,
+    endedAt: null,
+    cancelledBy: null,
+    cancelReason: '',
+    distanceM: 0,
+    durationS: 0,
+    pointCount: 0,
+    nextSeq: 0,
+    isNight: false,
+    isRain: false,
+    coins: 0,
+    coinBreakdown: null,
+    medals: [],
+    ...request,
+  };
+}
+
+/** Why this person may not take this step now, as a refusal code, or null if they may. */
+export function stepRefusal(task, action, actorId) {
+  const { by, from } = STEPS[action];
+  if (task[by] !== actorId) return by === 'helperId' ? 'helper_only' : 'requester_only';
+  if (from.includes(task.state)) return null;
+  const isEarly = TASK_STATES.indexOf(task.state) < TASK_STATES.indexOf(from[0]);
+  if (isEarly) return action === 'start' ? 'not_accepted' : 'not_started';
+  return `already_${task.state}`;
+}
+
+/** A step counts from its tap, but never from the future or from before the step it follows. */
+export function stepTime(task, tappedAt, now) {
+  const previous = task.arrivedAt ?? task.startedAt ?? task.acceptedAt ?? task.createdAt;
+  const at = tappedAt && tappedAt < now ? tappedAt : now;
+  return at > previous ? at : previous;
+}
+
+/** The fields that an allowed step changes. The night bonus and coins are the server's to add. */
+export function stepChanges(task, step, now) {
+  const at = stepTime(task, step.at, now);
+  const seenAt = task.seenAt ?? at;
+  const calledOff = { state: 'cancelled', endedAt: at, cancelReason: step.reason ?? '' };
+  switch (step.action) {
+    case 'edit': {
+      const edits = Object.entries(step).filter(([field]) => EDITABLE_FIELDS.includes(field));
+      return { ...Object.fromEntries(edits), seenAt: null };
+    }
+    case 'accept':
+      return { state: 'accepted', acceptedAt: at, seenAt };
+    case 'start':
+      return { state: 'in_progress', startedAt: at, isRain: step.isRain ?? false };
+    case 'arrive':
+      return { state: 'arrived', arrivedAt: at };
+    case 'complete': {
+      const durationS = Math.round(millisBetween(task.startedAt, at) / SECOND_MS);
+      return { state: 'completed', completedAt: at, endedAt: at, durationS };
+    }
+    case 'decline':
+      return { ...calledOff, cancelledBy: task.helperId, seenAt };
+    case 'cancel':
+      return { ...calledOff, cancelledBy: task.requesterId };
+  }
+}

@@ -1,0 +1,32 @@
+/** What each kind of typed text must satisfy, on the form and on the server alike. */
+export const TEXT_RULES = {
+  name: { max: 30, required: true },
+  label: { max: 200, required: false },
+  note: { max: 1000, required: false },
+};
+
+export const CODE_LENGTH = 6;
+
+// With the u flag only unpaired surrogates match. PostgreSQL stores neither those nor NUL.
+const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+// Zero-width and direction marks, which come along when text is copied from a chat or a contact.
+const INVISIBLE = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const SEPARATORS = /[\s.\-\u2010-\u2015\u2212]/g;
+
+/** Returns 'required', 'tooLong', 'unreadable' or null. Lengths count code points. */
+export function textProblem(typed, { max, required }) {
+  const text = typed.trim();
+  if (required && plainForm(text) === '') return 'required';
+  if ([...text].length > max) return 'tooLong';
+  return UNSTORABLE.test(text) ? 'unreadable' : null;
+}
+
+/** Folds full-width characters and drops invisible ones. For identifiers, never for prose. */
+export function plainForm(typed) {
+  return typed.normalize('NFKC').replace(INVISIBLE, '').trim();
+}
+
+/** Reads a sign-in or invite code regardless of case, spaces and dashes. */
+export function readCode(typed) {
+  return plainForm(typed).replace(SEPARATORS, '').toUpperCase();
+}
