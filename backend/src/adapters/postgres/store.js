@@ -1,0 +1,82 @@
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { createAuthRepository } from '../../modules/auth/index.js';
+import { createNotificationRepository } from '../../modules/notifications/index.js';
+import { createInviteRepository } from '../../modules/pairing/index.js';
+import { createPeopleRepository } from '../../modules/people/index.js';
+import { createRewardRepository } from '../../modules/rewards/index.js';
+import { createRoutePointRepository } from '../../modules/route-points/index.js';
+import { createTaskRepository } from '../../modules/tasks/index.js';
+import { createReceiptRepository } from '../../modules/writes/index.js';
+import { createJobQueue, startWorker } from './job-queue.js';
+import { createLivePublisher, listen } from './live-channel.js';
+import { migrate } from './migrate.js';
+import { createPool } from './pool.js';
+import { createSql, rethrowStoreError } from './sql.js';
+
+const repositoriesOver = (sql) => ({
+  auth: createAuthRepository(sql),
+  invites: createInviteRepository(sql),
+  jobs: createJobQueue(sql),
+  live: createLivePublisher(sql),
+  notifications: createNotificationRepository(sql),
+  people: createPeopleRepository(sql),
+  receipts: createReceiptRepository(sql),
+  rewards: createRewardRepository(sql),
+  routePoints: createRoutePointRepository(sql),
+  tasks: createTaskRepository(sql),
+});
+
+/** Migrates the database and returns the repositories, on their own and inside `transaction`. */
+export async function createPostgresStore(url) {
+  const pool = createPool(url, 10);
+  // Rate limits are spent while a transaction holds a connection. From one pool, a burst of
+  // such transactions would take every connection and then wait for another.
+  const sidePool = createPool(url, 8);
+  const closing = new AbortController();
+  const sql = createSql(pool);
+  let worker;
+
+  await migrate(pool);
+
+  return {
+    ...repositoriesOver(sql),
+
+    async transaction(work) {
+      const client = await pool.connect().catch(rethrowStoreError);
+      try {
+        await client.query('BEGIN').catch(rethrowStoreError);
+        const result = await work(repositoriesOver(createSql(client)));
+        await client.query('COMMIT').catch(rethrowStoreError);
+        return result;
+      } catch (error) {
+        await client.query('ROLLBACK').catch(rethrowStoreError);
+        throw error;
+      } finally {
+        client.release();
+      }
+    },
+
+    ping: () => sql.rows`SELECT 1`,
+
+    listen: (handlers) => listen(sidePool, handlers, closing.signal),
+
+    async work(jobs, log) {
+      worker = await startWorker(sidePool, jobs, log);
+    },
+
+    createLimiter: (options) =>
+      new RateLimiterPostgres({
+        ...options,
+        storeClient: { query: (statement) => sidePool.query(statement).catch(rethrowStoreError) },
+        storeType: 'pool',
+        tableName: 'rate_limits',
+        tableCreated: true,
+      }),
+
+    async close() {
+      closing.abort();
+      await worker?.stop();
+      await Promise.all([pool.end(), sidePool.end()]);
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { DeliveryError } from '../support/delivery-error.js';
+import { callService } from './call-service.js';
+
+// How APNs and FCM, through Gorush's log, say that a token will never work again.
+const DEAD_TOKEN = /unregistered|not.?registered|BadDeviceToken|entity was not found/i;
+
+/**
+ * Sends through Gorush, in the shapes that expo-notifications reads. The notification's id is
+ * its collapse id or tag, so a second copy replaces the first on the phone.
+ */
+export function createPushRelay(relayUrl, bundleId) {
+  const url = `${relayUrl.replace(/(\/api\/push)?\/*$/, '')}/api/push`;
+  const shapes = {
+    ios: ({ title, message, data }) => ({
+      platform: 1,
+      topic: bundleId,
+      push_type: 'alert',
+      collapse_id: data.id,
+      sound: 'default',
+      title,
+      message,
+      data: { body: data },
+    }),
+    android: ({ title, message, data }) => ({
+      platform: 2,
+      priority: 'high',
+      data: { title, message, channelId: 'partner', tag: data.id, body: JSON.stringify(data) },
+    }),
+  };
+
+  return {
+    // One token a request, because Gorush masks the token in its report of a failure.
+    async send({ token, platform }, content) {
+      const answer = await callService('Push relay', url, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify({
+          notifications: [{ tokens: [token], ...shapes[platform](content) }],
+        }),
+      });
+      if (!answer.ok) throw new DeliveryError(`Push relay refused with status ${answer.status}`);
+      const failure = JSON.parse(answer.text).logs?.find(({ type }) => type === 'failed-push');
+      if (!failure) return;
+      throw new DeliveryError(`Push relay could not deliver to ${platform}`, {
+        isRecipientRefused: DEAD_TOKEN.test(failure.error),
+      });
+    },
+  };
+}

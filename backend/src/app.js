@@ -1,0 +1,72 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import websocket from '@fastify/websocket';
+import { LIMITS } from '@kissmile/core';
+import Fastify from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { runJobs } from './jobs.js';
+import { authRoutes, guardRoutes } from './modules/auth/index.js';
+import { liveRoutes } from './modules/live/index.js';
+import { notificationRoutes } from './modules/notifications/index.js';
+import { pairingRoutes } from './modules/pairing/index.js';
+import { peopleRoutes } from './modules/people/index.js';
+import { rewardRoutes } from './modules/rewards/index.js';
+import { routePointRoutes } from './modules/route-points/index.js';
+import { describeRoutes, statusRoutes } from './modules/status/index.js';
+import { taskRoutes } from './modules/tasks/index.js';
+import { answerError, describeError } from './support/errors.js';
+import { createRateLimits } from './support/rate-limits.js';
+import { Refusal } from './support/refusal.js';
+
+const ROUTES = [
+  statusRoutes,
+  authRoutes,
+  peopleRoutes,
+  pairingRoutes,
+  taskRoutes,
+  routePointRoutes,
+  rewardRoutes,
+  notificationRoutes,
+  liveRoutes,
+];
+
+/**
+ * Builds the API from what it is handed. `sms` and `push` are null where none is set up.
+ * Closing the app closes the store.
+ */
+export function buildApp({ settings, store, mail, sms, push }) {
+  const app = Fastify({
+    bodyLimit: LIMITS.jsonBytes,
+    trustProxy: settings.TRUSTED_PROXIES ?? false,
+    frameworkErrors: answerError,
+    logger: {
+      level: settings.LOG_LEVEL,
+      serializers: {
+        err: describeError,
+        req: (request) => ({ method: request.method, route: request.routeOptions?.url }),
+      },
+    },
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal(404, 'no_such_route');
+  });
+  app.decorate('store', store);
+
+  app.register(helmet);
+  app.register(cors, { origin: settings.CORS_ORIGIN ?? false, methods: '*', maxAge: 7200 });
+  app.register(websocket, { options: { maxPayload: 1024 } });
+  describeRoutes(app);
+
+  const tools = { store, mail, sms, limits: createRateLimits(store, settings) };
+  app.register(async (api) => {
+    guardRoutes(api, tools);
+    for (const routes of ROUTES) api.register(routes, tools);
+  });
+
+  app.addHook('onReady', () => runJobs({ store, push, log: app.log }));
+  app.addHook('onClose', () => store.close());
+  return app;
+}

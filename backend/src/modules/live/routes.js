@@ -1,0 +1,52 @@
+import { once } from 'node:events';
+import { LIVE_SIGNED_OUT, MINUTE_MS, SECOND_MS } from '@kissmile/core';
+import { Refusal } from '../../support/refusal.js';
+import { findCaller } from '../auth/index.js';
+import { createHub } from './hub.js';
+
+const TOKEN_DEADLINE_MS = 10 * SECOND_MS;
+const POLICY_VIOLATION = 1008;
+
+export async function liveRoutes(app, { store }) {
+  const hub = createHub();
+  await store.listen(hub);
+
+  async function admit(socket) {
+    const [greeting] = await once(socket, 'message', {
+      signal: AbortSignal.timeout(TOKEN_DEADLINE_MS),
+    });
+    const caller = await findCaller(store, String(JSON.parse(greeting).token));
+    if (!caller) return socket.close(LIVE_SIGNED_OUT);
+    if (socket.readyState !== socket.OPEN) return;
+
+    hub.join(caller, socket);
+    dropWhenSilent(socket);
+    // Phones cannot see protocol-level pings, so theirs are ordinary messages.
+    socket.on('message', () => socket.send(JSON.stringify({ type: 'pong' })));
+    socket.send(JSON.stringify({ type: 'ready' }));
+  }
+
+  app.get('/live', {
+    config: { access: 'public' },
+    schema: {
+      summary: 'A WebSocket that says what changed',
+      description:
+        'Send `{ token }` first. The server answers `{ type: "ready" }`, then sends `{ type: "changed", resources }` and `{ type: "notification", notification }`. Any further message gets `{ type: "pong" }`. Close code 4401 means signed out.',
+    },
+    handler() {
+      throw new Refusal(400, 'websocket_only');
+    },
+    wsHandler: (socket) => admit(socket).catch(() => socket.close(POLICY_VIOLATION)),
+  });
+}
+
+function dropWhenSilent(socket) {
+  let hasAnswered = true;
+  const timer = setInterval(() => {
+    if (!hasAnswered) return socket.terminate();
+    hasAnswered = false;
+    socket.ping();
+  }, MINUTE_MS);
+  socket.on('pong', () => (hasAnswered = true));
+  socket.once('close', () => clearInterval(timer));
+}

@@ -1,0 +1,39 @@
+import { SECOND_MS } from '@kissmile/core';
+import { t } from '../../i18n/index.js';
+import { fromNow, now } from '../../support/clock.js';
+import { forgetPushToken, pushTargetsOf } from '../auth/index.js';
+
+// Time for an open app to show the notification and say so, which spares it the push.
+const HEAD_START_MS = 2 * SECOND_MS;
+// The queue's back-off spreads these over about three and a half hours.
+const MAX_ATTEMPTS = 10;
+
+export const schedulePush = (db, { id }) =>
+  db.jobs.add(
+    'push',
+    { notificationId: id },
+    { runAt: fromNow(HEAD_START_MS), maxAttempts: MAX_ATTEMPTS },
+  );
+
+/** The 'push' job. It throws, and so is retried, only while no phone has been reached. */
+export async function pushNotification({ store, push }, { notificationId }) {
+  const notification = push && (await store.notifications.find(notificationId));
+  if (!notification || notification.deliveredAt) return;
+
+  const { id, kind, userId } = notification;
+  const content = { title: t('push.title'), message: t(`push.${kind}`), data: { kind, id } };
+  let isDelivered = false;
+  let failure;
+  for (const target of await pushTargetsOf(store, userId)) {
+    try {
+      await push.send(target, content);
+      isDelivered = true;
+    } catch (error) {
+      if (error.isRecipientRefused) await forgetPushToken(store, target.token);
+      else failure = error;
+    }
+  }
+  if (isDelivered)
+    await store.notifications.stamp(userId, [id], { deliveredAt: now(), readAt: null });
+  else if (failure) throw failure;
+}

@@ -1,0 +1,17 @@
+export const createNotificationRepository = (sql) => ({
+  add: (notification) => sql.insert('notifications', notification),
+
+  find: (id) => sql.row`SELECT * FROM notifications WHERE id = ${id}`,
+
+  list: (userId, coupleId, { cursor, limit }) => sql.rows`
+    SELECT * FROM notifications
+    WHERE couple_id = ${coupleId} AND user_id = ${userId}
+      AND (created_at, id) < (${cursor.at}, ${cursor.id})
+    ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`,
+
+  /** Sets each time only where it is still empty. */
+  stamp: (userId, ids, { deliveredAt, readAt }) => sql.rows`
+    UPDATE notifications
+    SET delivered_at = coalesce(delivered_at, ${deliveredAt}), read_at = coalesce(read_at, ${readAt})
+    WHERE user_id = ${userId} AND id = ANY(${ids})`,
+});

@@ -1,0 +1,56 @@
+import { v7 as newId } from 'uuid';
+import { announce } from '../../support/announce.js';
+import { now } from '../../support/clock.js';
+import { ownRow } from '../../support/membership.js';
+import { cursorBy, toPage } from '../../support/paging.js';
+import { spend } from '../../support/rate-limits.js';
+import { Refusal } from '../../support/refusal.js';
+import { schedulePush } from './push.js';
+
+/** Call this inside the transaction that makes the change, so that both happen or neither. */
+export async function notifyPartner(db, author, { kind, taskId = null }) {
+  const notification = {
+    id: newId(),
+    userId: author.partnerId,
+    coupleId: author.coupleId,
+    kind,
+    taskId,
+    createdAt: now(),
+    deliveredAt: null,
+    readAt: null,
+  };
+  await db.notifications.add(notification);
+  await db.live.publish({
+    to: [author.partnerId],
+    message: { type: 'notification', notification },
+  });
+  await schedulePush(db, notification);
+}
+
+export async function sendNudge(db, limits, caller, { userId, payload }) {
+  if (userId !== caller.partnerId) throw new Refusal(403, 'partner_only');
+  if (payload.taskId) ownRow(caller, await db.tasks.find(payload.taskId), 'no_such_task');
+  await spend(limits.nudgesPerPerson(caller.id));
+  await notifyPartner(db, caller, payload);
+  return {};
+}
+
+export async function listNotifications(db, caller, page) {
+  const notifications = await db.notifications.list(caller.id, caller.coupleId, page);
+  return toPage(notifications, page.limit, cursorBy('createdAt'));
+}
+
+export async function findNotification(db, caller, id) {
+  const notification = ownRow(caller, await db.notifications.find(id), 'no_such_notification');
+  if (notification.userId !== caller.id) throw new Refusal(403, 'not_yours');
+  return notification;
+}
+
+export async function markNotifications(db, caller, { ids, mark }) {
+  const isRead = mark === 'read';
+  await db.notifications.stamp(caller.id, ids, {
+    deliveredAt: now(),
+    readAt: isRead ? now() : null,
+  });
+  if (isRead) await announce(db, [caller.id], ['notifications']);
+}

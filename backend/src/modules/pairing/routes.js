@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { output } from '../../support/schemas.js';
+import { accountSchema } from '../people/index.js';
+import { write } from '../writes/index.js';
+import { currentInvite, pair } from './service.js';
+
+export async function pairingRoutes(app, { limits }) {
+  const config = { access: 'person' };
+
+  app.post('/pair/invite', {
+    config,
+    schema: {
+      summary: "The caller's invite code, renewed once it has expired",
+      response: { 201: z.object({ inviteCode: z.string(), inviteExpiresAt: output.instant }) },
+    },
+    handler: write(201, (db, { caller }) => currentInvite(db, caller)),
+  });
+
+  app.post('/pair', {
+    config,
+    schema: {
+      summary: "Pair with an invite code's owner",
+      body: z.object({ code: z.string().max(64) }),
+      response: { 200: accountSchema },
+    },
+    handler: write(200, (db, request) => pair(db, limits, request)),
+  });
+}

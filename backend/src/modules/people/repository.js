@@ -1,0 +1,17 @@
+export const createPeopleRepository = (sql) => ({
+  addUserIfNew: (user) => sql.insertIfNew('users', user),
+
+  findUser: (id) => sql.row`SELECT * FROM users WHERE id = ${id}`,
+
+  findUserByAuthId: (authId) => sql.row`SELECT * FROM users WHERE auth_id = ${authId}`,
+
+  // Always in id order, so that two transactions cannot each hold the row the other wants.
+  lockUsers: (ids) =>
+    sql.rows`SELECT * FROM users WHERE id = ANY(${ids}) ORDER BY id FOR NO KEY UPDATE`,
+
+  updateUser: (id, changes) => sql.update('users', id, changes),
+
+  addCouple: (couple) => sql.insert('couples', couple),
+
+  findCouple: (id) => sql.row`SELECT * FROM couples WHERE id = ${id}`,
+});

@@ -1,0 +1,22 @@
+export const createRewardRepository = (sql) => ({
+  addEntry: (entry) => sql.insert('coin_entries', entry),
+
+  listEntries: (userId, { cursor, limit }) => sql.rows`
+    SELECT * FROM coin_entries WHERE user_id = ${userId} AND (at, id) < (${cursor.at}, ${cursor.id})
+    ORDER BY at DESC, id DESC LIMIT ${limit + 1}`,
+
+  sumEntries: (userId) => sql.row`
+    SELECT coalesce(sum(amount), 0) AS balance FROM coin_entries WHERE user_id = ${userId}`,
+
+  addMedal: (medal) => sql.insert('medals', medal),
+
+  listMedals: (userId) => sql.rows`SELECT * FROM medals WHERE user_id = ${userId}`,
+
+  findTotals: (userId) => sql.row`SELECT * FROM ride_totals WHERE user_id = ${userId}`,
+
+  saveTotals: (userId, { rides, distanceM, nightRides, rainRides }) => sql.rows`
+    INSERT INTO ride_totals (user_id, rides, distance_m, night_rides, rain_rides)
+    VALUES (${userId}, ${rides}, ${distanceM}, ${nightRides}, ${rainRides})
+    ON CONFLICT (user_id) DO UPDATE SET (rides, distance_m, night_rides, rain_rides) =
+      (excluded.rides, excluded.distance_m, excluded.night_rides, excluded.rain_rides)`,
+});

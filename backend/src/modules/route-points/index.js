@@ -1,0 +1,2 @@
+export { createRoutePointRepository } from './repository.js';
+export { routePointRoutes } from './routes.js';

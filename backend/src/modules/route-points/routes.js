@@ -1,0 +1,64 @@
+import { LIMITS, TASK_STATES } from '@kissmile/core';
+import { z } from 'zod';
+import { t } from '../../i18n/index.js';
+import { pageOf } from '../../support/paging.js';
+import { input, output } from '../../support/schemas.js';
+import { coordinates } from '../tasks/index.js';
+import { write } from '../writes/index.js';
+import { addPoints, listPoints } from './service.js';
+
+const { pointsPerBatch, pointsPerPage, pointsPerRide } = LIMITS;
+
+const params = z.object({ taskId: input.id });
+const seqInQuery = z.coerce.number().int().min(-1).max(pointsPerRide).optional();
+
+const recordedPoint = coordinates.extend({
+  seq: z
+    .int()
+    .min(0)
+    .lt(pointsPerRide, t('problems.pointsPerRide', { max: pointsPerRide })),
+  t: input.instant,
+  accuracyM: z.number(),
+});
+
+const pointSchema = z.object({
+  seq: z.number(),
+  lat: z.number(),
+  lng: z.number(),
+  t: output.instant,
+  accuracyM: z.number(),
+});
+
+export async function routePointRoutes(app, { store }) {
+  app.get('/routes/:taskId/points', {
+    schema: {
+      summary: "A ride's points in seq order",
+      params,
+      querystring: z.object({
+        after: seqInQuery,
+        cursor: seqInQuery,
+        limit: z.coerce.number().int().min(1).max(pointsPerPage).default(pointsPerPage),
+      }),
+      response: {
+        200: pageOf(pointSchema).extend({ pointCount: z.number().describe('In the whole ride') }),
+      },
+    },
+    handler: ({ caller, params: { taskId }, query }) => listPoints(store, caller, taskId, query),
+  });
+
+  app.post('/routes/:taskId/points', {
+    schema: {
+      summary: 'Add recorded points. A seq that is already stored is left as it is',
+      params,
+      body: z.object({
+        points: z
+          .array(recordedPoint)
+          .max(pointsPerBatch, t('problems.pointsPerBatch', { max: pointsPerBatch })),
+      }),
+      response: { 200: z.object({ distanceM: z.number(), state: z.enum(TASK_STATES) }) },
+    },
+    handler: write(200, (db, { caller, params: { taskId }, body }) =>
+      addPoints(db, caller, taskId, body.points),
+    ),
+  });
+}

@@ -1,0 +1,42 @@
+import { isAccurate, isOpen, isUnderway, pathMetres } from '@kissmile/core';
+import { announceToCouple } from '../../support/announce.js';
+import { toPage } from '../../support/paging.js';
+import { Refusal } from '../../support/refusal.js';
+import { findTask, lockTask, saveTask } from '../tasks/index.js';
+
+const bySeq = (a, b) => a.seq - b.seq;
+
+// The state tells a phone that records in the background when the ride has been called off.
+const progressOf = ({ distanceM, state }) => ({ distanceM: Math.round(distanceM), state });
+
+export async function addPoints(db, caller, taskId, points) {
+  const task = await lockTask(db, caller, taskId);
+  if (task.helperId !== caller.id) throw new Refusal(403, 'helper_only');
+  if (!isOpen(task)) return progressOf(task);
+  if (!isUnderway(task)) throw new Refusal(409, 'not_started');
+
+  const batch = points.filter(isAccurate).sort(bySeq);
+  if (batch.length === 0) return progressOf(task);
+
+  // Only the stretch that the batch touches is measured again, wherever in the ride it lands.
+  const stretch = await db.routePoints.listAround(taskId, batch[0].seq, batch.at(-1).seq);
+  const stored = new Set(stretch.map(({ seq }) => seq));
+  const fresh = batch.filter(({ seq }, index) => !stored.has(seq) && seq !== batch[index - 1]?.seq);
+  if (fresh.length === 0) return progressOf(task);
+
+  await db.routePoints.add(taskId, fresh);
+  await announceToCouple(db, caller, ['routes']);
+  const saved = await saveTask(db, task, {
+    distanceM:
+      task.distanceM + pathMetres([...stretch, ...fresh].sort(bySeq)) - pathMetres(stretch),
+    pointCount: task.pointCount + fresh.length,
+    nextSeq: Math.max(task.nextSeq, fresh.at(-1).seq + 1),
+  });
+  return progressOf(saved);
+}
+
+export async function listPoints(db, caller, taskId, { after, cursor, limit }) {
+  const { pointCount } = await findTask(db, caller, taskId);
+  const points = await db.routePoints.listAfter(taskId, cursor ?? after ?? -1, limit);
+  return { ...toPage(points, limit, ({ seq }) => String(seq)), pointCount };
+}

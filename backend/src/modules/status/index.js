@@ -1,0 +1,1 @@
+export { describeRoutes, statusRoutes } from './routes.js';

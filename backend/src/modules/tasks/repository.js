@@ -1,0 +1,29 @@
+export const createTaskRepository = (sql) => ({
+  addIfNew: (task) => sql.insertIfNew('tasks', task),
+
+  find: (id) => sql.row`SELECT * FROM tasks WHERE id = ${id}`,
+
+  lock: (id) => sql.row`SELECT * FROM tasks WHERE id = ${id} FOR NO KEY UPDATE`,
+
+  update: (id, changes) => sql.update('tasks', id, changes),
+
+  findUnderway: (helperId) => sql.row`
+    SELECT * FROM tasks WHERE helper_id = ${helperId} AND state IN ('in_progress', 'arrived')`,
+
+  listAll: (coupleId, { cursor, limit }) => sql.rows`
+    SELECT * FROM tasks
+    WHERE couple_id = ${coupleId} AND (created_at, id) < (${cursor.at}, ${cursor.id})
+    ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`,
+
+  listOpen: (coupleId, { cursor, limit }) => sql.rows`
+    SELECT * FROM tasks
+    WHERE couple_id = ${coupleId} AND ended_at IS NULL
+      AND (created_at, id) < (${cursor.at}, ${cursor.id})
+    ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`,
+
+  listEnded: (coupleId, { cursor, limit }) => sql.rows`
+    SELECT * FROM tasks
+    WHERE couple_id = ${coupleId} AND ended_at IS NOT NULL
+      AND (ended_at, id) < (${cursor.at}, ${cursor.id})
+    ORDER BY ended_at DESC, id DESC LIMIT ${limit + 1}`,
+});

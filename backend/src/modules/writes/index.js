@@ -1,0 +1,2 @@
+export { createReceiptRepository } from './repository.js';
+export { sweepReceipts, write } from './service.js';

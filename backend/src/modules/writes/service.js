@@ -1,0 +1,45 @@
+import { DAY_MS } from '@kissmile/core';
+import { fromNow, now } from '../../support/clock.js';
+import { Refusal } from '../../support/refusal.js';
+import { digest } from '../../support/secrets.js';
+
+// Longer than a token lives unused, so a phone that comes back still finds its receipts.
+const RECEIPT_LIFE_MS = 120 * DAY_MS;
+
+/**
+ * Makes the handler of a signed-in write. `change(db, request)` runs in one transaction with
+ * the receipt for the request's Idempotency-Key, so it takes effect once however often it is sent.
+ */
+export function write(status, change) {
+  return async (request, reply) => {
+    const answer = await request.server.store.transaction((db) =>
+      once(db, request, async () => (await change(db, request)) ?? null),
+    );
+    return reply.code(status).send(answer);
+  };
+}
+
+async function once(db, { caller, headers, method, url, body }, run) {
+  if (!headers['idempotency-key']) return run();
+  const key = digest(headers['idempotency-key']);
+  const requestHash = digest(JSON.stringify([method, url, body]));
+
+  // A claim waits for a first call that is still running, and succeeds if that one rolls back.
+  const isFirst = await db.receipts.claim({
+    userId: caller.id,
+    key,
+    coupleId: caller.coupleId,
+    requestHash,
+    createdAt: now(),
+  });
+  if (!isFirst) {
+    const receipt = await db.receipts.find(caller.id, key);
+    if (receipt.requestHash !== requestHash) throw new Refusal(422, 'key_reused');
+    return receipt.answer;
+  }
+  const answer = await run();
+  await db.receipts.saveAnswer(caller.id, key, answer);
+  return answer;
+}
+
+export const sweepReceipts = (db) => db.receipts.deleteBefore(fromNow(-RECEIPT_LIFE_MS));

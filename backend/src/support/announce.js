@@ -1,0 +1,6 @@
+/** Tells these people's open apps, at commit, which resources to fetch again. */
+export const announce = (db, userIds, resources) =>
+  db.live.publish({ to: userIds, message: { type: 'changed', resources } });
+
+export const announceToCouple = (db, member, resources) =>
+  announce(db, [member.id, member.partnerId], resources);

@@ -1,0 +1,4 @@
+import { toInstant } from '@kissmile/core';
+
+export const fromNow = (millis) => toInstant(Date.now() + millis);
+export const now = () => fromNow(0);

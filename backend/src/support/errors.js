@@ -1,0 +1,29 @@
+import { LIMITS } from '@kissmile/core';
+import { Refusal } from './refusal.js';
+
+/** The store lost its database. The same request may well succeed a moment later. */
+export class StoreUnavailableError extends Error {}
+
+/** Drivers attach rows and parameters to their errors, so logs get these fields alone. */
+export const describeError = ({ name, code, message, stack }) => ({ name, code, message, stack });
+
+export function answerError(error, request, reply) {
+  const { status, code, message, retryAfterS } = asRefusal(error);
+  if (status >= 500) request.log.error({ err: error }, 'Request failed');
+  if (retryAfterS) reply.header('retry-after', retryAfterS);
+  return reply.code(status).send({ code, message });
+}
+
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error instanceof StoreUnavailableError) return new Refusal(503, 'unavailable');
+  if (error.validation) {
+    const [{ instancePath, message }] = error.validation;
+    const field = instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
+    return new Refusal(400, 'invalid_input', { field, problem: message });
+  }
+  if (error.statusCode === 413)
+    return new Refusal(413, 'too_large', { kilobytes: LIMITS.jsonBytes / 1024 });
+  if (error.statusCode < 500) return new Refusal(400, 'malformed', { problem: error.message });
+  return new Refusal(500, 'server_fault');
+}

@@ -1,0 +1,56 @@
+import { textProblem, toInstant } from '@kissmile/core';
+import { z } from 'zod';
+import { t } from '../i18n/index.js';
+
+const isPlausibleYear = (iso) => iso >= '1900' && iso < '3000';
+
+function succeeds(attempt) {
+  try {
+    attempt();
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** What requests may hold. */
+export const input = {
+  id: z.guid().toLowerCase(),
+  date: z.iso.date().refine(isPlausibleYear, t('problems.year')),
+  instant: z.iso
+    .datetime({ offset: true })
+    .refine(isPlausibleYear, t('problems.year'))
+    .transform(toInstant),
+  timeZone: z
+    .string()
+    .trim()
+    .max(64)
+    .refine(
+      (timeZone) => succeeds(() => Intl.DateTimeFormat('en', { timeZone })),
+      t('problems.timeZone'),
+    ),
+  locale: z
+    .string()
+    .trim()
+    .max(64)
+    .refine((locale) => succeeds(() => Intl.getCanonicalLocales(locale)), t('problems.locale')),
+  text: (rule) =>
+    z
+      .string()
+      .trim()
+      .superRefine((text, context) => {
+        const problem = textProblem(text, rule);
+        if (problem) context.addIssue(t(`problems.${problem}`, rule));
+      })
+      .meta({ maxLength: rule.max }),
+};
+
+/** What answers hold. The server made these values, so their format is stated, not checked. */
+export const output = {
+  id: z.string().meta({ format: 'uuid' }),
+  date: z.string().meta({ format: 'date' }),
+  instant: z.string().meta({ format: 'date-time' }),
+  accepted: z.object({}),
+  nothing: z.null(),
+  refusal: z.object({ code: z.string(), message: z.string() }),
+};
