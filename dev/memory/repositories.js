@@ -1,0 +1,135 @@
+/** The unique key of each table. */
+export const TABLE_KEYS = {
+  coinEntries: ['userId', 'reason', 'refId'],
+  couples: ['id'],
+  invites: ['code'],
+  jobs: ['key'],
+  medals: ['userId', 'code'],
+  notifications: ['id'],
+  receipts: ['userId', 'key'],
+  rideTotals: ['userId'],
+  routePoints: ['taskId', 'seq'],
+  sessions: ['id'],
+  signInCodes: ['authId'],
+  tasks: ['id'],
+  users: ['authId'],
+};
+
+/** The twins of the backend's repository.js files. Transactions run one by one, so none locks. */
+export const repositoriesOver = (tables) => ({
+  auth: auth(tables),
+  invites: invites(tables),
+  notifications: notifications(tables),
+  people: people(tables),
+  receipts: receipts(tables),
+  rewards: rewards(tables),
+  routePoints: routePoints(tables),
+  tasks: tasks(tables),
+});
+
+const auth = ({ signInCodes, sessions, users }) => ({
+  replaceCode: (code) => signInCodes.put({ ...code, tries: 0 }),
+  countTry: (authId) => signInCodes.update({ authId }, ({ tries }) => ({ tries: tries + 1 })),
+  takeCode: (authId, codeHash) => signInCodes.remove({ authId, codeHash }),
+  deleteCodesBefore: (instant) => signInCodes.remove(({ expiresAt }) => expiresAt < instant),
+  addSession: sessions.insert,
+  async findSessionUser(tokenHash, usedSince) {
+    const session = await sessions.find(
+      (row) => row.tokenHash === tokenHash && row.lastUsedAt > usedSince,
+    );
+    return (
+      session && {
+        ...(await users.find({ id: session.userId })),
+        sessionId: session.id,
+        lastUsedAt: session.lastUsedAt,
+      }
+    );
+  },
+  updateSession: (id, changes) => sessions.update({ id }, changes),
+  deleteSession: (id) => sessions.remove({ id }),
+  deleteSessionsBefore: (instant) => sessions.remove(({ lastUsedAt }) => lastUsedAt < instant),
+  clearPushToken: (pushToken) =>
+    sessions.update({ pushToken }, { pushToken: null, pushPlatform: null }),
+  async listPushTargets(userId) {
+    const reachable = await sessions.all((row) => row.userId === userId && row.pushToken);
+    return reachable.map((row) => ({ token: row.pushToken, platform: row.pushPlatform }));
+  },
+});
+
+const invites = ({ invites: table }) => ({
+  addIfNew: table.insertIfNew,
+  find: (code) => table.find({ code }),
+  findUsable: (userId, instant) =>
+    table.find((row) => row.userId === userId && !row.isSpent && row.expiresAt > instant),
+  spendAllOf: (userIds) =>
+    table.update(({ userId }) => userIds.includes(userId), { isSpent: true }),
+  deleteBefore: (instant) => table.remove(({ expiresAt }) => expiresAt < instant),
+});
+
+const notifications = ({ notifications: table }) => ({
+  add: table.insert,
+  find: (id) => table.find({ id }),
+  list: (userId, coupleId, page) => table.newestFirst({ userId, coupleId }, 'createdAt', page),
+  stamp: (userId, ids, { deliveredAt, readAt }) =>
+    table.update(
+      (row) => row.userId === userId && ids.includes(row.id),
+      (row) => ({ deliveredAt: row.deliveredAt ?? deliveredAt, readAt: row.readAt ?? readAt }),
+    ),
+});
+
+const people = ({ users, couples }) => ({
+  addUserIfNew: users.insertIfNew,
+  findUser: (id) => users.find({ id }),
+  findUserByAuthId: (authId) => users.find({ authId }),
+  lockUsers: (ids) => users.all(({ id }) => ids.includes(id)),
+  updateUser: (id, changes) => users.update({ id }, changes),
+  addCouple: couples.insert,
+  findCouple: (id) => couples.find({ id }),
+});
+
+const receipts = ({ receipts: table }) => ({
+  claim: table.insertIfNew,
+  find: (userId, key) => table.find({ userId, key }),
+  saveAnswer: (userId, key, answer) => table.update({ userId, key }, { answer }),
+  deleteBefore: (instant) => table.remove(({ createdAt }) => createdAt < instant),
+});
+
+const rewards = ({ coinEntries, medals, rideTotals }) => ({
+  addEntry: coinEntries.insert,
+  listEntries: (userId, page) => coinEntries.newestFirst({ userId }, 'at', page),
+  sumEntries: async (userId) => ({
+    balance: (await coinEntries.all({ userId })).reduce((sum, { amount }) => sum + amount, 0),
+  }),
+  addMedal: medals.insert,
+  listMedals: (userId) => medals.all({ userId }),
+  findTotals: (userId) => rideTotals.find({ userId }),
+  saveTotals: (userId, totals) => rideTotals.put({ ...totals, userId }),
+});
+
+function routePoints({ routePoints: table }) {
+  const inOrder = async (taskId) => (await table.all({ taskId })).sort((a, b) => a.seq - b.seq);
+  return {
+    add: (taskId, points) => Promise.all(points.map((point) => table.insert({ ...point, taskId }))),
+    listAfter: async (taskId, after, limit) =>
+      (await inOrder(taskId)).filter(({ seq }) => seq > after).slice(0, limit + 1),
+    async listAround(taskId, firstSeq, lastSeq) {
+      const points = await inOrder(taskId);
+      const before = points.findLastIndex(({ seq }) => seq < firstSeq);
+      const last = points.findLastIndex(({ seq }) => seq <= lastSeq);
+      return points.slice(Math.max(before, 0), last + 2);
+    },
+  };
+}
+
+const tasks = ({ tasks: table }) => ({
+  addIfNew: table.insertIfNew,
+  find: (id) => table.find({ id }),
+  lock: (id) => table.find({ id }),
+  update: (id, changes) => table.update({ id }, changes),
+  findUnderway: (helperId) =>
+    table.find((row) => row.helperId === helperId && row.startedAt && !row.endedAt),
+  listAll: (coupleId, page) => table.newestFirst({ coupleId }, 'createdAt', page),
+  listOpen: (coupleId, page) => table.newestFirst({ coupleId, endedAt: null }, 'createdAt', page),
+  listEnded: (coupleId, page) =>
+    table.newestFirst((row) => row.coupleId === coupleId && row.endedAt, 'endedAt', page),
+});

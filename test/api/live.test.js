@@ -1,0 +1,66 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { pairUp } from '../../dev/server/api-user.js';
+import { startStack } from '../../dev/server/stack.js';
+import { queryDatabase } from '../support/database.js';
+import { eventually } from '../support/eventually.js';
+import { listenAs, openSocket } from '../support/live.js';
+import { PICKUP } from '../support/rides.js';
+import { newCouple, newPerson, stackForSuite } from '../support/stack.js';
+
+describe('the live connection', () => {
+  const stack = stackForSuite();
+  const gist = ({ messages }) =>
+    messages.map(({ resources, notification }) => notification?.kind ?? resources.join());
+
+  it('tells the waiting partner of the pairing', async () => {
+    const ben = await newPerson(stack);
+    const his = await listenAs(stack, ben);
+    await pairUp(await newPerson(stack), ben);
+    await eventually(() => assert.deepEqual(gist(his), ['me']));
+  });
+
+  it('tells both of a change, notifies only the partner, and tells no one else', async () => {
+    const { ana, ben } = await newCouple(stack);
+    const stranger = await newPerson(stack);
+    const connections = await Promise.all(
+      [ana, ben, stranger].map((person) => listenAs(stack, person)),
+    );
+    await ana.post('/tasks', PICKUP);
+    await stranger.patch('/me', { nickname: 'Last in line' });
+    await eventually(() =>
+      assert.deepEqual(connections.map(gist), [['tasks'], ['tasks', 'pickup_requested'], ['me']]),
+    );
+  });
+
+  it('crosses from one server to another on the same database', async (context) => {
+    const second = await startStack(stack.options);
+    context.after(second.close);
+    const { ana, ben } = await newCouple(stack);
+    const his = await listenAs(second, ben);
+    await ana.post('/tasks', PICKUP);
+    await eventually(() => assert.deepEqual(gist(his), ['tasks', 'pickup_requested']));
+  });
+
+  it('closes on a bad greeting, and on sign-out', async () => {
+    assert.equal(await (await openSocket(stack, '{"token":"made-up"}')).closeCode, 4401);
+    assert.equal(await (await openSocket(stack, 'not json')).closeCode, 1008);
+    const pat = await newPerson(stack);
+    const connection = await listenAs(stack, pat);
+    await pat.post('/auth/sign-out');
+    assert.equal(await connection.closeCode, 4401);
+  });
+
+  it('makes phones reconnect after losing the database, and carries on', async () => {
+    const { ana, ben } = await newCouple(stack);
+    const before = await listenAs(stack, ben);
+    await queryDatabase(
+      stack,
+      'SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()',
+    );
+    assert.equal(await before.closeCode, 1012);
+    const after = await listenAs(stack, ben);
+    await ana.post('/tasks', PICKUP);
+    await eventually(() => assert.deepEqual(gist(after), ['tasks', 'pickup_requested']));
+  });
+});

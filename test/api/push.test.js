@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, describe, it } from 'node:test';
+import { MINUTE_MS } from '@kissmile/core';
+import { queryDatabase } from '../support/database.js';
+import { eventually } from '../support/eventually.js';
+import { startFakeService } from '../support/fake-service.js';
+import { PICKUP } from '../support/rides.js';
+import { clock, newCouple, newPerson, stackForSuite } from '../support/stack.js';
+
+const relayReport = (...errors) => [
+  200,
+  { success: 'ok', counts: 1, logs: errors.map((error) => ({ type: 'failed-push', error })) },
+];
+const relay = await startFakeService();
+
+describe('pushes through the relay', () => {
+  const stack = stackForSuite({ env: { PUSH_RELAY_URL: `${relay.url}/` } });
+  after(relay.close);
+  beforeEach(() => Object.assign(relay, { calls: [], answer: () => relayReport() }));
+
+  async function askBenWhoHas(platform) {
+    const couple = await newCouple(stack);
+    await couple.ben.put('/push-token', { token: 'bens-phone', platform });
+    await couple.ana.post('/tasks', PICKUP);
+    return { ...couple, id: (await couple.ben.get('/notifications')).items[0].id };
+  }
+
+  const runPushJobs = () =>
+    eventually(async () => {
+      clock.advance(MINUTE_MS);
+      assert.deepEqual(
+        await queryDatabase(
+          stack,
+          "SELECT id FROM graphile_worker.jobs WHERE task_identifier = 'push'",
+        ),
+        [],
+      );
+    });
+
+  it('sends iOS a kind, an id and generic words', async () => {
+    const { ben, id } = await askBenWhoHas('ios');
+    await runPushJobs();
+    const push = {
+      tokens: ['bens-phone'],
+      platform: 1,
+      topic: 'app.kissmile',
+      push_type: 'alert',
+      collapse_id: id,
+      sound: 'default',
+      title: 'Kissmile',
+      message: 'You have a new request.',
+      data: { body: { kind: 'pickup_requested', id } },
+    };
+    assert.deepEqual(relay.calls, [{ url: '/api/push', body: { notifications: [push] } }]);
+    assert.ok((await ben.get(`/notifications/${id}`)).deliveredAt);
+  });
+
+  it('sends Android the same as a data-only message', async () => {
+    const { id } = await askBenWhoHas('android');
+    await runPushJobs();
+    const body = JSON.stringify({ kind: 'pickup_requested', id });
+    assert.deepEqual(relay.calls[0].body.notifications, [
+      {
+        tokens: ['bens-phone'],
+        platform: 2,
+        priority: 'high',
+        data: {
+          title: 'Kissmile',
+          message: 'You have a new request.',
+          channelId: 'partner',
+          tag: id,
+          body,
+        },
+      },
+    ]);
+  });
+
+  it('retries until the relay delivers, then stops', async () => {
+    const failures = [[502, 'Bad gateway'], relayReport('ServiceUnavailable')];
+    relay.answer = () => failures.shift() ?? relayReport();
+    await askBenWhoHas('ios');
+    await runPushJobs();
+    assert.equal(relay.calls.length, 3);
+  });
+
+  for (const report of ['Unregistered', 'Requested entity was not found.']) {
+    it(`forgets a token reported as "${report}", and leaves the notification waiting`, async () => {
+      relay.answer = () => relayReport(report);
+      const { ben, id } = await askBenWhoHas('android');
+      await runPushJobs();
+      assert.deepEqual(await stack.store.auth.listPushTargets(ben.id), []);
+      assert.equal((await ben.get(`/notifications/${id}`)).deliveredAt, null);
+    });
+  }
+
+  const reasonsNotToPush = {
+    'the open app has shown it': ({ ben, id }) =>
+      ben.patch('/notifications', { ids: [id], mark: 'delivered' }),
+    'he has signed out': ({ ben }) => ben.post('/auth/sign-out'),
+    'someone else has signed in on that phone': (couple, other) =>
+      other.put('/push-token', { token: 'bens-phone', platform: 'ios' }),
+  };
+  for (const [reason, bringAbout] of Object.entries(reasonsNotToPush)) {
+    it(`sends nothing once ${reason}`, async () => {
+      const other = await newPerson(stack);
+      await bringAbout(await askBenWhoHas('ios'), other);
+      await runPushJobs();
+      assert.deepEqual(relay.calls, []);
+    });
+  }
+});
