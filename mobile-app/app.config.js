@@ -1,0 +1,77 @@
+const ROSE = '#D6336C';
+const LOCATION_REASON =
+  'Kissmile uses your location to pin a pick-up point, and to show your partner the route while you drive a ride.';
+
+function required(name, what) {
+  const value = process.env[name]?.trim();
+  if (!value) throw new Error(`Set ${name} to ${what}, in the environment or in mobile-app/.env.`);
+  return value;
+}
+
+export default function appConfig() {
+  const appId = process.env.KISSMILE_APP_ID || 'app.kissmile';
+  const apiUrl = required('KISSMILE_API_URL', "your Kissmile server's address").replace(/\/+$/, '');
+  // Without a key, Android crashes as soon as a map is shown.
+  const androidGoogleMapsApiKey = required(
+    'GOOGLE_MAPS_ANDROID_KEY',
+    'a Google Maps key for Android',
+  );
+  const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY || undefined;
+
+  return {
+    name: 'Kissmile',
+    slug: 'kissmile',
+    scheme: 'kissmile',
+    version: '0.1.0',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    ios: {
+      bundleIdentifier: appId,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
+    },
+    android: {
+      package: appId,
+      allowBackup: false,
+      googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/adaptive-icon.png',
+        backgroundColor: ROSE,
+      },
+      blockedPermissions: [
+        'SYSTEM_ALERT_WINDOW',
+        'READ_EXTERNAL_STORAGE',
+        'WRITE_EXTERNAL_STORAGE',
+      ].map((name) => `android.permission.${name}`),
+    },
+    plugins: [
+      'expo-background-task',
+      'expo-localization',
+      '@react-native-community/datetimepicker',
+      ['expo-secure-store', { faceIDPermission: false }],
+      ['expo-notifications', { icon: './assets/notification-icon.png', color: ROSE }],
+      [
+        'expo-splash-screen',
+        { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: ROSE },
+      ],
+      ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: LOCATION_REASON,
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+          isIosBackgroundLocationEnabled: true,
+          isAndroidForegroundServiceEnabled: true,
+        },
+      ],
+    ],
+    extra: { apiUrl, hasIosGoogleMaps: Boolean(iosGoogleMapsApiKey) },
+  };
+}

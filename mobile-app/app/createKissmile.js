@@ -1,0 +1,102 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import { ME_KEY } from '../features/profile/services/index.js';
+import { createApiClient } from '../services/apiClient.js';
+import { createCredentials } from '../services/credentials.js';
+import { createPushGateway } from '../services/pushGateway.js';
+import { createStorage } from '../services/storage.js';
+import { openAccount } from './openAccount.js';
+
+/**
+ * The whole app without its screens: who is signed in, and what happens when the phone wakes it.
+ * `status` is 'starting', 'signedOut', 'signedIn', or 'unreadable' if storage would not open.
+ */
+export function createKissmile(device, pushGatewayFor = createPushGateway) {
+  const storage = createStorage(device.storage);
+  const credentials = createCredentials({ secrets: device.secrets, storage });
+  const connection = createStore(() => ({ isOnline: true }));
+  const session = createStore(() => ({ status: 'starting', account: null, hasExpired: false }));
+  const publicApi = createApiClient({ device, connection });
+  const inTurn = pLimit(1);
+
+  async function enter({ token, userId }, me) {
+    const account = await openAccount({
+      device,
+      connection,
+      pushGatewayFor,
+      token,
+      storage: storage.within(userId),
+      onSignedOut: () => inTurn(() => leave(account, { hasExpired: true })),
+    });
+    if (me) await account.cache.put(ME_KEY, me);
+    session.setState({ status: 'signedIn', account, hasExpired: false });
+  }
+
+  async function leave(account, { hasExpired }) {
+    if (!account || session.getState().account !== account) return;
+    session.setState({ status: 'signedOut', account: null, hasExpired });
+    await account.close();
+    await account.erase({ keepsUnsent: hasExpired });
+    await credentials.retire();
+    revokeRetiredTokens();
+    await Promise.all([device.location.stopUpdates(), device.notifications.clear()]);
+  }
+
+  function revokeRetiredTokens() {
+    const revoke = (token) =>
+      createApiClient({ device, connection, token })
+        .post('/auth/sign-out')
+        .catch((error) => {
+          if (error.status !== 401) throw error;
+        });
+    // What fails now is tried again when the phone next connects.
+    credentials.revokeRetired(revoke).catch(() => {});
+  }
+
+  /** Resolves to the account once it is open, or to null. */
+  const start = () =>
+    inTurn(async () => {
+      if (['starting', 'unreadable'].includes(session.getState().status)) {
+        try {
+          const saved = await credentials.load();
+          if (saved) await enter(saved);
+          else session.setState({ status: 'signedOut' });
+          revokeRetiredTokens();
+        } catch {
+          // A locked keychain is no reason to sign anyone out.
+          session.setState({ status: 'unreadable' });
+        }
+      }
+      return session.getState().account;
+    });
+
+  device.network.onChange((isConnected) =>
+    isConnected ? revokeRetiredTokens() : connection.setState({ isOnline: false }),
+  );
+  device.appState.onChange((isActive) => isActive && start());
+  device.background.onWake(async () => (await start())?.syncInBackground());
+  device.notifications.onPushWhileOpen(async ({ id }) => (await start())?.inbox.claim(id) ?? false);
+  device.location.onFixes(async (fixes) => {
+    await (await start())?.recorder.addFixes(fixes);
+    if (session.getState().status === 'signedOut') await device.location.stopUpdates();
+  });
+
+  return {
+    device,
+    connection,
+    session,
+    publicApi,
+    start,
+
+    async signIn(address, code) {
+      const { token, ...me } = await publicApi.post('/auth/verify', { ...address, code });
+      const signedIn = { token, userId: me.user.id };
+      await inTurn(async () => {
+        await credentials.save(signedIn);
+        await enter(signedIn, me);
+      });
+    },
+
+    signOut: () => inTurn(() => leave(session.getState().account, { hasExpired: false })),
+  };
+}

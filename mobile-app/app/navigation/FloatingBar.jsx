@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { BlurView } from 'expo-blur';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Row, Text, Touchable } from '../../components/index.js';
+import { GUTTER, radii, spacing } from '../../constants/theme.js';
+import { useTheme } from '../../context/ThemeContext.jsx';
+import { AddSheet } from './AddSheet.jsx';
+import { MAIN_ROUTES } from './mainRoutes.js';
+
+export function FloatingBar({ current }) {
+  const { t } = useTranslation();
+  const { colors, shadows, isDark } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [isAdding, setIsAdding] = useState(false);
+  const link = (name) => <BarLink name={name} isCurrent={name === current} />;
+
+  return (
+    <View
+      style={[
+        styles.pill,
+        {
+          bottom: Math.max(insets.bottom, GUTTER),
+          boxShadow: shadows.floating,
+          borderColor: colors.border,
+        },
+      ]}
+    >
+      <BlurView tint={isDark ? 'dark' : 'light'} style={styles.blur} />
+      <Row gap={0} style={[styles.links, { backgroundColor: colors.frosted }]}>
+        {link('Home')}
+        {link('History')}
+        <Touchable
+          aria-label={t('navigation.add')}
+          onPress={() => setIsAdding(true)}
+          style={[styles.add, { backgroundColor: colors.accent }]}
+        >
+          <Plus size={24} color={colors.onAccent} />
+        </Touchable>
+        {link('Activity')}
+        {link('Profile')}
+      </Row>
+      {isAdding && <AddSheet onClose={() => setIsAdding(false)} />}
+    </View>
+  );
+}
+
+function BarLink({ name, isCurrent }) {
+  const { t } = useTranslation();
+  const { colors, tones } = useTheme();
+  const navigation = useNavigation();
+  const { icon: Icon } = MAIN_ROUTES[name];
+  return (
+    <Touchable
+      role="link"
+      accessibilityState={{ selected: isCurrent }}
+      onPress={() => navigation.navigate(name)}
+      style={[styles.link, isCurrent && { backgroundColor: tones.accent.tint }]}
+    >
+      <Icon size={20} strokeWidth={1.8} color={isCurrent ? tones.accent.ink : colors.soft} />
+      <Text
+        variant={isCurrent ? 'tag' : 'caption'}
+        tone={isCurrent ? 'accent' : 'soft'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+      >
+        {t(`navigation.${name}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    borderRadius: radii.xl,
+    borderWidth: 1,
+  },
+  blur: { position: 'absolute', inset: 0, borderRadius: radii.xl, overflow: 'hidden' },
+  links: { padding: 5, borderRadius: radii.xl },
+  link: {
+    flex: 1,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radii.xl,
+  },
+  add: {
+    width: 48,
+    height: 48,
+    marginHorizontal: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+  },
+});

@@ -1,0 +1,72 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '../../context/ThemeContext.jsx';
+import { NotificationLink } from '../../features/notifications/index.js';
+import { PickupFormScreen, PickupScreen } from '../../features/tasks/index.js';
+import { DrawerMenu } from './DrawerMenu.jsx';
+import { FloatingBar } from './FloatingBar.jsx';
+import { MAIN_ROUTES } from './mainRoutes.js';
+
+const Drawer = createDrawerNavigator();
+
+export function Navigator() {
+  const { colors, isDark } = useTheme();
+  const navigation = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const theme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface },
+  };
+
+  return (
+    <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>
+      <Drawer.Navigator
+        backBehavior="fullHistory"
+        drawerContent={(drawer) => <DrawerMenu {...drawer} />}
+        screenOptions={{
+          headerShown: false,
+          drawerType: 'front',
+          drawerStyle: styles.drawer,
+          overlayColor: colors.scrim,
+        }}
+      >
+        <Drawer.Group screenLayout={underFloatingBar}>
+          {Object.entries(MAIN_ROUTES).map(([name, { component }]) => (
+            <Drawer.Screen key={name} name={name} component={component} />
+          ))}
+        </Drawer.Group>
+        <Drawer.Group screenLayout={freshEachVisit} screenOptions={{ swipeEnabled: false }}>
+          <Drawer.Screen name="Pickup" component={PickupScreen} />
+          <Drawer.Screen name="PickupForm" component={PickupFormScreen} />
+        </Drawer.Group>
+      </Drawer.Navigator>
+      {isReady && <NotificationLink navigation={navigation} />}
+    </NavigationContainer>
+  );
+}
+
+const underFloatingBar = ({ children, route }) => (
+  <>
+    {children}
+    <FloatingBar current={route.name} />
+  </>
+);
+
+// A drawer keeps its screens mounted, which would carry one task's state over to the next.
+const freshEachVisit = ({ children, route }) => (
+  <WhileFocused key={route.params?.id}>{children}</WhileFocused>
+);
+
+const WhileFocused = ({ children }) => useIsFocused() && children;
+
+const styles = StyleSheet.create({
+  drawer: { width: 280 },
+});

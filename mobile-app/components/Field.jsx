@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../constants/theme.js';
+import { useTheme } from '../context/ThemeContext.jsx';
+import { Row } from './Row.jsx';
+import { Text } from './Text.jsx';
+
+/** A control under its label, with its error or hint below. */
+export function Field({ label, error, hint, children }) {
+  return (
+    <View style={styles.field}>
+      {Boolean(label) && <Text variant="label">{label}</Text>}
+      {children}
+      {Boolean(error || hint) && (
+        <Text
+          variant="small"
+          tone={error ? 'danger' : 'soft'}
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+        >
+          {error || hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The rounded frame that text and date fields share. */
+export function FieldFrame({ icon: Icon, isActive, isInvalid, children }) {
+  const { colors, tones } = useTheme();
+  const highlight = (isInvalid && tones.danger.ink) || (isActive && tones.accent.ink);
+  return (
+    <Row
+      gap={0}
+      style={[
+        styles.frame,
+        { backgroundColor: colors.field, borderColor: highlight || colors.border },
+      ]}
+    >
+      {Icon && (
+        <View style={styles.icon}>
+          <Icon size={20} strokeWidth={1.8} color={highlight || colors.soft} />
+        </View>
+      )}
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  frame: { minHeight: 54, paddingHorizontal: spacing.xs, borderRadius: radii.md, borderWidth: 1.5 },
+  icon: { paddingLeft: 10 },
+});

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FLOATING_BAR_SPACE, GUTTER, spacing } from '../constants/theme.js';
+import { useTheme } from '../context/ThemeContext.jsx';
+
+/** A scrolling body between a fixed `header` and `footer`, clear of the system bars and keyboard. */
+export function Screen({
+  header,
+  footer,
+  onRefresh,
+  hasFloatingBar,
+  gap = spacing.md,
+  scroller: Scroller = ScrollView,
+  ...body
+}) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const footPadding = Math.max(insets.bottom, spacing.md);
+  const bodyPadding = hasFloatingBar ? FLOATING_BAR_SPACE + spacing.md : footPadding;
+
+  function refresh() {
+    setIsRefreshing(true);
+    onRefresh().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}
+    >
+      {header}
+      <Scroller
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.body,
+          { gap, paddingBottom: footer ? spacing.md : bodyPadding },
+        ]}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={refresh}
+              tintColor={colors.accent}
+              colors={[colors.accent]}
+            />
+          )
+        }
+        {...body}
+      />
+      {footer && (
+        <View style={[styles.footer, { borderColor: colors.border, paddingBottom: footPadding }]}>
+          {footer}
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  body: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: GUTTER, borderTopWidth: 1 },
+});

@@ -1,0 +1,56 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, radii, spacing } from '../constants/theme.js';
+import { useTheme } from '../context/ThemeContext.jsx';
+import { IconButton } from './IconButton.jsx';
+import { Rise } from './Rise.jsx';
+import { Row } from './Row.jsx';
+import { Text } from './Text.jsx';
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet({ title, onClose, children }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <Rise style={[styles.sheet, { backgroundColor: colors.surface }]}>
+          <Row style={styles.head}>
+            <Text variant="title" role="heading" fills>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + spacing.md }]}
+          >
+            {children}
+          </ScrollView>
+        </Rise>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1 },
+  outside: { flexGrow: 1, minHeight: spacing.lg, outlineStyle: 'solid', outlineWidth: 0 },
+  sheet: { flexShrink: 1, borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl },
+  head: { padding: spacing.lg, paddingBottom: spacing.xs },
+  body: { gap: GUTTER, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

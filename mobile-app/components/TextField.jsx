@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { fonts, GUTTER } from '../constants/theme.js';
+import { useTheme } from '../context/ThemeContext.jsx';
+import { Field, FieldFrame } from './Field.jsx';
+
+/** `isCode` sets a short code in large, spaced type. `children` stand at the end of the frame. */
+export function TextField({
+  label,
+  error,
+  hint,
+  icon,
+  isCode,
+  isMarked,
+  onFocus,
+  children,
+  ...input
+}) {
+  const { colors } = useTheme();
+  const [hasFocus, setHasFocus] = useState(false);
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <FieldFrame icon={icon} isActive={hasFocus || isMarked} isInvalid={Boolean(error)}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.soft}
+          cursorColor={colors.accent}
+          onFocus={() => {
+            setHasFocus(true);
+            onFocus?.();
+          }}
+          onBlur={() => setHasFocus(false)}
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            isCode && styles.code,
+            { color: colors.text },
+          ]}
+          {...input}
+        />
+        {children}
+      </FieldFrame>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The frame shows focus, so the input draws no outline of its own.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    padding: GUTTER,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 76, maxHeight: 160, textAlignVertical: 'top' },
+  code: { fontFamily: fonts.bold, fontSize: 22, letterSpacing: 6, textAlign: 'center' },
+});

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import Menu from 'lucide-react-native/icons/menu';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/theme.js';
+import { useGoBack } from '../hooks/useGoBack.js';
+import { IconButton } from './IconButton.jsx';
+import { Row } from './Row.jsx';
+import { Text } from './Text.jsx';
+
+/** A screen's title after the menu button, or after Back. `children` are its actions. */
+export function TopBar({ title, overline, goesBack, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  return (
+    <Row style={styles.bar}>
+      {goesBack ? (
+        <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} />
+      ) : (
+        <IconButton
+          icon={Menu}
+          label={t('navigation.menu')}
+          onPress={() => navigation.openDrawer()}
+        />
+      )}
+      <View style={styles.titles}>
+        {overline && (
+          <Text variant="caption" tone="soft">
+            {overline}
+          </Text>
+        )}
+        <Text variant="title" role="heading" numberOfLines={1}>
+          {title}
+        </Text>
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  titles: { flex: 1 },
+});

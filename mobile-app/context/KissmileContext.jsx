@@ -1,0 +1,10 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+
+export const KissmileContext = createContext(null);
+
+export const useKissmile = () => useContext(KissmileContext);
+
+export const useDevice = () => useKissmile().device;
+
+export const useIsOnline = () => useStore(useKissmile().connection, (state) => state.isOnline);

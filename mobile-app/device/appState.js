@@ -1,0 +1,13 @@
+import { AppState } from 'react-native';
+
+export const appState = {
+  isActive: () => AppState.currentState === 'active',
+
+  onChange(listener) {
+    // iOS is 'inactive' behind a permission prompt or Control Centre, which is not leaving.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'inactive') listener(state === 'active');
+    });
+    return () => subscription.remove();
+  },
+};

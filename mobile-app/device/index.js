@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { Linking, Share } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { appState } from './appState.js';
+import { background } from './background.js';
+import { DatePicker } from './DatePicker.jsx';
+import { haptics } from './haptics.js';
+import { readLocale } from './locale.js';
+import { location } from './location.js';
+import { MapView } from './MapView.jsx';
+import { network } from './network.js';
+import { notifications } from './notifications.js';
+import { secrets } from './secrets.js';
+import { snackbar } from './snackbar.js';
+import { splash } from './splash.js';
+
+/** Everything that the app asks of the phone. */
+export const device = {
+  apiUrl: Constants.expoConfig.extra.apiUrl,
+  appState,
+  background,
+  haptics,
+  location,
+  network,
+  notifications,
+  readLocale,
+  secrets,
+  snackbar,
+  splash,
+  storage: AsyncStorage,
+  openSettings: () => Linking.openSettings(),
+  shareText: (message) => Share.share({ message }),
+  DatePicker,
+  MapView,
+  SafeAreaProvider,
+};

@@ -1,0 +1,66 @@
+import * as Notifications from 'expo-notifications';
+
+// The server names the same channel in its pushes.
+const CHANNEL = 'partner';
+
+const dataOf = (notification) => notification.request.content.data;
+
+export const notifications = {
+  isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
+
+  /** Asks if it has not yet, then has the phone report its push token to `onToken`. */
+  async enable(channelName) {
+    // Android 13 shows its prompt only once a channel exists.
+    await Notifications.setNotificationChannelAsync(CHANNEL, {
+      name: channelName,
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+    const { granted } = await Notifications.requestPermissionsAsync();
+    // Not awaited, as it may never answer on iOS. With no token, the background task fetches.
+    if (granted) Notifications.getDevicePushTokenAsync().catch(() => {});
+  },
+
+  onToken(listener) {
+    const subscription = Notifications.addPushTokenListener(({ data, type }) =>
+      listener({ token: data, platform: type }),
+    );
+    return () => subscription.remove();
+  },
+
+  show: ({ title, body, data }) =>
+    Notifications.scheduleNotificationAsync({
+      identifier: data.id,
+      content: { title, body, data, sound: 'default' },
+      trigger: { channelId: CHANNEL },
+    }),
+
+  /** `isNew(data)` decides whether a push that finds the app open is shown. */
+  onPushWhileOpen(isNew) {
+    Notifications.setNotificationHandler({
+      async handleNotification(notification) {
+        const shows =
+          notification.request.trigger?.type !== 'push' || (await isNew(dataOf(notification)));
+        return {
+          shouldShowBanner: shows,
+          shouldShowList: shows,
+          shouldPlaySound: shows,
+          shouldSetBadge: false,
+        };
+      },
+    });
+  },
+
+  /** Also reports the tap that launched the app, which came before any listener. */
+  onTap(listener) {
+    function report(response) {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      listener(dataOf(response.notification));
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(report);
+    report(Notifications.getLastNotificationResponse());
+    return () => subscription.remove();
+  },
+
+  clear: () => Notifications.dismissAllNotificationsAsync(),
+};

@@ -1,0 +1,19 @@
+import { Keyboard } from 'react-native';
+import { Snackbar } from 'react-native-snackbar';
+import { FLOATING_BAR_SPACE } from '../constants/theme.js';
+
+// A snackbar vanishes with a sheet that is still closing, and hides behind the keyboard.
+const SHEET_CLOSING_MS = 350;
+
+export const snackbar = {
+  show(text) {
+    Keyboard.dismiss();
+    const options = {
+      text,
+      duration: Snackbar.LENGTH_LONG,
+      numberOfLines: 4,
+      marginBottom: FLOATING_BAR_SPACE,
+    };
+    setTimeout(() => Snackbar.show(options), SHEET_CLOSING_MS);
+  },
+};

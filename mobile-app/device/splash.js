@@ -1,0 +1,5 @@
+import * as SplashScreen from 'expo-splash-screen';
+
+SplashScreen.preventAutoHideAsync();
+
+export const splash = { hide: () => SplashScreen.hide() };

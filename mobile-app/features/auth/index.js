@@ -1,0 +1,2 @@
+export { SignOutButton } from './components/SignOutButton.jsx';
+export { SignInScreen } from './screens/SignInScreen.jsx';

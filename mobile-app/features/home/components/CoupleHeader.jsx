@@ -1,0 +1,84 @@
+import { daysTogether, MINUTE_MS } from '@kissmile/core';
+import Heart from 'lucide-react-native/icons/heart';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, KissCoin, Row, Text } from '../../../components/index.js';
+import { GUTTER, spacing } from '../../../constants/theme.js';
+import { useLocale } from '../../../context/LocaleContext.jsx';
+import { useTheme } from '../../../context/ThemeContext.jsx';
+import { useNow } from '../../../hooks/useNow.js';
+import { useMe } from '../../profile/index.js';
+
+export function CoupleHeader() {
+  const { t } = useTranslation();
+  const { ink } = useTheme().tones.accent;
+  const { user, partner, couple, myName, partnerName } = useMe();
+  const count = daysTogether(couple, useNow(MINUTE_MS), useLocale().timeZone);
+
+  const personTile = (person, name, tone) => (
+    <Tile
+      tone={tone}
+      picture={<Text style={styles.car}>{couple.carEmoji[person.id]}</Text>}
+      unit={<KissCoin />}
+      figure={person.coinBalance}
+      caption={name}
+      spoken={t('common.coins', { count: person.coinBalance })}
+    />
+  );
+
+  return (
+    <Row gap={spacing.sm} style={styles.tiles}>
+      {personTile(user, myName, 'warning')}
+      <Tile
+        tone="accent"
+        picture={<Heart size={26} color={ink} fill={ink} />}
+        figure={count}
+        caption={t('home.daysTogether', { count })}
+        spoken={count}
+      />
+      {personTile(partner, partnerName, 'info')}
+    </Row>
+  );
+}
+
+function Tile({ tone, picture, unit, figure, caption, spoken }) {
+  const { t } = useTranslation();
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={t('format.labelled', { label: caption, value: spoken })}
+      tone={tone}
+      style={styles.tile}
+    >
+      <View style={styles.picture}>{picture}</View>
+      <Row gap={spacing.xs}>
+        {unit}
+        <Text
+          variant={figure < 1000 ? 'title' : 'strong'}
+          maxFontSizeMultiplier={1.3}
+          style={styles.figure}
+        >
+          {t('format.number', { figure })}
+        </Text>
+      </Row>
+      <Text variant="tag" tone="soft" centred numberOfLines={2}>
+        {caption}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: GUTTER,
+  },
+  picture: { minHeight: 36, justifyContent: 'center' },
+  car: { fontSize: 28, lineHeight: 36 },
+  figure: { lineHeight: 28 },
+});

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useTranslation } from 'react-i18next';
+import { Button, Notice, Row, Text } from '../../../components/index.js';
+import { spacing } from '../../../constants/theme.js';
+import { useAccount, useOutbox } from '../../../context/AccountContext.jsx';
+
+const SCREEN_OF_FORM = { pickup: 'PickupForm' };
+
+/** What the person typed for writes that the server refused, until they reuse or discard it. */
+export function RefusedWrites() {
+  const { t } = useTranslation();
+  const { outbox } = useAccount();
+  const navigation = useNavigation();
+  const kept = useOutbox((state) => state.refused).filter(({ typed }) => typed);
+
+  return kept.map(({ id, typed, refusal }) => (
+    <Notice
+      key={id}
+      icon={CircleAlert}
+      tone="danger"
+      text={t('sync.refusedTitle', { reason: refusal.message })}
+    >
+      <Text variant="label" selectable>
+        {typed.text}
+      </Text>
+      <Row wraps gap={spacing.sm}>
+        {typed.form && (
+          <Button
+            small
+            variant="raised"
+            title={t('sync.editAndResend')}
+            onPress={() => navigation.navigate(SCREEN_OF_FORM[typed.form], { refusedId: id })}
+          />
+        )}
+        <Button
+          small
+          variant="raised"
+          title={t('sync.discard')}
+          onPress={() => outbox.discard(id)}
+        />
+      </Row>
+    </Notice>
+  ));
+}

@@ -1,0 +1,7 @@
+export { ActivityBell } from './components/ActivityBell.jsx';
+export { NotificationLink } from './components/NotificationLink.jsx';
+export { NudgeButton } from './components/NudgeButton.jsx';
+export { RecentActivity } from './components/RecentActivity.jsx';
+export { useNudge } from './hooks/useNudge.js';
+export { useReadNewsOf } from './hooks/useReadNewsOf.js';
+export { ActivityScreen } from './screens/ActivityScreen.jsx';

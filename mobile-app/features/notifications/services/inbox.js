@@ -1,0 +1,96 @@
+import pLimit from 'p-limit';
+import { t } from '../../../i18n/index.js';
+import { itemsOf } from '../../../services/queryCache.js';
+import { ME_KEY, nameOf } from '../../profile/services/index.js';
+import { markWrite, newsText, NOTIFICATIONS_KEY } from './notificationService.js';
+
+const KEY = 'shown-notifications';
+const IDS_REMEMBERED = 200;
+
+// Whatever fails here is still on the server, and is tried again at the next connection.
+const untilNextConnection = () => null;
+
+/** Shows each notification once, whether it comes live, by push or by catching up. */
+export async function openInbox({ device, storage, api, cache, outbox, pushGateway }) {
+  const inTurn = pLimit(1);
+  let shownIds = (await storage.read(KEY)) ?? [];
+  let unregisteredToken = null;
+  let isClosed = false;
+
+  /** True for the first caller only, who then shows it. */
+  async function claim(id) {
+    if (shownIds.includes(id)) return false;
+    shownIds = [...shownIds, id].slice(-IDS_REMEMBERED);
+    await storage.write(KEY, shownIds);
+    return true;
+  }
+
+  async function show(notifications) {
+    const isAllowed = await device.notifications.isAllowed();
+    if (isClosed || notifications.length === 0 || (!isAllowed && !device.appState.isActive()))
+      return;
+    const me = cache.client.getQueryData(ME_KEY);
+    for (const { id, kind, taskId } of notifications) {
+      if (!(await claim(id))) continue;
+      const text = newsText(kind, nameOf(me?.partner, me?.couple));
+      if (isAllowed)
+        await device.notifications.show({
+          title: t('common.appName'),
+          body: text,
+          data: { id, kind, taskId },
+        });
+      else device.snackbar.show(text);
+    }
+    await outbox.add(
+      markWrite(
+        notifications.map(({ id }) => id),
+        'delivered',
+      ),
+    );
+  }
+
+  async function registerToken() {
+    const token = unregisteredToken;
+    if (!token) return;
+    await pushGateway.register(token);
+    if (unregisteredToken === token) unregisteredToken = null;
+  }
+
+  async function showWhatIsWaiting() {
+    const { items } = await api.get('/notifications');
+    await inTurn(show, items.filter(({ deliveredAt }) => !deliveredAt).reverse());
+  }
+
+  const subscriptions = [
+    pushGateway.onReceive((notification) => {
+      cache.refresh('notifications');
+      return inTurn(show, [notification]).catch(untilNextConnection);
+    }),
+    device.notifications.onToken((token) => {
+      unregisteredToken = token;
+      registerToken().catch(untilNextConnection);
+    }),
+  ];
+
+  return {
+    claim,
+    catchUp: () => Promise.all([showWhatIsWaiting(), registerToken()]).catch(untilNextConnection),
+
+    /** The task that a tapped notification is about, or null. A push carries only its own id. */
+    async taskIdOf({ id, taskId }) {
+      if (taskId !== undefined) return taskId;
+      const cached = itemsOf(cache.client.getQueryData(NOTIFICATIONS_KEY))?.find(
+        (item) => item.id === id,
+      );
+      return (
+        (cached ?? (await api.get(`/notifications/${id}`).catch(untilNextConnection)))?.taskId ??
+        null
+      );
+    },
+
+    close() {
+      isClosed = true;
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+  };
+}

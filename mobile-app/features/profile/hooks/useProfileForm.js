@@ -1,0 +1,33 @@
+import { TEXT_RULES, wallClock } from '@kissmile/core';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../../context/AccountContext.jsx';
+import { useLocale } from '../../../context/LocaleContext.jsx';
+import { useForm } from '../../../hooks/useForm.js';
+import { textError } from '../../../i18n/textError.js';
+import { useMe } from '../components/MeProvider.jsx';
+import { profileWrite } from '../services/index.js';
+
+export function useProfileForm(confirmation) {
+  const { t } = useTranslation();
+  const { user } = useMe();
+  const { outbox } = useAccount();
+  const { timeZone } = useLocale();
+
+  return useForm({
+    name: 'profile',
+    initial: { nickname: user.nickname ?? '', gender: user.gender, birthday: user.birthday },
+    confirmation,
+    errorsOf: ({ nickname, gender, birthday }) => ({
+      nickname: textError(nickname, TEXT_RULES.name),
+      gender: !gender && t('profile.genderMissing'),
+      birthday:
+        birthday && birthday > wallClock(Date.now(), timeZone).date && t('profile.birthdayAhead'),
+    }),
+    save(values) {
+      const fields = Object.entries({ ...values, nickname: values.nickname.trim() });
+      return outbox.add(
+        profileWrite(Object.fromEntries(fields.filter(([field, value]) => value !== user[field]))),
+      );
+    },
+  });
+}

@@ -1,0 +1,4 @@
+export { MeProvider, useMe } from './components/MeProvider.jsx';
+export { useLoadMe } from './hooks/useLoadMe.js';
+export { ProfileScreen } from './screens/ProfileScreen.jsx';
+export { ProfileSetupScreen } from './screens/ProfileSetupScreen.jsx';

@@ -1,0 +1,8 @@
+export {
+  ME_KEY,
+  meQuery,
+  nameOf,
+  profileOutcomes,
+  profileWrite,
+  withUnsentProfile,
+} from './profileService.js';

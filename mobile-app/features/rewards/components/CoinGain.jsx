@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { KissCoin, Row, Text } from '../../../components/index.js';
+import { spacing } from '../../../constants/theme.js';
+
+export function CoinGain({ amount }) {
+  const { t } = useTranslation();
+  return (
+    <Row gap={spacing.xs} role="img" aria-label={t('common.coins', { count: amount })}>
+      <Text variant="strong">{t('common.plus', { amount })}</Text>
+      <KissCoin />
+    </Row>
+  );
+}

@@ -1,0 +1,2 @@
+export { CoinGain } from './components/CoinGain.jsx';
+export { RideRewards } from './components/RideRewards.jsx';

@@ -1,0 +1,30 @@
+import { TEXT_RULES } from '@kissmile/core';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet, TextField } from '../../../components/index.js';
+import { textError } from '../../../i18n/textError.js';
+import { useMe } from '../../profile/index.js';
+
+/** Confirms an `action` of 'decline' or 'cancel', with an optional reason. */
+export function CallOffSheet({ action, reason, onChangeReason, onStep, onClose }) {
+  const { t } = useTranslation();
+  const { partnerName: name } = useMe();
+  const error = textError(reason, TEXT_RULES.note);
+  return (
+    <ConfirmSheet
+      title={t(`ride.${action}.title`)}
+      body={t('ride.callOffBody', { name })}
+      confirmLabel={t(`ride.${action}.confirm`)}
+      keepLabel={t('ride.keep')}
+      onConfirm={() => !error && onStep({ action, reason: reason.trim() })}
+      onClose={onClose}
+    >
+      <TextField
+        multiline
+        label={t('ride.reason')}
+        value={reason}
+        error={error}
+        onChangeText={onChangeReason}
+      />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Celebration, IconBubble, Row, Text } from '../../../components/index.js';
+import { spacing } from '../../../constants/theme.js';
+import { useDevice } from '../../../context/KissmileContext.jsx';
+import { useMe } from '../../profile/index.js';
+import { DeliveryBadge } from './DeliveryBadge.jsx';
+import { lookOf } from './taskLooks.js';
+
+export function RideHeadline({ task, isHelper }) {
+  const { t } = useTranslation();
+  const { haptics } = useDevice();
+  const { partnerName: name } = useMe();
+  const { status, icon, tone } = lookOf(task);
+  // Only coins that arrive while the screen is open are celebrated, not those in the history.
+  const [wasPaid] = useState(task.coins > 0);
+  const celebrates = task.coins > 0 && !wasPaid;
+
+  useEffect(() => {
+    if (celebrates) haptics.success();
+  }, [celebrates, haptics]);
+
+  return (
+    <Row style={styles.headline}>
+      {celebrates ? <Celebration /> : <IconBubble icon={icon} tone={tone} />}
+      <View style={styles.words}>
+        <Text variant="heading" role="heading" aria-live="polite">
+          {t(`ride.${isHelper ? 'helper' : 'requester'}.${status}`, { name })}
+        </Text>
+        {task.cancelReason !== '' && <Text tone="soft">{task.cancelReason}</Text>}
+        <DeliveryBadge task={task} />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Tall enough for the badge, so that its coming and going moves nothing below.
+  headline: { minHeight: 52, zIndex: 1 },
+  words: { flex: 1, gap: spacing.xs },
+});

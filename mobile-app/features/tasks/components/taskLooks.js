@@ -1,0 +1,28 @@
+import Ban from 'lucide-react-native/icons/ban';
+import CarFront from 'lucide-react-native/icons/car-front';
+import Check from 'lucide-react-native/icons/check';
+import Flag from 'lucide-react-native/icons/flag';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+
+const STATUS_LOOKS = {
+  requested: { icon: CarFront, tone: 'accent' },
+  accepted: { icon: CarFront, tone: 'info' },
+  in_progress: { icon: Navigation, tone: 'info' },
+  arrived: { icon: Flag, tone: 'success' },
+  completed: { icon: Check, tone: 'success' },
+  cancelled: { icon: Ban, tone: 'neutral' },
+  declined: { icon: Ban, tone: 'neutral' },
+};
+
+export const PLACE_LOOKS = {
+  pickup: { icon: MapPin, tone: 'accent' },
+  destination: { icon: Flag, tone: 'success' },
+};
+
+/** `status` is the task's state, except that one cancelled by its helper is 'declined'. */
+export function lookOf(task) {
+  const status =
+    task.state === 'cancelled' && task.cancelledBy === task.helperId ? 'declined' : task.state;
+  return { status, ...STATUS_LOOKS[status] };
+}

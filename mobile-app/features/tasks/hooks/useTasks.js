@@ -1,0 +1,50 @@
+import { isOpen, isUnderway, millisBetween } from '@kissmile/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useAccount, useWaitingWrites } from '../../../context/AccountContext.jsx';
+import { itemsOf } from '../../../services/queryCache.js';
+import { endedTasksQuery, openTasksQuery, taskQuery, withUnsentWrites } from '../services/index.js';
+
+const mostUrgentFirst = (a, b) =>
+  isUnderway(b) - isUnderway(a) || millisBetween(b.wantedAt, a.wantedAt);
+
+/** The tasks that the server has as open, with this phone's unsent writes laid over them. */
+function useCurrentTasks() {
+  const query = useQuery(openTasksQuery(useAccount().api));
+  return { query, tasks: withUnsentWrites(query.data ?? [], useWaitingWrites()) };
+}
+
+export function useOpenTasks() {
+  const { query, tasks } = useCurrentTasks();
+  return { query, tasks: tasks.filter(isOpen).sort(mostUrgentFirst) };
+}
+
+/** Fetches the latest history ahead of need, so that it too opens with no signal. */
+export function useHistoryPrefetch() {
+  const { api, cache } = useAccount();
+  useEffect(() => {
+    cache.client.prefetchInfiniteQuery(endedTasksQuery(api));
+  }, [api, cache]);
+}
+
+export function useEndedTasks() {
+  const query = useInfiniteQuery({
+    ...endedTasksQuery(useAccount().api),
+    subscribed: useIsFocused(),
+  });
+  const endedHere = useCurrentTasks().tasks.filter((task) => !isOpen(task));
+  const byId = new Map(
+    [...endedHere, ...(itemsOf(query.data) ?? [])].map((task) => [task.id, task]),
+  );
+  return { query, tasks: [...byId.values()] };
+}
+
+export function useTask(id) {
+  const { api, cache } = useAccount();
+  const waiting = useWaitingWrites().filter(({ rowId }) => rowId === id);
+  const isUnsent = waiting.some(({ kind }) => kind === 'task.request');
+  const query = useQuery({ ...taskQuery(api, cache.client, id), enabled: !isUnsent });
+  const [task] = withUnsentWrites(query.data ? [query.data] : [], waiting);
+  return { task, query: { data: task, error: query.error, refetch: query.refetch } };
+}

@@ -1,0 +1,18 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useAccount, useWaitingWrites } from '../../../context/AccountContext.jsx';
+import { trackQuery, withUnsentPoints } from '../services/index.js';
+
+/** A ride's route so far, including what this phone has recorded and not yet sent. */
+export function useTrack(task) {
+  const waiting = useWaitingWrites();
+  const { data } = useQuery({
+    ...trackQuery(useAccount().api, task.id),
+    enabled: task.startedAt !== null,
+  });
+  const { points, distanceM } = useMemo(
+    () => withUnsentPoints(data, task.id, waiting),
+    [data, task.id, waiting],
+  );
+  return { points, distanceM: Math.max(Math.round(distanceM), task.distanceM) };
+}

@@ -1,0 +1,55 @@
+import { MINUTE_MS, millisBetween, TEXT_RULES, toInstant } from '@kissmile/core';
+import { shallow } from 'zustand/vanilla/shallow';
+import { t } from '../../../i18n/index.js';
+import { textError } from '../../../i18n/textError.js';
+
+/** Minutes from now, or 'custom' for the time in `customAt`. */
+export const TIME_CHOICES = [0, 15, 60, 'custom'];
+
+export const EMPTY_PICKUP = {
+  pickup: { label: '' },
+  destination: { label: '' },
+  time: 0,
+  customAt: null,
+  note: '',
+};
+
+// Filling in the rest of the form may take the chosen minute a little into the past.
+const GRACE_MS = 5 * MINUTE_MS;
+
+export const isPinned = (place) => place.lat !== undefined;
+
+export const toValues = ({ pickup, destination, wantedAt, note }) => ({
+  pickup,
+  destination,
+  time: 'custom',
+  customAt: wantedAt,
+  note,
+});
+
+export function toFields({ pickup, destination, time, customAt, note }, now) {
+  const trimmed = (place) => ({ ...place, label: place.label.trim() });
+  return {
+    pickup: trimmed(pickup),
+    destination: trimmed(destination),
+    wantedAt: time === 'custom' ? customAt : toInstant(now + time * MINUTE_MS),
+    note: note.trim(),
+  };
+}
+
+export const changedFields = (task, fields) =>
+  Object.fromEntries(
+    Object.entries(fields).filter(([field, value]) => !shallow(value, task[field])),
+  );
+
+export function pickupErrors({ pickup, destination, time, customAt, note }, task, now) {
+  const placeError = (place) =>
+    isPinned(place) ? textError(place.label, TEXT_RULES.label) : t('pickupForm.pinMissing');
+  const isNewTime = time === 'custom' && customAt !== task?.wantedAt;
+  return {
+    pickup: placeError(pickup),
+    destination: placeError(destination),
+    time: isNewTime && millisBetween(customAt, now) > GRACE_MS && t('pickupForm.timePassed'),
+    note: textError(note, TEXT_RULES.note),
+  };
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { useAccount } from '../context/AccountContext.jsx';
+import { useQueueing } from './useQueueing.js';
+
+/**
+ * A form whose changes are kept on the phone, as the draft called `name`, until `save(values)`
+ * has queued them. `errorsOf(values)` gives a message per field, shown from the first submit on.
+ */
+export function useForm({ name, initial, errorsOf, save, confirmation, onDone }) {
+  const { drafts } = useAccount();
+  const queue = useQueueing();
+  const draft = useStore(drafts.store, (all) => all[name]);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const [resets, setResets] = useState(0);
+  const values = { ...initial, ...draft };
+
+  function discard() {
+    drafts.set(name, null);
+    setShowsErrors(false);
+    setResets(resets + 1);
+  }
+
+  async function submit() {
+    if (Object.values(errorsOf(values)).some(Boolean)) return setShowsErrors(true);
+    if (!(await queue(() => save(values), confirmation))) return;
+    onDone?.();
+    discard();
+  }
+
+  return {
+    values,
+    errors: showsErrors ? errorsOf(values) : {},
+    isChanged: Boolean(draft),
+    /** As a `key`, this resets parts that keep state of their own. */
+    resets,
+    discard,
+    submit,
+
+    /** Takes changes, or a function from the latest values to changes. */
+    change(changes) {
+      const latest = drafts.store.getState()[name];
+      drafts.set(name, {
+        ...latest,
+        ...(typeof changes === 'function' ? changes({ ...initial, ...latest }) : changes),
+      });
+    },
+  };
+}

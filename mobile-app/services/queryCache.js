@@ -1,0 +1,74 @@
+import { SECOND_MS } from '@kissmile/core';
+import { hashKey, QueryClient } from '@tanstack/react-query';
+import { openStoredQueries } from './storedQueries.js';
+
+const RETRY_EVERY_MS = 10 * SECOND_MS;
+
+export function createQueryClient() {
+  // The phone's idea of being online is often wrong, so every call is simply tried.
+  const always = { networkMode: 'always', retry: false, gcTime: Infinity };
+  return new QueryClient({
+    defaultOptions: {
+      mutations: { ...always, gcTime: 0 },
+      queries: {
+        ...always,
+        staleTime: 30 * SECOND_MS,
+        refetchInterval: ({ state: { error } }) =>
+          Boolean(error) && !error.isFinal && RETRY_EVERY_MS,
+      },
+    },
+  });
+}
+
+/** Options for `useInfiniteQuery` over one of the server's lists. */
+export const pagedQuery = (queryKey, fetchPage) => ({
+  queryKey,
+  queryFn: ({ pageParam, client }) => fetchPage({ cursor: pageParam }, client),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+});
+
+export const itemsOf = (paged) => paged?.pages.flatMap((page) => page.items);
+
+/** The server's rows as last seen. A query's key starts with the resource that live messages name. */
+export async function openQueryCache(storage) {
+  const client = createQueryClient();
+  const stored = await openStoredQueries(storage);
+  for (const { queryKey, data, updatedAt } of stored.queries)
+    client.setQueryData(queryKey, data, { updatedAt });
+
+  const stopStoring = client.getQueryCache().subscribe(({ query, action }) => {
+    if (action?.type === 'success') stored.save(query);
+  });
+
+  function refetch(keyStart) {
+    const invalidate = (queryKey) =>
+      client.invalidateQueries({ queryKey }, { cancelRefetch: false });
+    // A fetch under way may predate the change. It is left to finish, because restarting it at
+    // every route point would starve a slow connection, and another one follows.
+    const running = client.getQueryCache().findAll({ queryKey: keyStart, fetchStatus: 'fetching' });
+    const followUps = running.map(({ promise, queryKey }) =>
+      Promise.allSettled([promise]).then(() => invalidate(queryKey)),
+    );
+    return Promise.all([invalidate(keyStart), ...followUps]);
+  }
+
+  return {
+    client,
+
+    /** Sets data that is newer than any fetch under way, and resolves once it is stored. */
+    async put(queryKey, update) {
+      await client.getQueryCache().get(hashKey(queryKey))?.cancel({ revert: true });
+      client.setQueryData(queryKey, update);
+      await stored.settled();
+    },
+
+    refresh: (resource) => refetch([resource]),
+    refreshAll: () => refetch([]),
+
+    close() {
+      stopStoring();
+      client.clear();
+    },
+  };
+}
