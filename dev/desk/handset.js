@@ -1,0 +1,73 @@
+import { createPhone } from '../phone/phone.js';
+import { fromTemplate } from './dom.js';
+import { clock } from './server.js';
+
+const SHOWN_FOR_MS = 4000;
+const clockFace = new Intl.DateTimeFormat('en-GB', { timeStyle: 'short' });
+
+function showBriefly(place, node) {
+  place.replaceChildren(node);
+  setTimeout(() => node.remove(), SHOWN_FOR_MS);
+}
+
+/** Draws a phone: the app in a frame, under a status bar, lock screen, banners and snackbars. */
+export function mountHandset(name) {
+  const phone = createPhone((localStorage[`push token of ${name}`] ??= crypto.randomUUID()));
+  const { state } = phone;
+  const element = Object.assign(fromTemplate('phone'), { ariaLabel: name });
+  const part = (selector) => element.querySelector(selector);
+  const announced = new WeakSet();
+  let runningApp = null;
+
+  /** Resolves to the app, which it launches if need be. */
+  const runApp = () =>
+    (runningApp ??= new Promise((resolve) => {
+      const frame = document.createElement('iframe');
+      Object.assign(frame, { name, title: name, src: '/phone', inert: !state.isAppInFront });
+      frame.onload = () => resolve(frame);
+      part('.handset').prepend(frame);
+    })).then(({ contentWindow }) => contentWindow.kissmile);
+
+  function killApp() {
+    phone.killApp();
+    phone.set({ isAppInFront: false });
+    part('iframe')?.remove();
+    runningApp = null;
+  }
+
+  const buttonFor = (notification) =>
+    Object.assign(fromTemplate('notification', { b: notification.title, span: notification.body }), {
+      onclick: () => phone.tap(notification),
+    });
+
+  function drawTray() {
+    part('.tray').replaceChildren(...state.tray.map(buttonFor).reverse());
+    part('.banner').replaceChildren();
+    for (const notification of state.tray) {
+      if (state.isAppInFront && !announced.has(notification))
+        showBriefly(part('.banner'), buttonFor(notification));
+      announced.add(notification);
+    }
+  }
+
+  function drawStatus() {
+    for (const time of element.querySelectorAll('time'))
+      time.textContent = clockFace.format(clock.now());
+    const signs = [state.isRecording && 'GPS', state.network === 'airplane' ? 'Airplane' : '5G'];
+    part('.signs').textContent = signs.filter(Boolean).join(' · ');
+    part('.lock-screen').hidden = state.isAppInFront;
+    part('iframe')?.toggleAttribute('inert', !state.isAppInFront);
+  }
+
+  phone.onChange(({ tray, snackbars, isAppInFront }) => {
+    if (isAppInFront) runApp();
+    if (tray) drawTray();
+    if (snackbars) showBriefly(part('.snackbar'), new Text(snackbars.at(-1)));
+    drawStatus();
+  });
+  setInterval(drawStatus, 250);
+  drawStatus();
+  document.body.append(element);
+
+  return { name, phone, controls: part('form').elements, runApp, killApp };
+}

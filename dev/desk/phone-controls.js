@@ -1,0 +1,26 @@
+import { whileDisabled } from './dom.js';
+import { fixesBetweenPins, fixesInFile, playDrive } from './drive.js';
+
+export function connectPhoneControls({ phone, controls, runApp, killApp }) {
+  const drive = (findFixes) =>
+    whileDisabled(controls.driving, async () => {
+      const report = (text) => (controls.progress.value = text);
+      try {
+        report('Setting off');
+        await playDrive(phone, await findFixes(), report);
+      } catch ({ message }) {
+        report(message);
+      }
+      controls.recording.value = '';
+    });
+
+  controls.network.onchange = ({ target }) => phone.set({ network: target.value });
+  controls.locationAccess.onchange = ({ target }) => phone.set({ locationAccess: target.value });
+  controls.allowsNotifications.onchange = ({ target }) =>
+    phone.set({ allowsNotifications: target.checked });
+  controls.drive.onclick = () => drive(() => fixesBetweenPins(phone.state.mapPins));
+  controls.recording.onchange = ({ target }) => drive(() => fixesInFile(target.files[0]));
+  controls.lock.onclick = () => phone.set({ isAppInFront: false });
+  controls.kill.onclick = killApp;
+  controls.wake.onclick = () => whileDisabled(controls.wake, () => runApp().then(phone.wakeApp));
+}

@@ -1,0 +1,70 @@
+import { createStandInNetwork } from './network.js';
+import { createStandInStorage } from './storage.js';
+
+const ROUGH_ACCURACY_M = 2000;
+
+const nothing = async () => {};
+
+/**
+ * Starts a run of the app on a pretend phone, and returns all of its device but the views.
+ * `transport` has `send`, an axios adapter, and `openSocket`.
+ */
+export function createStandInDevice(phone, { apiUrl, transport, disk, locale }) {
+  const run = phone.startApp();
+  const tell = (text) => phone.set({ snackbars: [...phone.state.snackbars, text] });
+  return {
+    apiUrl,
+    ...createStandInStorage(disk, run),
+    network: createStandInNetwork(phone, run, transport),
+    location: createLocation(phone, run),
+    notifications: createNotifications(phone, run),
+    appState: {
+      isActive: () => phone.state.isAppInFront,
+      onChange: (listener) => run.on('front', listener),
+    },
+    background: { onWake: (work) => run.on('wake', work), schedule: nothing },
+    haptics: { tap: nothing, success: nothing },
+    snackbar: { show: tell },
+    splash: { hide: nothing },
+    readLocale: () => locale,
+    openSettings: () => phone.set({ isAppInFront: false }),
+    shareText: (text) => tell(`Shared: ${text}`),
+  };
+}
+
+function createLocation({ state, set }, run) {
+  const access = async () => state.locationAccess;
+  const asPermitted = (fix) =>
+    state.locationAccess === 'precise' ? fix : { ...fix, accuracyM: ROUGH_ACCURACY_M };
+  return {
+    checkAccess: access,
+    requestAccess: access,
+    currentFix: async () => asPermitted({ accuracyM: 10, ...state.position, t: Date.now() }),
+    onFixes: (record) => run.on('fixes', (fixes) => record(fixes.map(asPermitted))),
+    startUpdates: async () => run.isAlive() && set({ isRecording: true }),
+    stopUpdates: async () => run.isAlive() && set({ isRecording: false }),
+  };
+}
+
+function createNotifications({ state, set, pushToken }, run) {
+  return {
+    isAllowed: async () => state.allowsNotifications,
+    enable: async () =>
+      state.allowsNotifications && run.emit('token', { token: pushToken, platform: 'ios' }),
+    onToken: (listener) => run.on('token', listener),
+    onPushWhileOpen: (isNew) => run.on('push', isNew),
+    show: async (notification) => run.isAlive() && set({ tray: [...state.tray, notification] }),
+    clear: async () => set({ tray: [] }),
+
+    onTap(listener) {
+      function report() {
+        const data = state.unreportedTap;
+        if (!data) return;
+        set({ unreportedTap: null });
+        listener(data);
+      }
+      report();
+      return run.on('tap', report);
+    },
+  };
+}

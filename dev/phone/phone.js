@@ -1,0 +1,83 @@
+import { TOWN_CENTRE } from '../town.js';
+import { createEmitter } from './emitter.js';
+
+/**
+ * A pretend phone: the switches, sensors and notification tray that outlive the app. The preview
+ * page and the tests work it, and `createStandInDevice` connects one run of the app to it.
+ */
+export function createPhone(pushToken) {
+  const events = createEmitter();
+  const state = {
+    /** 'online', 'airplane', or 'hanging': connected as far as the phone knows, with no answers. */
+    network: 'online',
+    locationAccess: 'precise',
+    allowsNotifications: true,
+    isAppInFront: true,
+    isRecording: false,
+    position: TOWN_CENTRE,
+    mapPins: [],
+    tray: [],
+    snackbars: [],
+    unreportedTap: null,
+  };
+  const heldPushes = [];
+  let app = null;
+
+  function set(changes) {
+    const before = { ...state };
+    Object.assign(state, changes);
+    events.emit('change', changes);
+    if ((before.network === 'airplane') !== (state.network === 'airplane'))
+      app?.emit('connection', state.network !== 'airplane');
+    if (before.network === 'online' && state.network !== 'online') app?.emit('signalLost');
+    if (before.isAppInFront !== state.isAppInFront) app?.emit('front', state.isAppInFront);
+    if (changes.network === 'online') heldPushes.splice(0).forEach(receivePush);
+  }
+
+  /** Takes a push as the relay gets it for an iPhone. */
+  async function receivePush(push) {
+    if (!push.tokens.includes(pushToken)) return;
+    if (state.network !== 'online') return void heldPushes.push(push);
+    const notification = { title: push.title, body: push.message, data: push.data.body };
+    const [shows] = app && state.isAppInFront ? await app.emit('push', notification.data) : [true];
+    if (shows) set({ tray: [...state.tray, notification] });
+  }
+
+  function killApp() {
+    const killed = app;
+    app = null;
+    killed?.emit('signalLost');
+    set({ isRecording: false });
+  }
+
+  return {
+    pushToken,
+    state,
+    set,
+    receivePush,
+    killApp,
+    onChange: (handler) => events.on('change', handler),
+    wakeApp: () => app?.emit('wake'),
+
+    startApp() {
+      killApp();
+      const run = { ...createEmitter(), isAlive: () => app === run };
+      app = run;
+      return run;
+    },
+
+    async moveThrough(fixes) {
+      set({ position: fixes.at(-1) });
+      if (state.isRecording) await app.emit('fixes', fixes);
+    },
+
+    tap(notification) {
+      set({
+        tray: state.tray.filter((other) => other !== notification),
+        unreportedTap: notification.data,
+        isAppInFront: true,
+      });
+      app?.emit('tap');
+    },
+  };
+}
