@@ -7,7 +7,9 @@ body {
   margin: 16px;
   background: #f3eff4;
   color: #241c2b;
-  font: 13px/1.4 system-ui, sans-serif;
+  font:
+    13px/1.4 system-ui,
+    sans-serif;
 }
 
 .controls,
@@ -60,7 +62,9 @@ body {
     border-radius: 8px;
     background: white;
     color: inherit;
-    font: 400 13px system-ui, sans-serif;
+    font:
+      400 13px system-ui,
+      sans-serif;
     cursor: pointer;
   }
 

@@ -36,9 +36,12 @@ export function mountHandset(name) {
   }
 
   const buttonFor = (notification) =>
-    Object.assign(fromTemplate('notification', { b: notification.title, span: notification.body }), {
-      onclick: () => phone.tap(notification),
-    });
+    Object.assign(
+      fromTemplate('notification', { b: notification.title, span: notification.body }),
+      {
+        onclick: () => phone.tap(notification),
+      },
+    );
 
   function drawTray() {
     part('.tray').replaceChildren(...state.tray.map(buttonFor).reverse());

@@ -74,14 +74,18 @@
           </label>
           <fieldset>
             <legend>Phone</legend>
-            <label><input type="checkbox" name="allowsNotifications" checked /> Notifications</label>
+            <label
+              ><input type="checkbox" name="allowsNotifications" checked /> Notifications</label
+            >
             <label><input type="checkbox" name="dark" /> Dark mode</label>
             <label><input type="checkbox" name="small" /> Small screen</label>
           </fieldset>
           <fieldset name="driving">
             <legend>Drive</legend>
             <button type="button" name="drive">Between the pins</button>
-            <label class="file">From a file<input type="file" name="recording" accept=".json" /></label>
+            <label class="file"
+              >From a file<input type="file" name="recording" accept=".json"
+            /></label>
             <output name="progress" aria-label="Drive progress"></output>
           </fieldset>
           <fieldset>

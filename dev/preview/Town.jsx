@@ -2,7 +2,13 @@ import { useId } from 'react';
 import { BLOCK, TOWN_CENTRE } from '../town.js';
 
 const COLORS = {
-  light: { ground: '#EFECE8', street: '#FFFFFF', main: '#FCE7B2', park: '#CFE8CC', lake: '#BBDDF2' },
+  light: {
+    ground: '#EFECE8',
+    street: '#FFFFFF',
+    main: '#FCE7B2',
+    park: '#CFE8CC',
+    lake: '#BBDDF2',
+  },
   dark: { ground: '#22202A', street: '#34313F', main: '#4A4452', park: '#22382D', lake: '#1D3147' },
 };
 const BLOCKS_PER_TILE = 16;

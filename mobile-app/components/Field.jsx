@@ -25,9 +25,10 @@ export function Field({ label, error, hint, children }) {
 }
 
 /** The rounded frame that text and date fields share. */
-export function FieldFrame({ icon: Icon, isActive, isInvalid, children }) {
+export function FieldFrame({ icon: Icon, iconTone = 'neutral', isActive, isInvalid, children }) {
   const { colors, tones } = useTheme();
-  const highlight = (isInvalid && tones.danger.ink) || (isActive && tones.accent.ink);
+  // Focus is not drawn in the accent, because rose would pass for an error.
+  const highlight = (isInvalid && tones.danger.ink) || (isActive && colors.text);
   return (
     <Row
       gap={0}
@@ -38,7 +39,7 @@ export function FieldFrame({ icon: Icon, isActive, isInvalid, children }) {
     >
       {Icon && (
         <View style={styles.icon}>
-          <Icon size={20} strokeWidth={1.8} color={highlight || colors.soft} />
+          <Icon size={20} strokeWidth={1.8} color={tones[iconTone].ink} />
         </View>
       )}
       {children}

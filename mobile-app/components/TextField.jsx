@@ -10,6 +10,7 @@ export function TextField({
   error,
   hint,
   icon,
+  iconTone,
   isCode,
   isMarked,
   onFocus,
@@ -20,7 +21,12 @@ export function TextField({
   const [hasFocus, setHasFocus] = useState(false);
   return (
     <Field label={label} error={error} hint={hint}>
-      <FieldFrame icon={icon} isActive={hasFocus || isMarked} isInvalid={Boolean(error)}>
+      <FieldFrame
+        icon={icon}
+        iconTone={iconTone}
+        isActive={hasFocus || isMarked}
+        isInvalid={Boolean(error)}
+      >
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.soft}

@@ -8,6 +8,7 @@ export { CheckRow } from './CheckRow.jsx';
 export { Choices } from './Choices.jsx';
 export { ConfirmSheet } from './ConfirmSheet.jsx';
 export { DateField } from './DateField.jsx';
+export { DoubleTapGuard } from './DoubleTapGuard.jsx';
 export { EmptyState } from './EmptyState.jsx';
 export { IconBubble } from './IconBubble.jsx';
 export { IconButton } from './IconButton.jsx';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,32 +20,39 @@ export function FloatingBar({ current }) {
   const link = (name) => <BarLink name={name} isCurrent={name === current} />;
 
   return (
-    <View
-      style={[
-        styles.pill,
-        {
-          bottom: Math.max(insets.bottom, GUTTER),
-          boxShadow: shadows.floating,
-          borderColor: colors.border,
-        },
-      ]}
-    >
-      <BlurView tint={isDark ? 'dark' : 'light'} style={styles.blur} />
-      <Row gap={0} style={[styles.links, { backgroundColor: colors.frosted }]}>
-        {link('Home')}
-        {link('History')}
-        <Touchable
-          aria-label={t('navigation.add')}
-          onPress={() => setIsAdding(true)}
-          style={[styles.add, { backgroundColor: colors.accent }]}
-        >
-          <Plus size={24} color={colors.onAccent} />
-        </Touchable>
-        {link('Activity')}
-        {link('Profile')}
-      </Row>
-      {isAdding && <AddSheet onClose={() => setIsAdding(false)} />}
-    </View>
+    <>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.55]}
+        style={styles.fade}
+      />
+      <View
+        style={[
+          styles.pill,
+          {
+            bottom: Math.max(insets.bottom, GUTTER),
+            boxShadow: shadows.floating,
+            borderColor: colors.border,
+          },
+        ]}
+      >
+        <BlurView tint={isDark ? 'dark' : 'light'} style={styles.blur} />
+        <Row gap={0} style={[styles.links, { backgroundColor: colors.frosted }]}>
+          {link('Home')}
+          {link('History')}
+          <Touchable
+            aria-label={t('navigation.add')}
+            onPress={() => setIsAdding(true)}
+            style={[styles.add, { backgroundColor: colors.accent }]}
+          >
+            <Plus size={24} color={colors.onAccent} />
+          </Touchable>
+          {link('Activity')}
+          {link('Profile')}
+        </Row>
+        {isAdding && <AddSheet onClose={() => setIsAdding(false)} />}
+      </View>
+    </>
   );
 }
 
@@ -74,6 +82,7 @@ function BarLink({ name, isCurrent }) {
 }
 
 const styles = StyleSheet.create({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 96, pointerEvents: 'none' },
   pill: {
     position: 'absolute',
     left: spacing.md,

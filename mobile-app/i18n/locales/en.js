@@ -32,7 +32,7 @@ export const en = {
   },
   sync: {
     unreachable: 'Kissmile cannot be reached. Check your connection and try again.',
-    offline: 'You’re offline. This is what your phone last saw.',
+    offline: 'You’re offline. This may be out of date.',
     offlineTitle: 'You’re offline',
     offlineBody: 'This will load by itself when you’re back online.',
     failedTitle: 'This could not be loaded',
@@ -60,7 +60,7 @@ export const en = {
   },
   signIn: {
     title: 'Welcome',
-    intro: 'We’ll send you a code. No password needed.',
+    intro: 'No password. We’ll send you a code.',
     expired: 'Please sign in again. Anything unsent is waiting for you.',
     channel: 'Sign in with',
     email: { tab: 'E-mail', label: 'E-mail address', placeholder: 'you@example.com' },
@@ -102,7 +102,7 @@ export const en = {
   },
   pairing: {
     title: 'Pair with your partner',
-    intro: 'One of you shares a code, the other enters it.',
+    intro: 'Share your code, or enter theirs.',
     myCode: 'Your invite code',
     validUntil: 'Expires: {{when}}',
     share: 'Share my code',
@@ -229,7 +229,7 @@ export const en = {
   rewards: {
     earnedByMe: 'You earned',
     earnedByPartner: '{{name}} earned',
-    pending: 'Your kiss coins are counted as soon as this is sent.',
+    pending: 'Your kiss coins come once this is sent.',
     base: 'Pick-up',
     distance_one: '{{count}} full kilometre',
     distance_other: '{{count, number}} full kilometres',

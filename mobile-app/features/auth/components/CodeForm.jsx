@@ -17,8 +17,9 @@ export function CodeForm({ address, onBack }) {
   const showFailure = { onError: ({ message }) => setError(message) };
 
   function submit(typed) {
+    const isBeingChecked = verifying.isPending && verifying.variables === readCode(typed);
     if (!isComplete(typed)) setError(t('signIn.codeIncomplete'));
-    else if (!verifying.isPending) verifying.mutate(readCode(typed), showFailure);
+    else if (!isBeingChecked) verifying.mutate(readCode(typed), showFailure);
   }
 
   function change(typed) {

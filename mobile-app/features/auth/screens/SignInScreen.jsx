@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card, Logo, Text } from '../../../components/index.js';
 import { radii, spacing } from '../../../constants/theme.js';
@@ -15,6 +15,7 @@ export function SignInScreen() {
   const { colors } = useTheme();
   const { region } = useLocale();
   const insets = useSafeAreaInsets();
+  const logoSize = useWindowDimensions().height < 640 ? 56 : 112;
   const [typed, setTyped] = useState({ channel: 'email', email: '', phone: '' });
   const [sentTo, setSentTo] = useState(null);
   const address = { [typed.channel]: typed[typed.channel].trim(), region };
@@ -27,7 +28,7 @@ export function SignInScreen() {
           contentContainerStyle={[styles.page, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           <View style={styles.brand}>
-            <Logo size={112} color={colors.onAccent} ground={colors.accent} />
+            <Logo size={logoSize} color={colors.onAccent} ground={colors.accent} />
             <Text variant="display" tone="onAccent">
               {t('common.appName')}
             </Text>
@@ -55,7 +56,7 @@ export function SignInScreen() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  page: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, padding: spacing.md },
+  page: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.md },
   brand: { alignItems: 'center', gap: spacing.xs },
   card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.xl, borderWidth: 0 },
 });

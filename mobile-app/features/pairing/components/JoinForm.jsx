@@ -30,6 +30,7 @@ export function JoinForm() {
       <TextField
         isCode
         label={t('pairing.theirCode')}
+        placeholder={'·'.repeat(CODE_LENGTH)}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -57,6 +57,7 @@ export function PlacesPicker({ form: { values, errors, change } }) {
         <TextField
           key={end}
           icon={PLACE_LOOKS[end].icon}
+          iconTone={PLACE_LOOKS[end].tone}
           label={t(`pickupForm.${end}.label`)}
           placeholder={t(`pickupForm.${end}.placeholder`)}
           hint={

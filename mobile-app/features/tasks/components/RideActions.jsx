@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Row } from '../../../components/index.js';
+import { Button, DoubleTapGuard, Row } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
 import { useMe } from '../../profile/index.js';
 import { useTakeStep } from '../hooks/useTakeStep.js';
@@ -31,7 +31,7 @@ export function RideActions({ task }) {
   }
 
   return (
-    <>
+    <DoubleTapGuard stage={task.state} style={styles.actions}>
       {can('arrive') && <Button icon={Flag} {...stepButton('arrive')} />}
       <Row wraps gap={spacing.sm}>
         <Button
@@ -64,11 +64,12 @@ export function RideActions({ task }) {
           onClose={onClose}
         />
       )}
-    </>
+    </DoubleTapGuard>
   );
 }
 
 const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
   minor: { flexGrow: 1 },
   major: { flexGrow: 4 },
 });

@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const DOUBLE_TAP_MS = 600;
+
+/** Takes no taps just after `stage` changes, when a new button may lie under the finger. */
+export function DoubleTapGuard({ stage, style, children }) {
+  const [settledStage, setSettledStage] = useState(stage);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledStage(stage), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [stage]);
+  return (
+    <View style={style}>
+      {children}
+      {stage !== settledStage && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
