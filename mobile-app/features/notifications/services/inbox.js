@@ -17,10 +17,11 @@ export async function openInbox({ device, storage, api, cache, outbox, pushGatew
   let unregisteredToken = null;
   let isClosed = false;
 
-  /** True for the first caller only, who then shows it. */
-  async function claim(id) {
+  /** True for the first caller only. Stored after `present`, so that a crash cannot swallow it. */
+  async function claim(id, present) {
     if (shownIds.includes(id)) return false;
     shownIds = [...shownIds, id].slice(-IDS_REMEMBERED);
+    await present?.();
     await storage.write(KEY, shownIds);
     return true;
   }
@@ -31,22 +32,14 @@ export async function openInbox({ device, storage, api, cache, outbox, pushGatew
       return;
     const me = cache.client.getQueryData(ME_KEY);
     for (const { id, kind, taskId } of notifications) {
-      if (!(await claim(id))) continue;
-      const text = newsText(kind, nameOf(me?.partner, me?.couple));
-      if (isAllowed)
-        await device.notifications.show({
-          title: t('common.appName'),
-          body: text,
-          data: { id, kind, taskId },
-        });
-      else device.snackbar.show(text);
+      const body = newsText(kind, nameOf(me?.partner, me?.couple));
+      const banner = { title: t('common.appName'), body, data: { id, kind, taskId } };
+      await claim(id, () =>
+        isAllowed ? device.notifications.show(banner) : device.snackbar.show(body),
+      );
     }
-    await outbox.add(
-      markWrite(
-        notifications.map(({ id }) => id),
-        'delivered',
-      ),
-    );
+    const ids = notifications.map(({ id }) => id);
+    await outbox.add(markWrite(ids, 'delivered'));
   }
 
   async function registerToken() {
