@@ -66,6 +66,15 @@ export function createMemoryStore() {
       void (poller = setInterval(() => runDueJobs(handlers, log), POLL_MS)),
     createLimiter: (options) => new RateLimiterMemory(options),
     close: async () => clearInterval(poller),
-    empty: () => contents.forEach(([, rows]) => rows.clear()),
+
+    /** Returns a function that puts every table back as it is now. */
+    checkpoint() {
+      const copies = contents.map(([, rows]) => [rows, new Map(rows)]);
+      return () =>
+        copies.forEach(([rows, copy]) => {
+          rows.clear();
+          copy.forEach((row, key) => rows.set(key, row));
+        });
+    },
   };
 }

@@ -53,3 +53,6 @@ export const coinAmounts = async (person) =>
 
 export const notificationKinds = async (person) =>
   (await person.get('/notifications?limit=200')).items.map(({ kind }) => kind).reverse();
+
+export const storedPointCount = async (person, task) =>
+  (await person.get(`/routes/${task.id}/points?limit=1`)).pointCount;

@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { eventually } from '../support/eventually.js';
+import { phoneOf } from '../support/headless-phone.js';
+import { PICKUP } from '../support/rides.js';
+import { newCouple, stackForSuite } from '../support/stack.js';
+
+const ASKS = 'Ana asks for a pick-up';
+
+describe('a notification shows once', () => {
+  const stack = stackForSuite({ inMemory: true });
+
+  async function bensPhone(t) {
+    const { ana, ben } = await newCouple(stack);
+    const phone = await phoneOf(t, stack, ben);
+    stack.catchers.events.on('push', phone.receivePush);
+    return { ben, phone, ask: () => ana.post('/tasks', PICKUP) };
+  }
+
+  async function assertOnlyBanner(phone, text) {
+    await eventually(() => assert.match(phone.banners().join(), text));
+    phone.set({ isAppInFront: true });
+    await phone.launch();
+    await phone.account().sync();
+    assert.equal(phone.banners().length, 1);
+  }
+
+  it('in an open app, even if a push follows', async (t) => {
+    const { phone, ask } = await bensPhone(t);
+    await ask();
+    await assertOnlyBanner(phone, new RegExp(ASKS));
+    const { data } = phone.state.tray[0];
+    await phone.receivePush({ tokens: [phone.pushToken], data: { body: data } });
+    assert.deepEqual(phone.banners(), [ASKS]);
+  });
+
+  it('after being offline', async (t) => {
+    const { phone, ask } = await bensPhone(t);
+    phone.set({ network: 'airplane' });
+    await ask();
+    assert.deepEqual(phone.banners(), []);
+    phone.set({ network: 'online' });
+    await assertOnlyBanner(phone, new RegExp(ASKS));
+  });
+
+  it('by push to a closed app, and leads to its task', async (t) => {
+    const { ben, phone, ask } = await bensPhone(t);
+    await phone.app().device.notifications.enable();
+    await phone.account().sync();
+    phone.killApp();
+    const task = await ask();
+    await eventually(async () => assert.ok((await ben.get('/notifications')).items[0].deliveredAt));
+
+    await assertOnlyBanner(phone, /request/);
+    assert.equal(await phone.account().inbox.taskIdOf(phone.state.tray[0].data), task.id);
+  });
+
+  it('by the background task where no push comes, with its task ready offline', async (t) => {
+    const { phone, ask } = await bensPhone(t);
+    phone.killApp();
+    const task = await ask();
+    phone.set({ isAppInFront: false });
+    await phone.launch();
+    await phone.wakeApp();
+    assert.deepEqual(phone.banners(), [ASKS]);
+
+    phone.set({ network: 'airplane' });
+    await assertOnlyBanner(phone, new RegExp(ASKS));
+    assert.deepEqual(phone.tasks(), [task]);
+  });
+
+  it('as a snackbar where notifications are not allowed', async (t) => {
+    const { phone, ask } = await bensPhone(t);
+    phone.set({ allowsNotifications: false });
+    await ask();
+    await phone.account().sync();
+    assert.deepEqual([phone.state.snackbars, phone.banners()], [[ASKS], []]);
+  });
+});
