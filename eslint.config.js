@@ -45,6 +45,7 @@ export default [
   {
     rules: {
       'prefer-const': 'error',
+      'import/no-extraneous-dependencies': 'error',
       'import/no-named-as-default-member': 'off',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
@@ -56,8 +57,19 @@ export default [
     rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   {
+    files: ['{core,backend,mobile-app}/**/*.{js,jsx}'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [{ regex: '^@kissmile/(?!core$)' }] }],
+    },
+  },
+  {
     files: ['{core,mobile-app}/**/*.{js,jsx}'],
     rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES], 'no-console': 'error' },
+  },
+  {
+    // Tests use the very copies of the libraries that the app does.
+    files: ['test/**'],
+    rules: { 'import/no-extraneous-dependencies': ['error', { packageDir: ['.', 'mobile-app'] }] },
   },
   {
     files: ['test/{components,device}/**'],

@@ -68,6 +68,7 @@ export function mountHandset(name) {
     if (snackbars) showBriefly(part('.snackbar'), new Text(snackbars.at(-1)));
     drawStatus();
   });
+  part('.app-icon').onclick = () => phone.set({ isAppInFront: true });
   setInterval(drawStatus, 250);
   drawStatus();
   document.body.append(element);

@@ -32,6 +32,7 @@ export function Screen({
     >
       {header}
       <Scroller
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.body,

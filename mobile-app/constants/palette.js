@@ -55,7 +55,7 @@ export function createPalette(themeColor, isDark) {
     return {
       tint,
       edge: blend(surface, hue, isDark ? 0.3 : 0.2),
-      ink: readableOn(tint, isDark ? blend(hue, WHITE, 0.3) : hue),
+      ink: readableOn(surface, readableOn(tint, isDark ? blend(hue, WHITE, 0.3) : hue)),
     };
   }
   const glow = (alpha) =>

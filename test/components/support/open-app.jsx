@@ -1,0 +1,82 @@
+import { newPickup } from '@kissmile/core';
+import { App } from '@kissmile/mobile-app/app/App.jsx';
+import { createKissmile } from '@kissmile/mobile-app/app/createKissmile.js';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createStandInDevice } from '../../../dev/phone/device.js';
+import { createPhone } from '../../../dev/phone/phone.js';
+import { SafeAreaProvider } from '../../../dev/preview/SafeAreaProvider.jsx';
+import { createRecordingPushGateway } from '../../../dev/recording-push-gateway.js';
+import { PICKUP } from '../../support/rides.js';
+
+const NOON = '2027-03-10T12:00:00.000Z';
+const LOCALE = { languageTag: 'en-GB', region: 'GB', timeZone: 'UTC', uses24hourClock: true };
+const ME = {
+  user: {
+    id: 'ben',
+    nickname: 'Ben',
+    gender: 'male',
+    coinBalance: 1234,
+    timeZone: 'UTC',
+    locale: 'en-GB',
+  },
+  partner: { id: 'ana', nickname: 'Ana', coinBalance: 1 },
+  couple: { id: 'us', pairedAt: '2027-03-01T09:00:00.000Z', petNames: {}, carEmoji: {} },
+};
+
+export const anasRide = (changes) =>
+  newPickup({
+    ...PICKUP,
+    id: 'ride',
+    coupleId: 'us',
+    requesterId: 'ana',
+    helperId: 'ben',
+    createdAt: NOON,
+    seenAt: NOON,
+    ...changes,
+  });
+
+export const settle = (action) =>
+  act(async () => {
+    await action?.();
+    await jest.advanceTimersByTimeAsync(1000);
+  });
+
+export async function tap(name, role = 'button') {
+  await settle(() => fireEvent.press(screen.getByRole(role, { name })));
+  await settle();
+}
+
+/** Renders Ben's app with the phone's own components. Reads are answered, and writes stay queued. */
+export async function openApp({ tasks = [], tasksAnswer } = {}) {
+  jest.useFakeTimers({ now: Date.parse(NOON) });
+  async function send({ method, url, params }) {
+    if (url === '/me' || url === '/auth/verify')
+      return { status: 200, data: { token: 't', ...ME } };
+    if (method !== 'get') return new Promise(() => {});
+    if (url === '/tasks' && tasksAnswer) return tasksAnswer();
+    const items = params?.status === 'open' ? tasks : [];
+    const task = tasks.find(({ id }) => url === `/tasks/${id}`);
+    return { status: 200, data: task ?? { items, nextCursor: null } };
+  }
+
+  const phone = createPhone('push-token');
+  const gateway = createRecordingPushGateway();
+  const device = createStandInDevice(phone, {
+    apiUrl: 'https://kissmile.test',
+    disk: new Map(),
+    locale: LOCALE,
+    transport: { send, openSocket: () => null },
+  });
+  const kissmile = createKissmile(
+    { ...device, SafeAreaProvider, MapView: () => null },
+    () => gateway,
+  );
+  await kissmile.signIn({}, '');
+  render(<App kissmile={kissmile} />);
+  await settle();
+  await settle();
+
+  const { outbox } = kissmile.session.getState().account;
+  const queued = () => outbox.store.getState().waiting.map(({ request }) => request.data);
+  return { phone, gateway, queued };
+}

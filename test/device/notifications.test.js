@@ -1,0 +1,45 @@
+import { notifications } from '@kissmile/mobile-app/device/notifications.js';
+import * as Notifications from 'expo-notifications';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const arriving = (trigger) => ({ request: { trigger, content: { data: { id: 'news' } } } });
+
+test('makes the channel, then asks, and does not wait for a token', async () => {
+  const order = [];
+  const noting = (step, answer) => () => order.push(step) && answer;
+  Notifications.setNotificationChannelAsync.mockImplementation(noting('channel'));
+  Notifications.requestPermissionsAsync.mockImplementation(noting('ask', { granted: true }));
+  Notifications.getDevicePushTokenAsync.mockImplementation(noting('token', new Promise(() => {})));
+  await notifications.enable('Your partner');
+  expect(order).toEqual(['channel', 'ask', 'token']);
+});
+
+test('an open app shows its own notifications, and a push only if it is new', async () => {
+  notifications.onPushWhileOpen(async ({ id }) => id !== 'news');
+  const [[{ handleNotification }]] = Notifications.setNotificationHandler.mock.calls;
+  const showing = (shows) => ({
+    shouldShowBanner: shows,
+    shouldShowList: shows,
+    shouldPlaySound: shows,
+  });
+  expect(await handleNotification(arriving(null))).toMatchObject(showing(true));
+  expect(await handleNotification(arriving({ type: 'push' }))).toMatchObject(showing(false));
+});
+
+test('reports the tap that launched the app, and clears it', () => {
+  Notifications.getLastNotificationResponse.mockReturnValue({ notification: arriving(null) });
+  const listener = jest.fn();
+  notifications.onTap(listener);
+  expect(listener.mock.calls).toEqual([[{ id: 'news' }]]);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});

@@ -1,0 +1,64 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from './support/fixtures.js';
+import {
+  askForCode,
+  codeSentTo,
+  enterInviteCode,
+  fillPickup,
+  fillProfile,
+  inviteCodeOf,
+  signUp,
+} from './support/journeys.js';
+
+// A colour measured while it fades in is not the one that people read.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+for (const scheme of ['light', 'dark']) {
+  test(`every screen meets WCAG AA in ${scheme} mode`, async ({ page, ana, ben }) => {
+    async function checkBothPhones(anaSees, benSees) {
+      await ana.sees(anaSees);
+      await ben.sees(benSees);
+      await expect(async () => {
+        const { violations } = await new AxeBuilder({ page })
+          .include('iframe')
+          .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+          .analyze();
+        expect(
+          violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+        ).toEqual([]);
+      }).toPass({ timeout: 30_000 });
+    }
+    if (scheme === 'dark') for (const phone of [ana, ben]) await phone.switchOn('Dark mode');
+
+    const email = await askForCode(ana);
+    await checkBothPhones('Enter your code', 'Welcome');
+    await ana.type('Sign-in code', await codeSentTo(page, email));
+    await ana.tap('Continue');
+    await signUp(page, ben, 'Ben');
+    await checkBothPhones('Please fill this in.', 'Your invite code');
+
+    await fillProfile(ana, 'Ana');
+    await enterInviteCode(ana, await inviteCodeOf(ben));
+    await fillPickup(ana);
+    await checkBothPhones('New pick-up', 'Open tasks');
+
+    await ana.tap('Ask Ben');
+    await ben.tap(/^Pick up Ana/);
+    await ben.tap('Accept');
+    await ben.tap('Start');
+    await checkBothPhones('Accepted', 'Ready to go?');
+
+    await ben.tap('Start the ride');
+    await ana.tap('Activity', 'link');
+    await checkBothPhones('Ben has set off', 'You’re on the way');
+
+    await ben.tap('Complete');
+    await ana.tap('History', 'link');
+    await checkBothPhones('+10', '10 kiss coins');
+
+    await ana.tap('Profile', 'link');
+    await ben.tap('Back');
+    await ben.tap('Open menu');
+    await checkBothPhones('Save changes', 'Together');
+  });
+}

@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+
+export async function codeSentTo(page, address) {
+  const message = page.getByRole('listitem').filter({ hasText: address }).first();
+  return /\b\d{6}\b/.exec(await message.locator('span').innerText())[0];
+}
+
+export async function askForCode(phone) {
+  const email = `${randomUUID().slice(0, 8)}@example.com`;
+  await phone.type('E-mail address', email);
+  await phone.tap('Send my code');
+  return email;
+}
+
+export async function fillProfile(phone, nickname) {
+  await phone.type('Nickname', nickname);
+  await phone.tap('Other', 'radio');
+  await phone.tap('Continue');
+}
+
+export async function signUp(page, phone, nickname) {
+  await phone.type('Sign-in code', await codeSentTo(page, await askForCode(phone)));
+  await fillProfile(phone, nickname);
+}
+
+export const inviteCodeOf = (phone) => phone.text(/^[A-Z\d]{6}$/).innerText();
+
+export async function enterInviteCode(phone, code) {
+  await phone.type('Or enter your partner’s code', code);
+  await phone.tap('Pair us up');
+}
+
+export async function fillPickup(phone, note = 'By the clock') {
+  const map = phone.find('img', 'Map. Tap to place a pin.');
+  await phone.tap('Pick-up');
+  await map.click({ position: { x: 120, y: 90 } });
+  await map.click({ position: { x: 190, y: 140 } });
+  await phone.type('Pick-up point', 'Station');
+  await phone.type('Destination', 'Our flat');
+  await phone.type('Note (optional)', note);
+}
+
+/** Ana asks, and both end on the ride's screen. */
+export async function askForRide({ ana, ben }, note) {
+  await fillPickup(ana, note);
+  await ana.tap('Ask Ben');
+  await ana.tap(/^Your pick-up/);
+  await ben.tap(/^Pick up Ana/);
+}
+
+export async function acceptAndStart(phone, { isRain } = {}) {
+  await phone.tap('Accept');
+  await phone.tap('Start');
+  if (isRain) await phone.tap(/It’s raining/, 'checkbox');
+  await phone.tap('Start the ride');
+}

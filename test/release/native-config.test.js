@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { before, describe, it } from 'node:test';
+import { runExpo } from '../../dev/server/expo.js';
+
+const SETTINGS = {
+  EXPO_NO_DOTENV: '1',
+  KISSMILE_API_URL: ' https://kissmile.example/ ',
+  GOOGLE_MAPS_ANDROID_KEY: 'android-key',
+};
+
+const introspect = (env) =>
+  runExpo('mobile-app', ['config', '--type', 'introspect', '--json'], { env });
+
+describe('the native config', () => {
+  let config;
+  before(async () => {
+    config = JSON.parse((await introspect(SETTINGS)).stdout);
+  });
+
+  it("carries the server's address", () => {
+    assert.equal(config.extra.apiUrl, 'https://kissmile.example');
+  });
+
+  it('asks iOS for location while in use and nothing else, and keeps to HTTPS', () => {
+    const { infoPlist } = config._internal.modResults.ios;
+    assert.deepEqual(
+      Object.keys(infoPlist).filter((key) => /(?<!LocalNetwork)UsageDescription$/.test(key)),
+      ['NSLocationWhenInUseUsageDescription'],
+    );
+    assert.match(infoPlist.NSLocationWhenInUseUsageDescription, /^Kissmile /);
+    assert.ok(infoPlist.UIBackgroundModes.includes('location'));
+    assert.equal(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
+  });
+
+  it('gives Android the map key and a location service, with no backup or spare permission', () => {
+    const { manifest } = config._internal.modResults.android;
+    const [application] = manifest.manifest.application;
+    const permissions = manifest.manifest['uses-permission']
+      .filter(({ $ }) => $['tools:node'] !== 'remove')
+      .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
+    assert.deepEqual(permissions.sort(), [
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_LOCATION',
+      'INTERNET',
+      'VIBRATE',
+    ]);
+    assert.equal(application.$['android:allowBackup'], 'false');
+    assert.ok(application['meta-data'].some(({ $ }) => $['android:value'] === 'android-key'));
+  });
+
+  it('stops with a plain sentence when the map key is missing', async () => {
+    await assert.rejects(
+      introspect({ ...SETTINGS, GOOGLE_MAPS_ANDROID_KEY: '' }),
+      /Set GOOGLE_MAPS_ANDROID_KEY to a Google Maps key/,
+    );
+  });
+});
