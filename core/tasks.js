@@ -8,6 +8,7 @@ const STEPS = {
   edit: { by: 'requesterId', from: ['requested'] },
   accept: { by: 'helperId', from: ['requested'] },
   start: { by: 'helperId', from: ['accepted'] },
+  record: { by: 'helperId', from: ['in_progress'] },
   arrive: { by: 'helperId', from: ['in_progress'] },
   complete: { by: 'helperId', from: UNDERWAY_STATES },
   decline: { by: 'helperId', from: OPEN_STATES },
@@ -37,6 +38,7 @@ export function newPickup(request) {
     durationS: 0,
     pointCount: 0,
     nextSeq: 0,
+    recorderId: null,
     isNight: false,
     isRain: false,
     coins: 0,
@@ -66,7 +68,9 @@ export function stepTime(task, tappedAt, now) {
 /** The fields that an allowed step changes. The night bonus and coins are the server's to add. */
 export function stepChanges(task, step, now) {
   const at = stepTime(task, step.at, now);
-  const seenAt = task.seenAt ?? at;
+  // Answering an older version is no sign of having seen the edit that came after it.
+  const seenAt = task.seenAt ?? (step.version < task.version ? null : at);
+  const recorderId = step.recorderId ?? null;
   const calledOff = { state: 'cancelled', endedAt: at, cancelReason: step.reason ?? '' };
   switch (step.action) {
     case 'edit': {
@@ -76,7 +80,9 @@ export function stepChanges(task, step, now) {
     case 'accept':
       return { state: 'accepted', acceptedAt: at, seenAt };
     case 'start':
-      return { state: 'in_progress', startedAt: at, isRain: step.isRain ?? false };
+      return { state: 'in_progress', startedAt: at, isRain: step.isRain ?? false, recorderId };
+    case 'record':
+      return { recorderId };
     case 'arrive':
       return { state: 'arrived', arrivedAt: at };
     case 'complete': {

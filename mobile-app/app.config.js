@@ -51,7 +51,7 @@ export default function appConfig() {
     },
     plugins: [
       'expo-background-task',
-      'expo-localization',
+      ['expo-localization', { supportsRTL: false }],
       '@react-native-community/datetimepicker',
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-notifications', { icon: './assets/notification-icon.png', color: ROSE }],
@@ -64,9 +64,11 @@ export default function appConfig() {
         'expo-location',
         {
           locationWhenInUsePermission: LOCATION_REASON,
-          locationAlwaysAndWhenInUsePermission: false,
+          // Never asked for, but the App Store refuses a build that links them with no reason.
+          locationAlwaysAndWhenInUsePermission: LOCATION_REASON,
+          motionUsagePermission:
+            'Kissmile records rides by location alone and reads no motion data.',
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
           isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,
         },

@@ -25,6 +25,7 @@ CREATE TABLE tasks (
   duration_s integer NOT NULL CHECK (duration_s >= 0),
   point_count integer NOT NULL,
   next_seq integer NOT NULL,
+  recorder_id uuid,
   is_night boolean NOT NULL,
   is_rain boolean NOT NULL,
   coins integer NOT NULL,

@@ -12,6 +12,7 @@ const nothing = async () => {};
 export function createStandInDevice(phone, { apiUrl, transport, disk, locale }) {
   const run = phone.startApp();
   const tell = (text) => phone.set({ snackbars: [...phone.state.snackbars, text] });
+  const leaveApp = () => phone.set({ isAppInFront: false });
   return {
     apiUrl,
     ...createStandInStorage(disk, run),
@@ -27,8 +28,12 @@ export function createStandInDevice(phone, { apiUrl, transport, disk, locale }) 
     snackbar: { show: tell },
     splash: { hide: nothing },
     readLocale: () => locale,
-    openSettings: () => phone.set({ isAppInFront: false }),
-    shareText: (text) => tell(`Shared: ${text}`),
+    system: {
+      shareText: (text) => tell(`Shared: ${text}`),
+      openSettings: leaveApp,
+      openLocationSwitch: leaveApp,
+      onBackButton: (listener) => run.on('back', listener),
+    },
   };
 }
 
@@ -49,8 +54,8 @@ function createLocation({ state, set }, run) {
 function createNotifications({ state, set, pushToken }, run) {
   return {
     isAllowed: async () => state.allowsNotifications,
-    enable: async () =>
-      state.allowsNotifications && run.emit('token', { token: pushToken, platform: 'ios' }),
+    askPermission: nothing,
+    requestToken: () => run.emit('token', { token: pushToken, platform: 'ios' }),
     onToken: (listener) => run.on('token', listener),
     onPushWhileOpen: (isNew) => run.on('push', isNew),
     show: async (notification) => run.isAlive() && set({ tray: [...state.tray, notification] }),

@@ -40,7 +40,8 @@ export function createPhone(pushToken) {
     if (state.network !== 'online') return void heldPushes.push(push);
     const notification = { title: push.title, body: push.message, data: push.data.body };
     const [shows] = app && state.isAppInFront ? await app.emit('push', notification.data) : [true];
-    if (shows) set({ tray: [...state.tray, notification] });
+    const kept = state.tray.filter(({ data }) => data.id !== push.collapse_id);
+    if (shows) set({ tray: [...kept, notification] });
   }
 
   function killApp() {

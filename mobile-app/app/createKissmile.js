@@ -77,7 +77,7 @@ export function createKissmile(device, pushGatewayFor = createPushGateway) {
   device.background.onWake(async () => (await start())?.syncInBackground());
   device.notifications.onPushWhileOpen(async ({ id }) => (await start())?.inbox.claim(id) ?? false);
   device.location.onFixes(async (fixes) => {
-    await (await start())?.recorder.addFixes(fixes);
+    await (await start())?.handleFixes(fixes);
     if (session.getState().status === 'signedOut') await device.location.stopUpdates();
   });
 

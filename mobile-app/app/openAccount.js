@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@kissmile/core';
+import pTimeout from 'p-timeout';
 import { notificationOutcomes, openInbox } from '../features/notifications/services/index.js';
 import { profileOutcomes } from '../features/profile/services/index.js';
 import {
@@ -13,6 +15,10 @@ import { openQueryCache } from '../services/queryCache.js';
 
 /** For each kind of write, how the server's answer goes into the cache. */
 const OUTCOMES = { ...notificationOutcomes, ...profileOutcomes, ...taskOutcomes };
+
+const NEWS_WHILE_DRIVING_MS = 30 * SECOND_MS;
+// Android stops timers once a location task returns, and rations how long such tasks may run.
+const UPLOAD_WAIT_MS = 3 * SECOND_MS;
 
 /** Everything that runs for one signed-in person. It needs no screen, as background tasks have none. */
 export async function openAccount({
@@ -44,11 +50,22 @@ export async function openAccount({
     outbox,
   });
 
-  const sync = () => Promise.all([outbox.retryNow(), cache.refreshAll(), inbox.catchUp()]);
+  const fetchChanges = () => Promise.all([cache.refreshAll(), inbox.catchUp()]);
+  const sync = () => Promise.all([outbox.retryNow(), fetchChanges()]);
+  let newsFetchedAt = 0;
+
+  // Without a push relay, this is how a driver with a locked phone hears of a cancel or a nudge.
+  async function uploadRide() {
+    await outbox.flush();
+    const hasStopped = !(await recorder.currentRide());
+    const isNewsDue = hasStopped || Math.abs(Date.now() - newsFetchedAt) >= NEWS_WHILE_DRIVING_MS;
+    if (device.appState.isActive() || !isNewsDue) return;
+    newsFetchedAt = Date.now();
+    await inbox.catchUp();
+  }
 
   function resume() {
     if (!device.appState.isActive()) return outbox.retryNow();
-    // Not left to the live connection alone, which some networks block.
     sync();
     live.connect();
     recorder.resume();
@@ -56,6 +73,8 @@ export async function openAccount({
 
   const subscriptions = [
     live.on('ready', sync),
+    // Some networks block WebSockets. There, each failed try is the cue to ask instead.
+    live.on('lost', fetchChanges),
     live.on('changed', ({ resources }) => resources.forEach(cache.refresh)),
     device.network.onChange((isConnected) => isConnected && resume()),
     device.appState.onChange((isActive) => (isActive ? resume() : live.disconnect())),
@@ -71,6 +90,11 @@ export async function openAccount({
     pushGateway,
     recorder,
     sync,
+
+    async handleFixes(fixes) {
+      await recorder.addFixes(fixes);
+      await pTimeout(uploadRide(), { milliseconds: UPLOAD_WAIT_MS, message: false });
+    },
 
     async syncInBackground() {
       await sync();

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_MS = 600;
 
-/** Takes no taps just after `stage` changes, when a new button may lie under the finger. */
+/** Takes no taps just after it appears or `stage` changes: a new button may lie under the finger. */
 export function DoubleTapGuard({ stage, style, children }) {
-  const [settledStage, setSettledStage] = useState(stage);
+  const [settledStage, setSettledStage] = useState(null);
   useEffect(() => {
     const timer = setTimeout(() => setSettledStage(stage), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);

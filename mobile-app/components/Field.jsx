@@ -1,22 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../constants/theme.js';
 import { useTheme } from '../context/ThemeContext.jsx';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { Row } from './Row.jsx';
 import { Text } from './Text.jsx';
 
 /** A control under its label, with its error or hint below. */
 export function Field({ label, error, hint, children }) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {Boolean(label) && <Text variant="label">{label}</Text>}
       {children}
       {Boolean(error || hint) && (
-        <Text
-          variant="small"
-          tone={error ? 'danger' : 'soft'}
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-        >
+        <Text variant="small" tone={error ? 'danger' : 'soft'} role={error ? 'alert' : undefined}>
           {error || hint}
         </Text>
       )}

@@ -31,6 +31,8 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.soft}
           cursorColor={colors.accent}
+          // A field that scrolls by itself is left under the keyboard on iOS.
+          scrollEnabled={input.multiline ? false : undefined}
           onFocus={() => {
             setHasFocus(true);
             onFocus?.();
@@ -62,6 +64,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 76, maxHeight: 160, textAlignVertical: 'top' },
+  multiline: { minHeight: 76, textAlignVertical: 'top' },
   code: { fontFamily: fonts.bold, fontSize: 22, letterSpacing: 6, textAlign: 'center' },
 });

@@ -42,12 +42,13 @@ export function MapView({ view, pins, route, routeColor, isDark, label, onPick, 
       // A tap on a station or a shop is reported here instead of to onPress.
       onPoiClick={pick}
     >
-      {line.length > 1 && <Polyline coordinates={line} strokeColor={routeColor} strokeWidth={5} />}
       {pins.map(({ id, title, color, emoji, ...position }) => (
         <Marker key={id} coordinate={toCoordinate(position)} title={title} pinColor={color}>
           {emoji && <Text style={styles.emoji}>{emoji}</Text>}
         </Marker>
       ))}
+      {/* Last, because Android's map loses track of markers when a child is put before them. */}
+      {line.length > 1 && <Polyline coordinates={line} strokeColor={routeColor} strokeWidth={5} />}
     </NativeMap>
   );
 }

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
-import { Linking, Share } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { appState } from './appState.js';
 import { background } from './background.js';
@@ -14,6 +13,7 @@ import { notifications } from './notifications.js';
 import { secrets } from './secrets.js';
 import { snackbar } from './snackbar.js';
 import { splash } from './splash.js';
+import { system } from './system.js';
 
 /** Everything that the app asks of the phone. */
 export const device = {
@@ -29,8 +29,7 @@ export const device = {
   snackbar,
   splash,
   storage: AsyncStorage,
-  openSettings: () => Linking.openSettings(),
-  shareText: (message) => Share.share({ message }),
+  system,
   DatePicker,
   MapView,
   SafeAreaProvider,

@@ -39,6 +39,8 @@ export const location = {
       // Android wants both intervals met and iOS ignores time, so the app samples for itself.
       timeInterval: 2000,
       distanceInterval: 0,
+      // In the background each hand-over is a job, and Android rations those. No fix is dropped.
+      deferredUpdatesInterval: 10_000,
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
       foregroundService: { notificationTitle: notice.title, notificationBody: notice.body },

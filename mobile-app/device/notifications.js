@@ -8,17 +8,17 @@ const dataOf = (notification) => notification.request.content.data;
 export const notifications = {
   isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
 
-  /** Asks if it has not yet, then has the phone report its push token to `onToken`. */
-  async enable(channelName) {
+  async askPermission(channelName) {
     // Android 13 shows its prompt only once a channel exists.
     await Notifications.setNotificationChannelAsync(CHANNEL, {
       name: channelName,
       importance: Notifications.AndroidImportance.HIGH,
     });
-    const { granted } = await Notifications.requestPermissionsAsync();
-    // Not awaited, as it may never answer on iOS. With no token, the background task fetches.
-    if (granted) Notifications.getDevicePushTokenAsync().catch(() => {});
+    await Notifications.requestPermissionsAsync();
   },
+
+  /** The token goes to `onToken`, if one ever comes. Without it, the background task fetches. */
+  requestToken: () => void Notifications.getDevicePushTokenAsync().catch(() => {}),
 
   onToken(listener) {
     const subscription = Notifications.addPushTokenListener(({ data, type }) =>

@@ -11,6 +11,9 @@ export function createLiveConnection({ device, token, onSignedOut }) {
   let failures = 0;
   let timer;
 
+  const tell = (message) =>
+    listeners.forEach(({ type, handler }) => type === message.type && handler(message));
+
   function after(delayMs, action) {
     clearTimeout(timer);
     timer = setTimeout(action, delayMs);
@@ -25,6 +28,7 @@ export function createLiveConnection({ device, token, onSignedOut }) {
 
   function reconnectSoon() {
     disconnect();
+    tell({ type: 'lost' });
     // The jitter keeps all phones from returning at once after a server restart.
     after(
       Math.min(SECOND_MS * 2 ** failures++, LONGEST_PAUSE_MS) * (0.5 + Math.random() / 2),
@@ -46,8 +50,7 @@ export function createLiveConnection({ device, token, onSignedOut }) {
     socket.onmessage = ({ data }) => {
       failures = 0;
       after(QUIET_BEFORE_PING_MS, () => ask({ type: 'ping' }));
-      const message = JSON.parse(data);
-      listeners.forEach(({ type, handler }) => type === message.type && handler(message));
+      tell(JSON.parse(data));
     };
   }
 

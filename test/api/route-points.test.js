@@ -76,7 +76,7 @@ describe('route points', () => {
       const couple = await newCouple(stack);
       const task = await step(couple[who], await startedRide(couple), action);
       const { status, body } = await upload(couple.ben, task, FOUR);
-      assert.deepEqual([status, body], [200, { distanceM: 0, state }]);
+      assert.deepEqual([status, body], [200, { distanceM: 0, recorderId: null, state }]);
       assert.deepEqual((await couple.ana.get(`/routes/${task.id}/points`)).items, []);
     });
   }

@@ -25,6 +25,27 @@ test.each([
   expect(STEPS.filter((name) => screen.queryByRole('button', { name }))).toEqual(offered);
 });
 
+test('a cancel stays on Home until it is sent', async () => {
+  await openApp({ tasks: [anasRide(ROLES.requester)] });
+  for (const name of [/Your pick-up/, 'Cancel ride', 'Yes, cancel it', 'Back']) await tap(name);
+  expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+  expect(screen.getByText('Sending…')).toBeOnTheScreen();
+});
+
+test('the requester is warned when a ride was accepted without her edit', async () => {
+  await openApp({ tasks: [anasRide({ ...ROLES.requester, state: 'accepted', seenAt: null })] });
+  expect(screen.getByText('Ana has not seen your change')).toBeOnTheScreen();
+});
+
+test('a phone that is not recording the ride can take it over', async () => {
+  const ride = anasRide({ state: 'in_progress', startedAt: '2027-03-10T11:50:00.000Z' });
+  const { phone, queued } = await openApp({ tasks: [ride] });
+  await tap(/Pick up Ana/);
+  await tap('Record from here');
+  expect(queued()).toMatchObject([{ action: 'record' }]);
+  expect(phone.state.isRecording).toBe(true);
+});
+
 test('the form names what is wrong, keeps the text, and queues only once it is right', async () => {
   const { queued } = await openApp();
   await tap('Ask for a pick-up');

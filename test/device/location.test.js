@@ -28,6 +28,7 @@ test('updates are precise, never pause, and go to the task that hands over fixes
     activityType: 2,
     timeInterval: 2000,
     distanceInterval: 0,
+    deferredUpdatesInterval: 10_000,
     pausesUpdatesAutomatically: false,
     showsBackgroundLocationIndicator: true,
     foregroundService: { notificationTitle: 'Title', notificationBody: 'Body' },

@@ -19,12 +19,12 @@ test("Google's map is asked for on iOS only where the build has its key", () => 
   expect(screen.toJSON().props.provider).toBe({ android: 'google' }[Platform.OS]);
 });
 
-test('pins are drawn, and a line from two points on', () => {
+test('pins are drawn, and after them a line from two points on', () => {
   const pins = [{ id: 'pickup', ...HERE }];
   render(<MapView pins={pins} route={[HERE]} />);
   expect(screen.toJSON().children).toMatchObject([{ props: { coordinate: COORDINATE } }]);
   screen.rerender(<MapView pins={pins} route={[HERE, HERE]} />);
-  expect(screen.toJSON().children[0].props.coordinates).toEqual([COORDINATE, COORDINATE]);
+  expect(screen.toJSON().children[1].props.coordinates).toEqual([COORDINATE, COORDINATE]);
 });
 
 test.each(['press', 'poiClick'])('a %s picks its position', (event) => {

@@ -20,7 +20,8 @@ test('makes the channel, then asks, and does not wait for a token', async () => 
   Notifications.setNotificationChannelAsync.mockImplementation(noting('channel'));
   Notifications.requestPermissionsAsync.mockImplementation(noting('ask', { granted: true }));
   Notifications.getDevicePushTokenAsync.mockImplementation(noting('token', new Promise(() => {})));
-  await notifications.enable('Your partner');
+  await notifications.askPermission('Your partner');
+  await notifications.requestToken();
   expect(order).toEqual(['channel', 'ask', 'token']);
 });
 

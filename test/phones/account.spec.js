@@ -15,6 +15,8 @@ test('signs in by SMS with a number and code typed as people do', async ({ page,
   const code = await codeSentTo(page, '+447400123456');
   await ana.type('Sign-in code', code === '000000' ? '111111' : '000000');
   await ana.sees(/That code is not right/);
+  await ana.tap('Go back');
+  await ana.tap('I already have a code');
   await ana.type('Sign-in code', `${code.slice(0, 3)} ${code.slice(3)}`);
   await ana.sees('A little about you');
 });

@@ -21,6 +21,23 @@ test('a request is seen, edited and declined with a reason', async ({ couple: { 
   await ana.sees('Flat tyre');
 });
 
+test('an edit that comes too late keeps its text and offers no second ride', async ({
+  couple,
+  ana,
+  ben,
+}) => {
+  await askForRide(couple);
+  await ana.tap('Edit request');
+  await ana.type('Note (optional)', 'North exit');
+  await ben.tap('Accept');
+  await expect(ana.banner).toHaveText(/accepted/);
+  await ana.tap('Save changes');
+  await expect(ana.snackbar).toHaveText('Already accepted');
+  await ana.tap('Back');
+  await ana.sees(/North exit/);
+  await expect(ana.find('button', 'Edit and resend')).toBeHidden();
+});
+
 test('a double tap on "Start the ride" does not end the ride', async ({ couple, ana, ben }) => {
   await askForRide(couple);
   await ben.tap('Accept');

@@ -21,13 +21,17 @@ describe('the native config', () => {
     assert.equal(config.extra.apiUrl, 'https://kissmile.example');
   });
 
-  it('asks iOS for location while in use and nothing else, and keeps to HTTPS', () => {
+  it('gives iOS our own reasons for what the location library links, and keeps to HTTPS', () => {
     const { infoPlist } = config._internal.modResults.ios;
-    assert.deepEqual(
-      Object.keys(infoPlist).filter((key) => /(?<!LocalNetwork)UsageDescription$/.test(key)),
-      ['NSLocationWhenInUseUsageDescription'],
+    const reasons = Object.keys(infoPlist).filter((key) =>
+      /(?<!LocalNetwork)UsageDescription$/.test(key),
     );
-    assert.match(infoPlist.NSLocationWhenInUseUsageDescription, /^Kissmile /);
+    assert.deepEqual(reasons.sort(), [
+      'NSLocationAlwaysAndWhenInUseUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
+    ]);
+    for (const key of reasons) assert.match(infoPlist[key], /^Kissmile /);
     assert.ok(infoPlist.UIBackgroundModes.includes('location'));
     assert.equal(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
   });

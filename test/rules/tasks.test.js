@@ -24,7 +24,7 @@ describe('task steps', () => {
       [
         ['requested', 'edit cancel', 'accept decline'],
         ['accepted', 'cancel', 'start decline'],
-        ['in_progress', 'cancel', 'arrive complete decline'],
+        ['in_progress', 'cancel', 'record arrive complete decline'],
         ['arrived', 'cancel', 'complete decline'],
         ['completed', '', ''],
         ['cancelled', '', ''],

@@ -23,6 +23,8 @@ export async function sampleCalls(stack, couple) {
     'PATCH /tasks/{id}': {
       action: 'arrive',
       at: task.startedAt,
+      version: task.version,
+      recorderId: task.id,
       isRain: true,
       timeZone: 'UTC',
       reason: '',

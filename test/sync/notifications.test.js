@@ -2,19 +2,20 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { eventually } from '../support/eventually.js';
 import { phoneOf } from '../support/headless-phone.js';
-import { PICKUP } from '../support/rides.js';
-import { newCouple, stackForSuite } from '../support/stack.js';
+import { notificationKinds, PICKUP } from '../support/rides.js';
+import { clock, newCouple, stackForSuite } from '../support/stack.js';
 
 const ASKS = 'Ana asks for a pick-up';
 
 describe('a notification shows once', () => {
-  const stack = stackForSuite({ inMemory: true });
+  const stack = stackForSuite({ inMemory: true, env: { PUSH_RELAY_URL: '' } });
+  const stackWithRelay = stackForSuite({ inMemory: true });
 
-  async function bensPhone(t) {
-    const { ana, ben } = await newCouple(stack);
-    const phone = await phoneOf(t, stack, ben);
-    stack.catchers.events.on('push', phone.receivePush);
-    return { ben, phone, ask: () => ana.post('/tasks', PICKUP) };
+  async function bensPhone(t, server = stack) {
+    const { ana, ben } = await newCouple(server);
+    const phone = await phoneOf(t, server, ben);
+    server.catchers.events.on('push', phone.receivePush);
+    return { ana, ben, phone, ask: () => ana.post('/tasks', PICKUP) };
   }
 
   async function assertOnlyBanner(phone, text) {
@@ -44,8 +45,7 @@ describe('a notification shows once', () => {
   });
 
   it('by push to a closed app, and leads to its task', async (t) => {
-    const { ben, phone, ask } = await bensPhone(t);
-    await phone.app().device.notifications.enable();
+    const { ben, phone, ask } = await bensPhone(t, stackWithRelay);
     await phone.account().sync();
     phone.killApp();
     const task = await ask();
@@ -67,6 +67,35 @@ describe('a notification shows once', () => {
     phone.set({ network: 'airplane' });
     await assertOnlyBanner(phone, new RegExp(ASKS));
     assert.deepEqual(phone.tasks(), [task]);
+  });
+
+  it('for a nudge that is tapped twice, or retried after a lost reply', async (t) => {
+    const { ana, phone } = await bensPhone(t);
+    const nudge = () => phone.account().pushGateway.send(ana.id, { kind: 'thinking_of_you' });
+    stack.faults.set({ kind: 'drop-reply', times: 1, hits: ({ url }) => url === '/notify' });
+    await assert.rejects(nudge());
+    clock.advance(20_000);
+    await Promise.all([nudge(), nudge()]);
+    assert.equal((await notificationKinds(ana)).length, 1);
+
+    clock.advance(3000);
+    await nudge();
+    assert.equal((await notificationKinds(ana)).length, 2);
+  });
+
+  it('for the newest ten of a backlog', async (t) => {
+    const { phone, ask } = await bensPhone(t);
+    phone.killApp();
+    const ids = [];
+    while (ids.length < 30) ids.push((await ask()).id);
+    await phone.launch();
+    await phone.account().sync();
+    await phone.allSent();
+    await phone.account().sync();
+    assert.deepEqual(
+      phone.state.tray.map(({ data }) => data.taskId),
+      ids.slice(-10),
+    );
   });
 
   it('as a snackbar where notifications are not allowed', async (t) => {

@@ -30,6 +30,41 @@ describe('with no signal', () => {
     assert.deepEqual(phone.tasks(), [task]);
   });
 
+  it('has in its history a ride that was cancelled just before', async (t) => {
+    const couple = await newCouple(stack);
+    const task = await acceptedRide(couple);
+    const phone = await phoneOf(t, stack, couple.ben);
+    const cancelled = await step(couple.ana, task, 'cancel');
+    await eventually(() => assert.deepEqual(phone.tasks(), []));
+    phone.set({ network: 'airplane' });
+    await phone.launch();
+    const { pages } = phone.account().cache.client.getQueryData(['tasks', 'ended']);
+    assert.deepEqual(pages[0].items, [cancelled]);
+  });
+
+  it('accepts a request that was edited meanwhile, and leaves the edit unseen', async (t) => {
+    const { ana, ben } = await newCouple(stack);
+    const task = await ana.post('/tasks', PICKUP);
+    const phone = await phoneOf(t, stack, ben);
+    phone.set({ network: 'airplane' });
+    await phone.step(task, 'accept');
+    await step(ana, task, 'edit', { note: 'At the airport now' });
+    phone.set({ network: 'online' });
+    await phone.allSent();
+    const { state, seenAt } = await ana.get(`/tasks/${task.id}`);
+    assert.deepEqual([state, seenAt], ['accepted', null]);
+  });
+
+  it('keeps up by asking where only WebSockets are blocked', async (t) => {
+    const { ana, ben } = await newCouple(stack);
+    stack.faults.set({ kind: 'fail', hits: ({ url }) => url === '/live' });
+    const phone = await phoneOf(t, stack, ben);
+    for (const count of [1, 2]) {
+      await ana.post('/tasks', PICKUP);
+      await eventually(() => assert.equal(phone.tasks().length, count));
+    }
+  });
+
   for (const network of ['airplane', 'hanging']) {
     it(`refuses a stale Accept and delivers the request behind it (${network})`, async (t) => {
       const { ana, ben } = await newCouple(stack);

@@ -7,7 +7,7 @@ import { acceptedRide, fixesOver, latAfter, step, storedPointCount } from '../su
 import { newCouple, stackForSuite } from '../support/stack.js';
 
 describe('recording a ride', () => {
-  const stack = stackForSuite();
+  const stack = stackForSuite({ env: { PUSH_RELAY_URL: '' } });
 
   async function setOff(t, settings = {}) {
     const couple = await newCouple(stack);
@@ -43,9 +43,51 @@ describe('recording a ride', () => {
       await step(ana, task, 'cancel');
       if (!isAppInFront) await phone.drive(fixesOver(200, 2, Date.now()));
       await eventually(() => assert.equal(phone.state.isRecording, false));
+      await eventually(() => assert.equal(phone.banners().at(-1), 'Ana cancelled a pick-up'));
       assert.deepEqual(phone.refusals(), []);
     });
   }
+
+  for (const action of ['start', 'record']) {
+    it(`counts one phone's points when a second one tries to ${action} too`, async (t) => {
+      const couple = await newCouple(stack);
+      const task = await acceptedRide(couple);
+      const [first, second] = [
+        await phoneOf(t, stack, couple.ben),
+        await phoneOf(t, stack, couple.ben),
+      ];
+      second.set({ network: action === 'start' ? 'airplane' : 'online' });
+      await first.step(task, 'start');
+      await first.allSent();
+      first.set({ isAppInFront: false });
+      await second.account().sync();
+      await second.step(second.tasks()[0], action);
+
+      const [inCar, atHome] = action === 'start' ? [first, second] : [second, first];
+      if (inCar === second) await second.allSent();
+      for (const [index, fix] of fixesOver(3400, 18, Date.now()).entries()) {
+        if (index === 9) second.set({ network: 'online' });
+        const moves = [
+          [inCar, fix],
+          [atHome, { ...fix, lat: 45 }],
+        ];
+        for (const [phone, at] of index % 2 ? moves : moves.reverse()) await phone.drive([at]);
+      }
+      await Promise.all([first.allSent(), second.allSent()]);
+      assert.equal((await couple.ana.get(`/tasks/${task.id}`)).distanceM, 3400);
+      await eventually(() =>
+        assert.deepEqual([inCar.state.isRecording, atHome.state.isRecording], [true, false]),
+      );
+    });
+  }
+
+  it("goes on when the phone's clock is put back", async (t) => {
+    const { ana, phone, task } = await setOff(t);
+    for (const [index, fix] of fixesOver(3400, 18, Date.now()).entries())
+      await phone.drive([{ ...fix, t: index < 3 ? fix.t : fix.t - 300_000 }]);
+    await phone.allSent();
+    assert.equal((await ana.get(`/tasks/${task.id}`)).distanceM, 3400);
+  });
 
   it('resumes with the next seq when the app is reopened', async (t) => {
     const { ana, phone, task } = await setOff(t);
@@ -54,6 +96,7 @@ describe('recording a ride', () => {
     await phone.launch();
     await eventually(() => assert.ok(phone.state.isRecording));
     await phone.drive(fixes.slice(3));
+    await phone.allSent();
 
     const { nextSeq, distanceM } = await ana.get(`/tasks/${task.id}`);
     assert.deepEqual([await storedPointCount(ana, task), nextSeq, distanceM], [10, 10, 900]);

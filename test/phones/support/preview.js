@@ -25,5 +25,5 @@ export async function startPreview() {
   const lines = server.iterable();
   let url;
   while (!url) url = /^Open (\S+)/.exec((await lines.next()).value)?.[1];
-  return { url, stop };
+  return { url, databaseUrl: database.url, stop };
 }

@@ -1,9 +1,9 @@
-import { LIMITS, TASK_STATES } from '@kissmile/core';
+import { LIMITS } from '@kissmile/core';
 import { z } from 'zod';
 import { t } from '../../i18n/index.js';
 import { pageOf } from '../../support/paging.js';
 import { input, output } from '../../support/schemas.js';
-import { coordinates } from '../tasks/index.js';
+import { coordinates, taskSchema } from '../tasks/index.js';
 import { write } from '../writes/index.js';
 import { addPoints, listPoints } from './service.js';
 
@@ -51,14 +51,15 @@ export async function routePointRoutes(app, { store }) {
       summary: 'Add recorded points. A seq that is already stored is left as it is',
       params,
       body: z.object({
+        recorderId: input.id.optional().describe("If it is not the ride's, the points are dropped"),
         points: z
           .array(recordedPoint)
           .max(pointsPerBatch, t('problems.pointsPerBatch', { max: pointsPerBatch })),
       }),
-      response: { 200: z.object({ distanceM: z.number(), state: z.enum(TASK_STATES) }) },
+      response: { 200: taskSchema.pick({ distanceM: true, state: true, recorderId: true }) },
     },
     handler: write(200, (db, { caller, params: { taskId }, body }) =>
-      addPoints(db, caller, taskId, body.points),
+      addPoints(db, caller, taskId, body),
     ),
   });
 }

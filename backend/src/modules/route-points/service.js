@@ -6,14 +6,21 @@ import { findTask, lockTask, saveTask } from '../tasks/index.js';
 
 const bySeq = (a, b) => a.seq - b.seq;
 
-// The state tells a phone that records in the background when the ride has been called off.
-const progressOf = ({ distanceM, state }) => ({ distanceM: Math.round(distanceM), state });
+// This tells a phone in the background when the ride is called off or recorded elsewhere.
+const progressOf = ({ distanceM, state, recorderId }) => ({
+  distanceM: Math.round(distanceM),
+  state,
+  recorderId,
+});
 
-export async function addPoints(db, caller, taskId, points) {
+export async function addPoints(db, caller, taskId, { points, recorderId }) {
   const task = await lockTask(db, caller, taskId);
   if (task.helperId !== caller.id) throw new Refusal(403, 'helper_only');
   if (!isOpen(task)) return progressOf(task);
   if (!isUnderway(task)) throw new Refusal(409, 'not_started');
+
+  // Points from two phones in different places would zigzag between them.
+  if (recorderId && recorderId !== task.recorderId) return progressOf(task);
 
   const batch = points.filter(isAccurate).sort(bySeq);
   if (batch.length === 0) return progressOf(task);

@@ -24,6 +24,8 @@ export const taskStep = z
   .object({
     action: z.enum(TASK_ACTIONS).default('edit'),
     at: input.instant.optional().describe('When it was tapped'),
+    version: z.int().optional().describe('The version of the task that was on screen'),
+    recorderId: input.id.optional().describe('With start or record: whose points count from now'),
     isRain: z.boolean().optional().describe('With start'),
     timeZone: input.timeZone.optional().describe('With start'),
     reason: note.optional().describe('With decline or cancel'),
@@ -63,6 +65,7 @@ export const taskSchema = z.object({
   distanceM: z.number(),
   durationS: z.number(),
   nextSeq: z.number().describe('One past the highest seq stored'),
+  recorderId: output.id.nullable(),
   noRoute: z.boolean(),
   isNight: z.boolean(),
   isRain: z.boolean(),

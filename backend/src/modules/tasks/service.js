@@ -87,7 +87,8 @@ export async function takeStep(db, caller, id, step) {
 
   const saved = await saveTask(db, task, changes);
   await announceToCouple(db, caller, changed);
-  await notifyPartner(db, caller, { kind: NEWS_OF_STEP[step.action], taskId: id });
+  const kind = NEWS_OF_STEP[step.action];
+  if (kind) await notifyPartner(db, caller, { kind, taskId: id });
   return saved;
 }
 

@@ -58,6 +58,14 @@ export function AddressForm({ typed, address, onChange, onSent }) {
         onSubmitEditing={submit}
       />
       <Button title={t('signIn.sendCode')} busy={sending.isPending} onPress={submit} />
+      {address[channel] !== '' && (
+        <Button
+          small
+          variant="plain"
+          title={t('signIn.haveCode')}
+          onPress={() => onSent(address)}
+        />
+      )}
     </>
   );
 }

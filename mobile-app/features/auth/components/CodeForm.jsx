@@ -1,8 +1,9 @@
 import { CODE_LENGTH, readCode } from '@kissmile/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Row, TextField } from '../../../components/index.js';
+import { useDevice } from '../../../context/KissmileContext.jsx';
 import { useSendCode, useVerifyCode } from '../hooks/useSignIn.js';
 import { FormHead } from './FormHead.jsx';
 
@@ -10,11 +11,13 @@ const isComplete = (code) => readCode(code).length === CODE_LENGTH;
 
 export function CodeForm({ address, onBack }) {
   const { t } = useTranslation();
+  const { system } = useDevice();
   const verifying = useVerifyCode(address);
   const resending = useSendCode();
   const [code, setCode] = useState('');
   const [error, setError] = useState(null);
   const showFailure = { onError: ({ message }) => setError(message) };
+  useEffect(() => system.onBackButton(onBack), [system, onBack]);
 
   function submit(typed) {
     const isBeingChecked = verifying.isPending && verifying.variables === readCode(typed);

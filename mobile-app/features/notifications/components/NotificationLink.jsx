@@ -6,24 +6,27 @@ import { useDevice } from '../../../context/KissmileContext.jsx';
 /** Mounted once a paired person's screens are ready: turns notifications on, and follows taps. */
 export function NotificationLink({ navigation }) {
   const { t } = useTranslation();
-  const { notifications, background } = useDevice();
+  const { notifications, background, snackbar } = useDevice();
   const { inbox } = useAccount();
 
   useEffect(() => {
-    notifications.enable(t('common.yourPartner'));
+    notifications.askPermission(t('common.yourPartner')).then(inbox.catchUp);
     background.schedule();
-  }, [notifications, background, t]);
+  }, [notifications, background, inbox, t]);
 
-  useEffect(
-    () =>
-      notifications.onTap(async (tapped) => {
-        const id = await inbox.taskIdOf(tapped);
-        if (!navigation.isReady()) return;
-        if (id) navigation.navigate('Pickup', { id });
-        else navigation.navigate('Activity');
-      }),
-    [notifications, inbox, navigation],
-  );
+  useEffect(() => {
+    async function follow(tapped) {
+      const { key } = navigation.getCurrentRoute();
+      const id = await inbox.taskIdOf(tapped);
+      // On a slow network the person may have moved on by now.
+      if (!navigation.isReady() || navigation.getCurrentRoute().key !== key) return;
+      if (id) navigation.navigate('Pickup', { id });
+      else navigation.navigate('Activity');
+    }
+    return notifications.onTap((tapped) =>
+      follow(tapped).catch(({ message }) => snackbar.show(message)),
+    );
+  }, [notifications, snackbar, inbox, navigation]);
 
   return null;
 }

@@ -6,6 +6,8 @@ import { markWrite, newsText, NOTIFICATIONS_KEY } from './notificationService.js
 
 const KEY = 'shown-notifications';
 const IDS_REMEMBERED = 200;
+// The rest of a backlog waits in the activity list.
+const MOST_SHOWN_AT_ONCE = 10;
 
 // Whatever fails here is still on the server, and is tried again at the next connection.
 const untilNextConnection = () => null;
@@ -14,7 +16,8 @@ const untilNextConnection = () => null;
 export async function openInbox({ device, storage, api, cache, outbox, pushGateway }) {
   const inTurn = pLimit(1);
   let shownIds = (await storage.read(KEY)) ?? [];
-  let unregisteredToken = null;
+  let token = null;
+  let registeredToken = null;
   let isClosed = false;
 
   /** True for the first caller only. Stored after `present`, so that a crash cannot swallow it. */
@@ -31,7 +34,7 @@ export async function openInbox({ device, storage, api, cache, outbox, pushGatew
     if (isClosed || notifications.length === 0 || (!isAllowed && !device.appState.isActive()))
       return;
     const me = cache.client.getQueryData(ME_KEY);
-    for (const { id, kind, taskId } of notifications) {
+    for (const { id, kind, taskId } of notifications.slice(-MOST_SHOWN_AT_ONCE)) {
       const body = newsText(kind, nameOf(me?.partner, me?.couple));
       const banner = { title: t('common.appName'), body, data: { id, kind, taskId } };
       await claim(id, () =>
@@ -43,10 +46,12 @@ export async function openInbox({ device, storage, api, cache, outbox, pushGatew
   }
 
   async function registerToken() {
-    const token = unregisteredToken;
-    if (!token) return;
-    await pushGateway.register(token);
-    if (unregisteredToken === token) unregisteredToken = null;
+    if (!token && (await device.notifications.isAllowed()))
+      return device.notifications.requestToken();
+    const latest = token;
+    if (latest === registeredToken) return;
+    await pushGateway.register(latest);
+    registeredToken = latest;
   }
 
   async function showWhatIsWaiting() {
@@ -59,8 +64,8 @@ export async function openInbox({ device, storage, api, cache, outbox, pushGatew
       cache.refresh('notifications');
       return inTurn(show, [notification]).catch(untilNextConnection);
     }),
-    device.notifications.onToken((token) => {
-      unregisteredToken = token;
+    device.notifications.onToken((reported) => {
+      token = reported;
       registerToken().catch(untilNextConnection);
     }),
   ];
@@ -75,10 +80,7 @@ export async function openInbox({ device, storage, api, cache, outbox, pushGatew
       const cached = itemsOf(cache.client.getQueryData(NOTIFICATIONS_KEY))?.find(
         (item) => item.id === id,
       );
-      return (
-        (cached ?? (await api.get(`/notifications/${id}`).catch(untilNextConnection)))?.taskId ??
-        null
-      );
+      return (cached ?? (await api.get(`/notifications/${id}`))).taskId;
     },
 
     close() {

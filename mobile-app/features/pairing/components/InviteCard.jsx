@@ -8,7 +8,7 @@ import { useInvite } from '../hooks/usePairing.js';
 
 export function InviteCard() {
   const { t } = useTranslation();
-  const { shareText } = useDevice();
+  const { shareText } = useDevice().system;
   const format = useFormat();
   const invite = useInvite();
   const code = invite.data?.inviteCode;

@@ -1,3 +1,4 @@
+import { isOpen } from '@kissmile/core';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -17,7 +18,9 @@ export function DeliveryBadge({ task }) {
     if (isDelayed && (hasUnsentStep || hasUnsentPoints))
       return { icon: CloudOff, tone: 'warning', label: t('sync.willSend') };
     if (hasUnsentStep) return { icon: Clock, tone: 'neutral', label: t('sync.sending') };
-    if (state !== 'requested' || requesterId !== user.id) return null;
+    if (!isOpen({ state }) || requesterId !== user.id) return null;
+    if (state !== 'requested')
+      return !seenAt && { icon: EyeOff, tone: 'warning', label: t('tasks.editNotSeen', { name }) };
     return seenAt
       ? { icon: CheckCheck, tone: 'success', label: t('tasks.seen', { name }) }
       : { icon: EyeOff, tone: 'neutral', label: t('tasks.notSeen') };

@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import CarFront from 'lucide-react-native/icons/car-front';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryStatus, Rise, Section } from '../../../components/index.js';
-import { useHistoryPrefetch, useOpenTasks } from '../hooks/useTasks.js';
+import { useOpenTasks } from '../hooks/useTasks.js';
 import { TaskCard } from './TaskCard.jsx';
 
 export function OpenTasks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { query, tasks } = useOpenTasks();
-  useHistoryPrefetch();
   return (
     <Section title={t('home.openTasks')}>
       <QueryStatus query={query} />

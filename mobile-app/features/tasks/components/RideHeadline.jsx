@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Celebration, IconBubble, Row, Text } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
 import { useDevice } from '../../../context/KissmileContext.jsx';
+import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { useMe } from '../../profile/index.js';
 import { DeliveryBadge } from './DeliveryBadge.jsx';
 import { lookOf } from './taskLooks.js';
@@ -13,6 +14,8 @@ export function RideHeadline({ task, isHelper }) {
   const { haptics } = useDevice();
   const { partnerName: name } = useMe();
   const { status, icon, tone } = lookOf(task);
+  const headline = t(`ride.${isHelper ? 'helper' : 'requester'}.${status}`, { name });
+  useAnnouncement(headline);
   // Only coins that arrive while the screen is open are celebrated, not those in the history.
   const [wasPaid] = useState(task.coins > 0);
   const celebrates = task.coins > 0 && !wasPaid;
@@ -25,8 +28,8 @@ export function RideHeadline({ task, isHelper }) {
     <Row style={styles.headline}>
       {celebrates ? <Celebration /> : <IconBubble icon={icon} tone={tone} />}
       <View style={styles.words}>
-        <Text variant="heading" role="heading" aria-live="polite">
-          {t(`ride.${isHelper ? 'helper' : 'requester'}.${status}`, { name })}
+        <Text variant="heading" role="heading">
+          {headline}
         </Text>
         {task.cancelReason !== '' && <Text tone="soft">{task.cancelReason}</Text>}
         <DeliveryBadge task={task} />

@@ -21,15 +21,14 @@ export function usePickupForm({ task, refused, onDone }) {
     const fields = toFields(values, Date.now());
     const text =
       `${format.place(fields.pickup)} → ${format.place(fields.destination)}\n${fields.note}`.trim();
-    const typed = { text, form: 'pickup', values };
     if (!task) {
-      await outbox.add(requestWrite(me, fields, typed));
+      await outbox.add(requestWrite(me, fields, { text, form: 'pickup', values }));
       if (refused) await outbox.discard(refused.id);
       return;
     }
     const changes = changedFields(task, fields);
     if (Object.keys(changes).length > 0)
-      await outbox.add(stepWrite(task, me.user.id, { action: 'edit', ...changes }, typed));
+      await outbox.add(stepWrite(task, me.user.id, { action: 'edit', ...changes }, { text }));
   }
 
   return useForm({

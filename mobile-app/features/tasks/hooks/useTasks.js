@@ -1,7 +1,6 @@
 import { isOpen, isUnderway, millisBetween } from '@kissmile/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useAccount, useWaitingWrites } from '../../../context/AccountContext.jsx';
 import { itemsOf } from '../../../services/queryCache.js';
 import { endedTasksQuery, openTasksQuery, taskQuery, withUnsentWrites } from '../services/index.js';
@@ -15,17 +14,11 @@ function useCurrentTasks() {
   return { query, tasks: withUnsentWrites(query.data ?? [], useWaitingWrites()) };
 }
 
+/** A task ended here counts as open until the partner can know of it. */
 export function useOpenTasks() {
   const { query, tasks } = useCurrentTasks();
-  return { query, tasks: tasks.filter(isOpen).sort(mostUrgentFirst) };
-}
-
-/** Fetches the latest history ahead of need, so that it too opens with no signal. */
-export function useHistoryPrefetch() {
-  const { api, cache } = useAccount();
-  useEffect(() => {
-    cache.client.prefetchInfiniteQuery(endedTasksQuery(api));
-  }, [api, cache]);
+  const open = tasks.filter((task) => isOpen(task) || task.hasUnsentStep);
+  return { query, tasks: open.sort(mostUrgentFirst) };
 }
 
 export function useEndedTasks() {

@@ -8,8 +8,17 @@ import { cachedTask, taskQuery } from './taskQueries.js';
 import { pointsWrites, withUnsentWrites } from './taskWrites.js';
 
 const KEY = 'ride';
+const CLOCK_SLACK_MS = 10_000;
 
 const isUsable = (access) => access === 'precise' || access === 'approximate';
+
+function sampleRide({ sampler, sampledAt, endsAt }, fixes, now) {
+  const upTo = (time) => fixes.filter((fix) => fix.t <= time);
+  // Once the phone's clock is put back, every new fix would pass for one already seen.
+  return now < sampledAt - CLOCK_SLACK_MS
+    ? sampleFixes(newSampler(now - CLOCK_SLACK_MS, sampler.nextSeq), upTo(now))
+    : sampleFixes(sampler, upTo(endsAt));
+}
 
 /**
  * Turns the phone's fixes into queued route points while a ride is in progress, and at no other
@@ -42,14 +51,14 @@ export async function openRideRecorder({ location, storage, api, cache, outbox }
     if (current()) await save(null);
   }
 
-  function hasEnded({ task: { id } }) {
+  function hasEnded({ task: { id, recorderId } }) {
     const known = cachedTask(cache.client, id);
-    return (
-      known && withUnsentWrites([known], outbox.store.getState().waiting)[0].state !== 'in_progress'
-    );
+    if (!known) return false;
+    const [task] = withUnsentWrites([known], outbox.store.getState().waiting);
+    return task.state !== 'in_progress' || task.recorderId !== recorderId;
   }
 
-  /** The partner may cancel, or the server refuse the Start, whichever screen is open. */
+  /** On any screen, the partner may cancel, the Start be refused or another phone take over. */
   function watch({ task }) {
     const check = () => inTurn(() => current() && hasEnded(current()) && stop());
     const watched = [
@@ -74,12 +83,11 @@ export async function openRideRecorder({ location, storage, api, cache, outbox }
 
   const reportFailure = () => store.setState({ access: 'failed' });
 
-  async function begin({ id, coupleId, startedAt, nextSeq }) {
+  async function begin({ id, coupleId, recorderId, startedAt, nextSeq }) {
     const from = Date.now();
     store.setState({ access: 'asking' });
     // Saved before asking, so that allowing location later in Settings picks the ride up too.
     await inTurn(async () => {
-      if (current()?.task.id === id) return;
       const track = withUnsentPoints(
         cache.client.getQueryData(trackKey(id)),
         id,
@@ -87,9 +95,10 @@ export async function openRideRecorder({ location, storage, api, cache, outbox }
       );
       const sampler = newSampler(from, Math.max(nextSeq, track.nextSeq));
       await save({
-        task: { id, coupleId },
+        task: { id, coupleId, recorderId },
         endsAt: Date.parse(startedAt) + MAX_RECORDING_MS,
         sampler,
+        sampledAt: from,
         unqueued: [],
       });
       watch(current());
@@ -101,11 +110,9 @@ export async function openRideRecorder({ location, storage, api, cache, outbox }
   async function record(fixes) {
     const ride = current();
     if (!ride) return stop();
-    const { sampler, points } = sampleFixes(
-      ride.sampler,
-      fixes.filter((fix) => fix.t <= ride.endsAt),
-    );
-    await save({ ...ride, sampler, unqueued: [...ride.unqueued, ...points] });
+    const sampledAt = Date.now();
+    const { sampler, points } = sampleRide(ride, fixes, sampledAt);
+    await save({ ...ride, sampler, sampledAt, unqueued: [...ride.unqueued, ...points] });
     await queuePoints(current());
     if (Date.now() > ride.endsAt) await stop();
   }
@@ -116,12 +123,8 @@ export async function openRideRecorder({ location, storage, api, cache, outbox }
     store,
     begin: (task) => begin(task).catch(reportFailure),
     resume: () => inTurn(matchRide).catch(reportFailure),
-
-    /** Resolves after the upload, because Android stops timers once the background task returns. */
-    async addFixes(fixes) {
-      await inTurn(() => record(fixes));
-      await outbox.flush();
-    },
+    addFixes: (fixes) => inTurn(record, fixes),
+    currentRide: () => inTurn(current),
 
     finish: (taskId) =>
       inTurn(async () => {

@@ -24,13 +24,13 @@ async function rememberTask(cache, answer) {
   if (task.state === 'completed') cache.refresh('me');
 }
 
-async function rememberPoints(cache, { state }, { rowId, request: { data } }) {
+async function rememberPoints(cache, { state, recorderId }, { rowId, request: { data } }) {
   await cache.put(trackKey(rowId), (track = EMPTY_TRACK) =>
     data.points[0].seq <= track.nextSeq ? extendTrack(track, data.points) : undefined,
   );
   cache.refresh('routes');
-  // In the background, this answer is the only word that the ride has been called off.
-  if (!isOpen({ state })) await cache.refresh('tasks');
+  // In the background, this answer is the only word that recording should stop.
+  if (!isOpen({ state }) || recorderId !== data.recorderId) await cache.refresh('tasks');
 }
 
 export const taskOutcomes = {

@@ -28,10 +28,20 @@ async function fetchTasks(api, client, params) {
   return page;
 }
 
+/** Moves tasks that have left the open list into the cached history, so both are right offline. */
+async function fetchNewlyEnded(api, { client, signal }, open) {
+  const history = client.getQueryCache().find({ queryKey: ENDED_KEY });
+  const openIds = new Set(open.map(({ id }) => id));
+  const hasAnyEnded = client.getQueryData(OPEN_KEY)?.some(({ id }) => !openIds.has(id));
+  if (history?.isActive() || (history?.state.data && !hasAnyEnded)) return;
+  const page = await fetchTasks(api, client, { status: 'ended' });
+  if (!signal.aborted) client.setQueryData(ENDED_KEY, { pages: [page], pageParams: [null] });
+}
+
 export const openTasksQuery = (api) => ({
   queryKey: OPEN_KEY,
   meta: { isEssential: true },
-  async queryFn({ client }) {
+  async queryFn({ client, signal }) {
     const tasks = [];
     let cursor;
     do {
@@ -43,6 +53,7 @@ export const openTasksQuery = (api) => ({
       tasks.push(...page.items);
       cursor = page.nextCursor;
     } while (cursor);
+    await fetchNewlyEnded(api, { client, signal }, tasks);
     return tasks;
   },
 });

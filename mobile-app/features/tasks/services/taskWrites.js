@@ -24,7 +24,7 @@ export function stepWrite(task, actorId, step, typed) {
     request: {
       method: 'PATCH',
       url: `/tasks/${task.id}`,
-      data: { ...step, at: toInstant(Date.now()) },
+      data: { ...step, version: task.version, at: toInstant(Date.now()) },
     },
     actorId,
     typed,
@@ -51,12 +51,16 @@ export const seenWrite = (task) => ({
 const pointsWrite = (task, points) => ({
   ...about(task),
   kind: 'route.points',
-  request: { method: 'POST', url: `/routes/${task.id}/points`, data: { points } },
+  request: {
+    method: 'POST',
+    url: `/routes/${task.id}/points`,
+    data: { recorderId: task.recorderId, points },
+  },
   isRepeatable: true,
   mergeWith({ kind, rowId, request }) {
     const hasRoom =
       kind === 'route.points' && rowId === task.id && request.data.points.length < POINTS_PER_ENTRY;
-    return hasRoom && { points: [...request.data.points, ...points] };
+    return hasRoom && { ...request.data, points: [...request.data.points, ...points] };
   },
 });
 

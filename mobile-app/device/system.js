@@ -1,0 +1,22 @@
+import { BackHandler, Linking, Platform, Share } from 'react-native';
+
+export const system = {
+  shareText: (message) => Share.share({ message }),
+
+  openSettings: () => Linking.openSettings(),
+
+  // iOS lets an app open no page of Settings but its own.
+  openLocationSwitch: () =>
+    Platform.OS === 'android'
+      ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+      : Linking.openSettings(),
+
+  /** Takes over Android's Back button until the returned function is called. */
+  onBackButton(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
+    });
+    return () => subscription.remove();
+  },
+};
