@@ -1,6 +1,6 @@
 import { millisBetween, SECOND_MS } from './time.js';
 
-export const UNDERWAY_STATES = ['in_progress', 'arrived'];
+const UNDERWAY_STATES = ['in_progress', 'arrived'];
 const OPEN_STATES = ['requested', 'accepted', ...UNDERWAY_STATES];
 export const TASK_STATES = [...OPEN_STATES, 'completed', 'cancelled'];
 

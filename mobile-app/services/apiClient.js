@@ -6,7 +6,7 @@ const TIMEOUT_MS = 10 * SECOND_MS;
 const PROBE_TIMEOUT_MS = 3 * SECOND_MS;
 
 /** A failed call, with a message fit for the screen. `status` is null if the server said nothing. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor({ status = null, code = 'no_answer', message = t('sync.unreachable') } = {}) {
     super(message);
     this.status = status;
