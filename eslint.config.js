@@ -53,7 +53,7 @@ export default [
   },
   {
     files: ['*.js', '{backend,bench,dev,test}/**'],
-    languageOptions: { globals: globals.node },
+    languageOptions: { ecmaVersion: 2024, globals: globals.node },
     rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   {

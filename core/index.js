@@ -1,3 +1,4 @@
+export * from './budget.js';
 export * from './coins.js';
 export * from './couple.js';
 export * from './geo.js';
@@ -5,6 +6,8 @@ export * from './limits.js';
 export * from './medals.js';
 export * from './notifications.js';
 export * from './route-sampling.js';
+export * from './shopping.js';
 export * from './tasks.js';
 export * from './text.js';
 export * from './time.js';
+export * from './wish-items.js';

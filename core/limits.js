@@ -5,4 +5,11 @@ export const LIMITS = {
   pointsPerPage: 5000,
   defaultPageSize: 50,
   maxPageSize: 200,
+  photoBytes: 10 * 1024 * 1024,
+  photoMegapixels: 50,
+  photoEdgePixels: 1600,
+  maxQuantity: 999,
+  maxBudget: 999_999_999,
+  budgetTextLength: 30,
+  linesPerPaste: 200,
 };

@@ -1,4 +1,4 @@
-export const NUDGE_KINDS = ['outside', 'running_late', 'thinking_of_you'];
+export const NUDGE_KINDS = ['outside', 'running_late', 'thinking_of_you', 'heading_to_shop'];
 
 export const NOTIFICATION_KINDS = [
   'pickup_requested',
@@ -9,6 +9,13 @@ export const NOTIFICATION_KINDS = [
   'pickup_arrived',
   'pickup_completed',
   'pickup_cancelled',
+  'shopping_requested',
+  'shopping_edited',
+  'shopping_accepted',
+  'shopping_declined',
+  'shopping_bought',
+  'shopping_cancelled',
+  'wish_done',
   ...NUDGE_KINDS,
 ];
 

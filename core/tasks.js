@@ -2,38 +2,48 @@ import { millisBetween, SECOND_MS } from './time.js';
 
 const UNDERWAY_STATES = ['in_progress', 'arrived'];
 const OPEN_STATES = ['requested', 'accepted', ...UNDERWAY_STATES];
-export const TASK_STATES = [...OPEN_STATES, 'completed', 'cancelled'];
+export const TASK_STATES = [...OPEN_STATES, 'completed', 'bought', 'cancelled'];
 
+/** A step without `kind` applies to every kind of task. */
 const STEPS = {
   edit: { by: 'requesterId', from: ['requested'] },
   accept: { by: 'helperId', from: ['requested'] },
-  start: { by: 'helperId', from: ['accepted'] },
-  record: { by: 'helperId', from: ['in_progress'] },
-  arrive: { by: 'helperId', from: ['in_progress'] },
-  complete: { by: 'helperId', from: UNDERWAY_STATES },
+  start: { kind: 'pickup', by: 'helperId', from: ['accepted'] },
+  record: { kind: 'pickup', by: 'helperId', from: ['in_progress'] },
+  arrive: { kind: 'pickup', by: 'helperId', from: ['in_progress'] },
+  complete: { kind: 'pickup', by: 'helperId', from: UNDERWAY_STATES },
+  buy: { kind: 'shopping', by: 'helperId', from: ['requested', 'accepted'] },
   decline: { by: 'helperId', from: OPEN_STATES },
   cancel: { by: 'requesterId', from: OPEN_STATES },
 };
 
 export const TASK_ACTIONS = Object.keys(STEPS);
-export const EDITABLE_FIELDS = ['pickup', 'destination', 'wantedAt', 'note'];
+export const EDITABLE_FIELDS = {
+  pickup: ['pickup', 'destination', 'wantedAt', 'note'],
+  shopping: ['category', 'item', 'qty', 'budget', 'currency', 'photoId'],
+};
+
+const NEW_TASK = {
+  state: 'requested',
+  version: 1,
+  seenAt: null,
+  acceptedAt: null,
+  completedAt: null,
+  endedAt: null,
+  cancelledBy: null,
+  cancelReason: '',
+  coins: 0,
+};
 
 export const isOpen = (task) => OPEN_STATES.includes(task.state);
 export const isUnderway = (task) => UNDERWAY_STATES.includes(task.state);
 
-export function newPickup(request) {
+export function createPickupTask(request) {
   return {
+    ...NEW_TASK,
     kind: 'pickup',
-    state: 'requested',
-    version: 1,
-    seenAt: null,
-    acceptedAt: null,
     startedAt: null,
     arrivedAt: null,
-    completedAt: null,
-    endedAt: null,
-    cancelledBy: null,
-    cancelReason: '',
     distanceM: 0,
     durationS: 0,
     pointCount: 0,
@@ -41,16 +51,20 @@ export function newPickup(request) {
     recorderId: null,
     isNight: false,
     isRain: false,
-    coins: 0,
     coinBreakdown: null,
     medals: [],
     ...request,
   };
 }
 
+export function createShoppingTask(request) {
+  return { ...NEW_TASK, kind: 'shopping', budget: null, currency: null, photoId: null, ...request };
+}
+
 /** Why this person may not take this step now, as a refusal code, or null if they may. */
-export function stepRefusal(task, action, actorId) {
-  const { by, from } = STEPS[action];
+export function getStepRefusal(task, action, actorId) {
+  const { kind, by, from } = STEPS[action];
+  if (kind && kind !== task.kind) return 'wrong_task_kind';
   if (task[by] !== actorId) return by === 'helperId' ? 'helper_only' : 'requester_only';
   if (from.includes(task.state)) return null;
   const isEarly = TASK_STATES.indexOf(task.state) < TASK_STATES.indexOf(from[0]);
@@ -66,7 +80,7 @@ export function stepTime(task, tappedAt, now) {
 }
 
 /** The fields that an allowed step changes. The night bonus and coins are the server's to add. */
-export function stepChanges(task, step, now) {
+export function getStepChanges(task, step, now) {
   const at = stepTime(task, step.at, now);
   // Answering an older version is no sign of having seen the edit that came after it.
   const seenAt = task.seenAt ?? (step.version < task.version ? null : at);
@@ -74,7 +88,9 @@ export function stepChanges(task, step, now) {
   const calledOff = { state: 'cancelled', endedAt: at, cancelReason: step.reason ?? '' };
   switch (step.action) {
     case 'edit': {
-      const edits = Object.entries(step).filter(([field]) => EDITABLE_FIELDS.includes(field));
+      const edits = Object.entries(step).filter(([field]) =>
+        EDITABLE_FIELDS[task.kind].includes(field),
+      );
       return { ...Object.fromEntries(edits), seenAt: null };
     }
     case 'accept':
@@ -89,6 +105,8 @@ export function stepChanges(task, step, now) {
       const durationS = Math.round(millisBetween(task.startedAt, at) / SECOND_MS);
       return { state: 'completed', completedAt: at, endedAt: at, durationS };
     }
+    case 'buy':
+      return { state: 'bought', completedAt: at, endedAt: at, seenAt };
     case 'decline':
       return { ...calledOff, cancelledBy: task.helperId, seenAt };
     case 'cancel':

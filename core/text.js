@@ -1,6 +1,8 @@
 /** What each kind of typed text must satisfy, on the form and on the server alike. */
 export const TEXT_RULES = {
   name: { max: 30, required: true },
+  petName: { max: 30, required: false },
+  title: { max: 200, required: true },
   label: { max: 200, required: false },
   note: { max: 1000, required: false },
 };
@@ -24,6 +26,14 @@ export function textProblem(typed, { max, required }) {
 /** Folds full-width characters and drops invisible ones. For identifiers, never for prose. */
 export function plainForm(typed) {
   return typed.normalize('NFKC').replace(INVISIBLE, '').trim();
+}
+
+/** Applies `plainForm`, then converts the digits and separators of Arabic and Persian keypads. */
+export function normalizeDigits(typed) {
+  return plainForm(typed)
+    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) => digit.charCodeAt(0) % 16)
+    .replace(/\u066B/g, '.')
+    .replace(/\u066C/g, ' ');
 }
 
 /** Reads a sign-in or invite code regardless of case, spaces and dashes. */

@@ -43,11 +43,10 @@ export default function appConfig() {
         monochromeImage: './assets/adaptive-icon.png',
         backgroundColor: ROSE,
       },
-      blockedPermissions: [
-        'SYSTEM_ALERT_WINDOW',
-        'READ_EXTERNAL_STORAGE',
-        'WRITE_EXTERNAL_STORAGE',
-      ].map((name) => `android.permission.${name}`),
+      // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera before Android 10.
+      blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE'].map(
+        (name) => `android.permission.${name}`,
+      ),
     },
     plugins: [
       'expo-background-task',
@@ -58,6 +57,14 @@ export default function appConfig() {
       [
         'expo-splash-screen',
         { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: ROSE },
+      ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: 'Kissmile uses the camera to show your partner what to buy.',
+          photosPermission: 'Kissmile uses the photo you choose to show your partner what to buy.',
+          microphonePermission: false,
+        },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
       [

@@ -6,14 +6,18 @@ import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { runJobs } from './jobs.js';
 import { authRoutes, guardRoutes } from './modules/auth/index.js';
+import { registerItemCategoryRoutes } from './modules/item-categories/index.js';
 import { liveRoutes } from './modules/live/index.js';
 import { notificationRoutes } from './modules/notifications/index.js';
 import { pairingRoutes } from './modules/pairing/index.js';
 import { peopleRoutes } from './modules/people/index.js';
-import { rewardRoutes } from './modules/rewards/index.js';
+import { registerPhotoRoutes } from './modules/photos/index.js';
+import { registerRewardRoutes } from './modules/rewards/index.js';
 import { routePointRoutes } from './modules/route-points/index.js';
 import { describeRoutes, statusRoutes } from './modules/status/index.js';
 import { taskRoutes } from './modules/tasks/index.js';
+import { registerThemeRoutes } from './modules/theme/index.js';
+import { registerWishItemRoutes } from './modules/wish-items/index.js';
 import { answerError, describeError } from './support/errors.js';
 import { createRateLimits } from './support/rate-limits.js';
 import { Refusal } from './support/refusal.js';
@@ -23,9 +27,13 @@ const ROUTES = [
   authRoutes,
   peopleRoutes,
   pairingRoutes,
+  registerThemeRoutes,
   taskRoutes,
   routePointRoutes,
-  rewardRoutes,
+  registerPhotoRoutes,
+  registerWishItemRoutes,
+  registerItemCategoryRoutes,
+  registerRewardRoutes,
   notificationRoutes,
   liveRoutes,
 ];

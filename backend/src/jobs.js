@@ -2,6 +2,7 @@ import { HOUR_MS } from '@kissmile/core';
 import { sweepSignIns } from './modules/auth/index.js';
 import { pushNotification } from './modules/notifications/index.js';
 import { sweepInvites } from './modules/pairing/index.js';
+import { deleteExpiredPhotos } from './modules/photos/index.js';
 import { sweepReceipts } from './modules/writes/index.js';
 import { fromNow } from './support/clock.js';
 
@@ -16,6 +17,7 @@ export async function runJobs({ store, push, log }) {
         await sweepSignIns(store);
         await sweepInvites(store);
         await sweepReceipts(store);
+        await deleteExpiredPhotos(store);
         await scheduleSweep(HOUR_MS);
       },
     },

@@ -46,6 +46,7 @@ const settingsSchema = z.object({
   WRONG_INVITES_PER_ACCOUNT_HOUR: rateLimit(10),
   WRONG_INVITES_PER_IP_HOUR: rateLimit(100),
   NUDGES_PER_PERSON_HOUR: rateLimit(30),
+  PHOTOS_PER_PERSON_HOUR: rateLimit(120),
 });
 
 export function readSettings(env) {

@@ -77,6 +77,7 @@
             <label
               ><input type="checkbox" name="allowsNotifications" checked /> Notifications</label
             >
+            <label><input type="checkbox" name="allowsCamera" checked /> Camera</label>
             <label><input type="checkbox" name="dark" /> Dark mode</label>
             <label><input type="checkbox" name="small" /> Small screen</label>
           </fieldset>

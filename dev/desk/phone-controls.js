@@ -18,6 +18,7 @@ export function connectPhoneControls({ phone, controls, runApp, killApp }) {
   controls.locationAccess.onchange = ({ target }) => phone.set({ locationAccess: target.value });
   controls.allowsNotifications.onchange = ({ target }) =>
     phone.set({ allowsNotifications: target.checked });
+  controls.allowsCamera.onchange = ({ target }) => phone.set({ allowsCamera: target.checked });
   controls.drive.onclick = () => drive(() => fixesBetweenPins(phone.state.mapPins));
   controls.recording.onchange = ({ target }) => drive(() => fixesInFile(target.files[0]));
   controls.lock.onclick = () => phone.set({ isAppInFront: false });

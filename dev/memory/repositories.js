@@ -1,11 +1,19 @@
+import {
+  createItemCategoryRepository,
+  createPhotoRepository,
+  createWishItemRepository,
+} from './shopping-repositories.js';
+
 /** The unique key of each table. */
 export const TABLE_KEYS = {
   coinEntries: ['userId', 'reason', 'refId'],
   couples: ['id'],
   invites: ['code'],
+  itemCategories: ['id'],
   jobs: ['key'],
   medals: ['userId', 'code'],
   notifications: ['id'],
+  photos: ['id'],
   receipts: ['userId', 'key'],
   rideTotals: ['userId'],
   routePoints: ['taskId', 'seq'],
@@ -13,18 +21,22 @@ export const TABLE_KEYS = {
   signInCodes: ['authId'],
   tasks: ['id'],
   users: ['authId'],
+  wishItems: ['id'],
 };
 
 /** The twins of the backend's repository.js files. Transactions run one by one, so none locks. */
 export const repositoriesOver = (tables) => ({
   auth: auth(tables),
   invites: invites(tables),
+  itemCategories: createItemCategoryRepository(tables),
   notifications: notifications(tables),
   people: people(tables),
+  photos: createPhotoRepository(tables),
   receipts: receipts(tables),
   rewards: rewards(tables),
   routePoints: routePoints(tables),
   tasks: tasks(tables),
+  wishItems: createWishItemRepository(tables),
 });
 
 const auth = ({ signInCodes, sessions, users }) => ({
@@ -70,6 +82,7 @@ const notifications = ({ notifications: table }) => ({
   add: table.insert,
   find: (id) => table.find({ id }),
   list: (userId, coupleId, page) => table.newestFirst({ userId, coupleId }, 'createdAt', page),
+  deleteByRefId: (coupleId, refId) => table.remove({ coupleId, refId }),
   stamp: (userId, ids, { deliveredAt, readAt }) =>
     table.update(
       (row) => row.userId === userId && ids.includes(row.id),
@@ -85,6 +98,8 @@ const people = ({ users, couples }) => ({
   updateUser: (id, changes) => users.update({ id }, changes),
   addCouple: couples.insert,
   findCouple: (id) => couples.find({ id }),
+  lockCouple: (id) => couples.find({ id }),
+  updateCouple: (id, changes) => couples.update({ id }, changes),
 });
 
 const receipts = ({ receipts: table }) => ({
@@ -102,6 +117,10 @@ const rewards = ({ coinEntries, medals, rideTotals }) => ({
   }),
   addMedal: medals.insert,
   listMedals: (userId) => medals.all({ userId }),
+  markCelebrated: (userId, codes) =>
+    medals.update((row) => row.userId === userId && codes.includes(row.code), {
+      isCelebrated: true,
+    }),
   findTotals: (userId) => rideTotals.find({ userId }),
   saveTotals: (userId, totals) => rideTotals.put({ ...totals, userId }),
 });
@@ -128,6 +147,8 @@ const tasks = ({ tasks: table }) => ({
   update: (id, changes) => table.update({ id }, changes),
   findUnderway: (helperId) =>
     table.find((row) => row.helperId === helperId && row.startedAt && !row.endedAt),
+  listByIds: (coupleId, ids) =>
+    table.all((row) => row.coupleId === coupleId && ids.includes(row.id)),
   listAll: (coupleId, page) => table.newestFirst({ coupleId }, 'createdAt', page),
   listOpen: (coupleId, page) => table.newestFirst({ coupleId, endedAt: null }, 'createdAt', page),
   listEnded: (coupleId, page) =>

@@ -48,6 +48,13 @@ export function openTable(rows, keyFields, onChange) {
       return removed[0] ?? null;
     },
 
+    /** Returns the matching rows in ascending order of `field`, then of id. */
+    async listAscending(where, field) {
+      return (await table.all(where)).sort(
+        (a, b) => compare(a[field], b[field]) || compare(a.id, b.id),
+      );
+    },
+
     async newestFirst(where, field, { cursor, limit }) {
       const order = (a, b) => compare(b[field], a[field]) || compare(b.id, a.id);
       const lastSeen = { [field]: cursor.at, id: cursor.id };

@@ -1,5 +1,5 @@
 import { createStandInNetwork } from './network.js';
-import { createStandInStorage } from './storage.js';
+import { createStandInFiles, createStandInStorage } from './storage.js';
 
 const ROUGH_ACCURACY_M = 2000;
 
@@ -16,6 +16,13 @@ export function createStandInDevice(phone, { apiUrl, transport, disk, locale }) 
   return {
     apiUrl,
     ...createStandInStorage(disk, run),
+    files: createStandInFiles(phone.fileContents),
+    photoPicker: {
+      requestCameraPermission: async () => phone.state.allowsCamera,
+      takePhoto: async () => phone.state.nextPhoto,
+      choosePhoto: async () => phone.state.nextPhoto,
+      recoverPhoto: async () => null,
+    },
     network: createStandInNetwork(phone, run, transport),
     location: createLocation(phone, run),
     notifications: createNotifications(phone, run),

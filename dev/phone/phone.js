@@ -12,6 +12,9 @@ export function createPhone(pushToken) {
     network: 'online',
     locationAccess: 'precise',
     allowsNotifications: true,
+    allowsCamera: true,
+    /** The JPEG bytes that the photo picker returns, or null if the user cancels it. */
+    nextPhoto: null,
     isAppInFront: true,
     isRecording: false,
     position: TOWN_CENTRE,
@@ -54,6 +57,7 @@ export function createPhone(pushToken) {
   return {
     pushToken,
     state,
+    fileContents: new Map(),
     set,
     receivePush,
     killApp,

@@ -15,3 +15,15 @@ export function createStandInStorage(disk, run) {
   };
   return { storage, secrets: { read: storage.getItem, write: storage.setItem } };
 }
+
+/** The `device.files` stand-in over `contents`, a Map from path to bytes. */
+export const createStandInFiles = (contents) => ({
+  getUri: async (path) => (contents.has(path) ? `file:///${path}` : null),
+  readBytes: async (path) => contents.get(path),
+  writeBytes: async (path, bytes) => void contents.set(path, bytes),
+  deleteFile: async (path) => void contents.delete(path),
+  listNames: async (directory) =>
+    [...contents.keys()]
+      .filter((path) => path.startsWith(`${directory}/`))
+      .map((path) => path.slice(directory.length + 1)),
+});

@@ -1,3 +1,8 @@
+function parseBody(response) {
+  if (response.headers['content-type'] === 'image/jpeg') return response.rawPayload;
+  return response.body ? response.json() : null;
+}
+
 /** Calls the API as one person. `send` returns any answer; the verbs throw unless it succeeded. */
 export function apiUser({ app }, token) {
   async function send(method, url, payload, headers) {
@@ -11,7 +16,7 @@ export function apiUser({ app }, token) {
     return {
       status: answer.statusCode,
       headers: answer.headers,
-      body: answer.body ? answer.json() : null,
+      body: parseBody(answer),
     };
   }
 
@@ -27,6 +32,7 @@ export function apiUser({ app }, token) {
     post: verb('POST'),
     put: verb('PUT'),
     patch: verb('PATCH'),
+    delete: verb('DELETE'),
   };
 }
 

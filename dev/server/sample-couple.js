@@ -10,6 +10,7 @@ import {
 } from '@kissmile/core';
 import { driveThroughTown } from '../town.js';
 import { pairUp, signIn } from './api-user.js';
+import { addSamplePhotoRequest, addSampleShopping } from './sample-shopping.js';
 
 const HOME = { label: 'Home', lat: 45.002, lng: 9.993 };
 const OFFICE = { label: 'The office', lat: 45.018, lng: 10.017 };
@@ -68,17 +69,21 @@ export async function addSampleCouple(stack, clock, timeZone) {
     timeZone,
   });
   await pairUp(maya, theo);
+  await maya.patch('/couple', { startDate: '2024-09-14' });
 
   for (const ride of RIDES) {
     travelTo(ride);
     await liveRide(clock, ride, ride.driver === 'theo' ? [maya, theo] : [theo, maya]);
   }
+  await addSampleShopping({ maya, theo }, travelTo);
   for (const person of [maya, theo]) {
+    await person.patch('/medals', { celebratedCodes: ['first_ride'] });
     const { items } = await person.get('/notifications');
     await person.patch('/notifications', { ids: items.map(({ id }) => id), mark: 'read' });
   }
 
   clock.offsetMs = offsetMs;
+  await addSamplePhotoRequest(theo);
   await ask(maya, { from: OFFICE, note: 'I have two heavy boxes today.' });
   return [maya.email, theo.email];
 }

@@ -25,6 +25,7 @@ export function createKissmile(device, pushGatewayFor = createPushGateway) {
       connection,
       pushGatewayFor,
       token,
+      userId,
       storage: storage.within(userId),
       onSignedOut: () => inTurn(() => leave(account, { hasExpired: true })),
     });

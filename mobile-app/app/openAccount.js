@@ -2,19 +2,29 @@ import { SECOND_MS } from '@kissmile/core';
 import pTimeout from 'p-timeout';
 import { notificationOutcomes, openInbox } from '../features/notifications/services/index.js';
 import { profileOutcomes } from '../features/profile/services/index.js';
+import { rewardOutcomes } from '../features/rewards/services/index.js';
 import {
+  getOpenTaskPhotoIds,
   openRideRecorder,
   openTasksQuery,
   taskOutcomes,
 } from '../features/tasks/services/index.js';
+import { createOpenWishQuery, wishOutcomes } from '../features/wish-list/services/index.js';
 import { createApiClient } from '../services/apiClient.js';
 import { openDrafts } from '../services/drafts.js';
 import { createLiveConnection } from '../services/liveConnection.js';
 import { openOutbox } from '../services/outbox.js';
+import { createPhotoStore } from '../services/photoStore.js';
 import { openQueryCache } from '../services/queryCache.js';
 
 /** For each kind of write, how the server's answer goes into the cache. */
-const OUTCOMES = { ...notificationOutcomes, ...profileOutcomes, ...taskOutcomes };
+const OUTCOMES = {
+  ...notificationOutcomes,
+  ...profileOutcomes,
+  ...rewardOutcomes,
+  ...taskOutcomes,
+  ...wishOutcomes,
+};
 
 const NEWS_WHILE_DRIVING_MS = 30 * SECOND_MS;
 // Android stops timers once a location task returns, and rations how long such tasks may run.
@@ -26,6 +36,7 @@ export async function openAccount({
   connection,
   pushGatewayFor,
   token,
+  userId,
   storage,
   onSignedOut,
 }) {
@@ -35,8 +46,10 @@ export async function openAccount({
   const cacheStorage = storage.within('cache');
   const cache = await openQueryCache(cacheStorage);
   const drafts = await openDrafts(storage);
+  const photos = createPhotoStore({ api, files: device.files, directory: `photos/${userId}` });
   const outbox = await openOutbox({
     api,
+    photos,
     storage: storage.within('outbox'),
     onSent: (entry, answer) => OUTCOMES[entry.kind]?.(cache, answer, entry),
     onRefused: cache.refreshAll,
@@ -64,6 +77,20 @@ export async function openAccount({
     await inbox.catchUp();
   }
 
+  /** The photos that may exist only on this phone: those in a draft or in the outbox. */
+  function getUnsentPhotoIds() {
+    const { waiting, refused } = outbox.store.getState();
+    const records = [...Object.values(drafts.store.getState()), ...waiting, ...refused];
+    return records.map(({ photoId }) => photoId).filter(Boolean);
+  }
+
+  /** Caches what the user may need later with no signal: open requests and the wish list. */
+  async function prefetchForOffline() {
+    await cache.client.prefetchQuery(openTasksQuery(api));
+    await cache.client.prefetchQuery(createOpenWishQuery(api));
+    await Promise.allSettled(getOpenTaskPhotoIds(cache.client).map(photos.loadPhoto));
+  }
+
   function resume() {
     if (!device.appState.isActive()) return outbox.retryNow();
     sync();
@@ -80,6 +107,10 @@ export async function openAccount({
     device.appState.onChange((isActive) => (isActive ? resume() : live.disconnect())),
   ];
   resume();
+  // A failed clean-up only costs disk space until the next launch.
+  photos
+    .deleteAllExcept([...getUnsentPhotoIds(), ...getOpenTaskPhotoIds(cache.client)])
+    .catch(() => {});
 
   return {
     api,
@@ -87,6 +118,7 @@ export async function openAccount({
     drafts,
     inbox,
     outbox,
+    photos,
     pushGateway,
     recorder,
     sync,
@@ -98,17 +130,19 @@ export async function openAccount({
 
     async syncInBackground() {
       await sync();
-      // So that a request announced now can be opened later with no signal.
-      await cache.client.prefetchQuery(openTasksQuery(api));
+      await prefetchForOffline();
       await outbox.flush();
     },
 
     async close() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       live.disconnect();
-      await Promise.all([recorder, inbox, outbox, cache].map((part) => part.close()));
+      await Promise.all([recorder, inbox, outbox, cache, photos].map((part) => part.close()));
     },
 
-    erase: ({ keepsUnsent }) => (keepsUnsent ? cacheStorage : storage).clear(),
+    async erase({ keepsUnsent }) {
+      await (keepsUnsent ? cacheStorage : storage).clear();
+      await photos.deleteAllExcept(keepsUnsent ? getUnsentPhotoIds() : []);
+    },
   };
 }

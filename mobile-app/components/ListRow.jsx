@@ -5,12 +5,14 @@ import { IconBubble } from './IconBubble.jsx';
 import { Text } from './Text.jsx';
 
 /** A card of one line or two. `children` stand at its end. */
-export function ListRow({ icon, iconTone, title, subtitle, children, ...props }) {
+export function ListRow({ icon, iconTone, title, titleLineCount, subtitle, children, ...props }) {
   return (
     <Card style={styles.row} {...props}>
       <IconBubble icon={icon} tone={iconTone} />
       <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" numberOfLines={titleLineCount}>
+          {title}
+        </Text>
         <Text variant="small" tone="soft">
           {subtitle}
         </Text>

@@ -1,17 +1,41 @@
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { GUTTER } from '../constants/theme.js';
 import { QueryStatus } from './QueryStatus.jsx';
 import { Screen } from './Screen.jsx';
 import { Skeleton } from './Skeleton.jsx';
 import { TopBar } from './TopBar.jsx';
 
-/** A main screen over a paged query. `empty` shows only once the server has said so. */
-export function ListScreen({ title, query, items, renderItem, empty }) {
+/**
+ * A main screen over a paged query. `empty` shows only once the server has said so.
+ * `toolbar` is fixed below the title, and `children` scroll above the items.
+ */
+export function ListScreen({
+  title,
+  toolbar,
+  query,
+  items,
+  renderItem,
+  empty,
+  children,
+  ...screenProps
+}) {
+  const header = (
+    <>
+      <TopBar title={title} />
+      {toolbar}
+    </>
+  );
+  const listHeader = (
+    <View style={styles.listHeader}>
+      <QueryStatus query={query} />
+      {children}
+    </View>
+  );
   return (
     <Screen
       hasFloatingBar
       gap={GUTTER}
-      header={<TopBar title={title} />}
+      header={header}
       onRefresh={query.refetch}
       scroller={FlatList}
       data={items}
@@ -19,9 +43,14 @@ export function ListScreen({ title, query, items, renderItem, empty }) {
       onEndReached={() =>
         query.hasNextPage && query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage })
       }
-      ListHeaderComponent={<QueryStatus query={query} />}
+      ListHeaderComponent={listHeader}
       ListEmptyComponent={query.data ? empty : null}
       ListFooterComponent={query.isFetchingNextPage ? <Skeleton /> : null}
+      {...screenProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  listHeader: { gap: GUTTER },
+});

@@ -1,7 +1,9 @@
 import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
 import { GUTTER, radii, spacing } from '../constants/theme.js';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { IconButton } from './IconButton.jsx';
@@ -9,11 +11,20 @@ import { Rise } from './Rise.jsx';
 import { Row } from './Row.jsx';
 import { Text } from './Text.jsx';
 
+const useOpenSheetCount = create(() => 0);
+
+export const useIsSheetOpen = () => useOpenSheetCount() > 0;
+
 /** A bottom sheet, open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useEffect(() => {
+    useOpenSheetCount.setState((count) => count + 1);
+    return () => useOpenSheetCount.setState((count) => count - 1);
+  }, []);
+
   return (
     <Modal
       transparent

@@ -4,7 +4,10 @@ import { fonts, GUTTER } from '../constants/theme.js';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { Field, FieldFrame } from './Field.jsx';
 
-/** `isCode` sets a short code in large, spaced type. `children` stand at the end of the frame. */
+/**
+ * `isCode` sets a short code in large, spaced type. `isCompact` makes a multiline input one line
+ * high until its text wraps. `children` stand at the end of the frame.
+ */
 export function TextField({
   label,
   error,
@@ -12,6 +15,7 @@ export function TextField({
   icon,
   iconTone,
   isCode,
+  isCompact,
   isMarked,
   onFocus,
   children,
@@ -32,7 +36,7 @@ export function TextField({
           placeholderTextColor={colors.soft}
           cursorColor={colors.accent}
           // A field that scrolls by itself is left under the keyboard on iOS.
-          scrollEnabled={input.multiline ? false : undefined}
+          scrollEnabled={input.multiline && !isCompact ? false : undefined}
           onFocus={() => {
             setHasFocus(true);
             onFocus?.();
@@ -40,7 +44,7 @@ export function TextField({
           onBlur={() => setHasFocus(false)}
           style={[
             styles.input,
-            input.multiline && styles.multiline,
+            input.multiline && (isCompact ? styles.compact : styles.multiline),
             isCode && styles.code,
             { color: colors.text },
           ]}
@@ -65,5 +69,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 76, textAlignVertical: 'top' },
+  compact: { maxHeight: 112, paddingTop: 15, paddingBottom: 15 },
   code: { fontFamily: fonts.bold, fontSize: 22, letterSpacing: 6, textAlign: 'center' },
 });

@@ -11,6 +11,9 @@ const HUES = {
   danger: '#E03131',
   info: '#3B74E8',
   neutral: '#7A7385',
+  orange: '#E8590C',
+  violet: '#7C4DDB',
+  teal: '#0C98A6',
 };
 
 const NEUTRALS = {

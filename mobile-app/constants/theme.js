@@ -6,6 +6,7 @@ export const radii = { sm: 10, md: 16, lg: 24, xl: 32, full: 999 };
 export const TOUCH_TARGET = 44;
 /** What the floating bar takes at the foot of a screen, home indicator included. */
 export const FLOATING_BAR_SPACE = 112;
+export const SHEET_CLOSING_MS = 350;
 
 // Each weight is a family of its own, because Android picks no weight within a loaded font.
 export const fonts = {

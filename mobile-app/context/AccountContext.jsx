@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 const AccountContext = createContext(null);
 
@@ -17,3 +18,10 @@ export const useAccount = () => useContext(AccountContext);
 export const useOutbox = (select) => useStore(useAccount().outbox.store, select);
 
 export const useWaitingWrites = () => useOutbox((state) => state.waiting);
+
+/** The waiting writes whose `kind` starts with `prefix`. Other writes cause no render. */
+export const useWaitingWritesOfKind = (prefix) =>
+  useOutbox(useShallow(({ waiting }) => waiting.filter(({ kind }) => kind.startsWith(prefix))));
+
+export const useRefusedWrite = (entryId) =>
+  useOutbox(({ refused }) => refused.find(({ id }) => id === entryId));

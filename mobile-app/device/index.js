@@ -4,12 +4,14 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { appState } from './appState.js';
 import { background } from './background.js';
 import { DatePicker } from './DatePicker.jsx';
+import { files } from './files.js';
 import { haptics } from './haptics.js';
 import { readLocale } from './locale.js';
 import { location } from './location.js';
 import { MapView } from './MapView.jsx';
 import { network } from './network.js';
 import { notifications } from './notifications.js';
+import { photoPicker } from './photoPicker.js';
 import { secrets } from './secrets.js';
 import { snackbar } from './snackbar.js';
 import { splash } from './splash.js';
@@ -20,10 +22,12 @@ export const device = {
   apiUrl: Constants.expoConfig.extra.apiUrl,
   appState,
   background,
+  files,
   haptics,
   location,
   network,
   notifications,
+  photoPicker,
   readLocale,
   secrets,
   snackbar,

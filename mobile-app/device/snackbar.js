@@ -1,11 +1,9 @@
 import { Keyboard } from 'react-native';
 import { Snackbar } from 'react-native-snackbar';
-import { FLOATING_BAR_SPACE } from '../constants/theme.js';
-
-// A snackbar vanishes with a sheet that is still closing, and hides behind the keyboard.
-const SHEET_CLOSING_MS = 350;
+import { FLOATING_BAR_SPACE, SHEET_CLOSING_MS } from '../constants/theme.js';
 
 export const snackbar = {
+  // A snackbar vanishes with a sheet that is still closing, and hides behind the keyboard.
   show(text) {
     Keyboard.dismiss();
     const options = {

@@ -43,6 +43,14 @@ export function createFormat({ region, timeZone, uses24hourClock }) {
     calendarDate: (date) => calendar.format(new Date(date)),
     place: (place) => place.label || coordinates(place),
 
+    /** `amount` is a decimal string. Its cents are shown unless they are zero, in any currency. */
+    money(amount, currency) {
+      const digits = Number.isInteger(Number(amount)) ? 0 : 2;
+      const options = { minimumFractionDigits: digits, maximumFractionDigits: digits };
+      if (currency) Object.assign(options, { style: 'currency', currency });
+      return new Intl.NumberFormat(locale, options).format(Number(amount));
+    },
+
     // Rounded down, so that "3.0 km" always means three kilometres' worth of coins.
     distance: (metres) =>
       metres < 1000

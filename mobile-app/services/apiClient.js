@@ -4,9 +4,11 @@ import { t } from '../i18n/index.js';
 
 const TIMEOUT_MS = 10 * SECOND_MS;
 const PROBE_TIMEOUT_MS = 3 * SECOND_MS;
+const PHOTO_TIMEOUT_MS = 60 * SECOND_MS;
+const JPEG_TYPE = 'image/jpeg';
 
 /** A failed call, with a message fit for the screen. `status` is null if the server said nothing. */
-class ApiError extends Error {
+export class ApiError extends Error {
   constructor({ status = null, code = 'no_answer', message = t('sync.unreachable') } = {}) {
     super(message);
     this.status = status;
@@ -20,6 +22,14 @@ class ApiError extends Error {
 function isFromKissmile({ status, data }) {
   if (status >= 300) return typeof data?.code === 'string' && typeof data.message === 'string';
   return status === 204 || typeof data === 'object';
+}
+
+/** Keeps a JPEG as bytes. Decodes any other body, such as a refusal's JSON. */
+function decodeUnlessJpeg(data, headers) {
+  const bytes = new Uint8Array(data);
+  if (headers['content-type'] === JPEG_TYPE) return bytes;
+  const text = new TextDecoder().decode(bytes);
+  return headers['content-type']?.startsWith('application/json') ? JSON.parse(text) : text;
 }
 
 /** A client is bound to one token for life, so nothing can be sent as anyone else. */
@@ -52,6 +62,21 @@ export function createApiClient({ device, connection, token, onSignedOut }) {
     request,
     get: (url, params) => request({ url, params }),
     post: (url, data = {}) => request({ method: 'POST', url, data }),
+    uploadJpeg: (url, bytes) =>
+      request({
+        method: 'PUT',
+        url,
+        data: bytes,
+        headers: { 'Content-Type': JPEG_TYPE },
+        timeout: PHOTO_TIMEOUT_MS,
+      }),
+    downloadJpeg: (url) =>
+      request({
+        url,
+        responseType: 'arraybuffer',
+        transformResponse: decodeUnlessJpeg,
+        timeout: PHOTO_TIMEOUT_MS,
+      }),
     isServerUp: () =>
       request({ url: '/health', timeout: PROBE_TIMEOUT_MS }).then(Boolean, () => false),
   };

@@ -13,13 +13,14 @@ const STRIKES_TO_STEP_ASIDE = 3;
  * - `request`: `{ method, url, data }`
  * - `lanes`: names of what it touches. It never overtakes a write that shares one
  * - `coupleId`, if it must not land in a later couple
+ * - `photoId`, if the request needs that photo to be uploaded first
  * - `typed`: what to hand back to the person if it is refused
  * - `isQuiet`, if the person never asked for it and need not hear of it
  * - `isRepeatable`, if sending it twice is harmless without an Idempotency-Key
  *
  * `onSent(entry, answer)` is awaited before the entry leaves, so its effect never drops from view.
  */
-export async function openOutbox({ storage, api, onSent, onRefused }) {
+export async function openOutbox({ storage, api, photos, onSent, onRefused }) {
   const entries = await openOutboxEntries(storage);
   const { store } = entries;
   const oneRunAtATime = pLimit(1);
@@ -48,13 +49,24 @@ export async function openOutbox({ storage, api, onSent, onRefused }) {
     return { waitMs };
   }
 
-  async function deliver(entry) {
+  async function sendRequest(entry) {
     const headers = {
       'Idempotency-Key': entry.isRepeatable ? undefined : entry.id,
       'X-Couple-Id': entry.coupleId,
     };
+    if (entry.photoId) await photos.uploadPhoto(entry.photoId);
     try {
-      const answer = await api.request({ ...entry.request, headers });
+      return await api.request({ ...entry.request, headers });
+    } catch (error) {
+      const isAlreadyDeleted = entry.request.method === 'DELETE' && error.status === 404;
+      if (isAlreadyDeleted) return null;
+      throw error;
+    }
+  }
+
+  async function deliver(entry) {
+    try {
+      const answer = await sendRequest(entry);
       if (isClosed) return;
       await onSent(entry, answer);
       await entries.markSent(entry);

@@ -1,6 +1,6 @@
-import { SECOND_MS } from '@kissmile/core';
+import { LIMITS, SECOND_MS } from '@kissmile/core';
 import { hashKey, QueryClient } from '@tanstack/react-query';
-import { openStoredQueries } from './storedQueries.js';
+import { keepFirstPage, openStoredQueries } from './storedQueries.js';
 
 const RETRY_EVERY_MS = 10 * SECOND_MS;
 
@@ -30,6 +30,29 @@ export const pagedQuery = (queryKey, fetchPage) => ({
 
 export const itemsOf = (paged) => paged?.pages.flatMap((page) => page.items);
 
+/** Follows `nextCursor` to the end of a list, and returns all of its items. */
+export async function fetchAllPages(fetchPage) {
+  const items = [];
+  let cursor;
+  do {
+    const page = await fetchPage({ limit: LIMITS.maxPageSize, cursor });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor);
+  return items;
+}
+
+export function removeFromPages({ pages, pageParams }, id) {
+  const removeItem = (page) => ({ ...page, items: page.items.filter((item) => item.id !== id) });
+  return { pages: pages.map(removeItem), pageParams };
+}
+
+/** Puts `item` first on the first page, and removes any other copy of it. */
+export function prependToPages(paged, item) {
+  const [firstPage, ...laterPages] = removeFromPages(paged, item.id).pages;
+  return { ...paged, pages: [{ ...firstPage, items: [item, ...firstPage.items] }, ...laterPages] };
+}
+
 /** The server's rows as last seen. A query's key starts with the resource that live messages name. */
 export async function openQueryCache(storage) {
   const client = createQueryClient();
@@ -38,7 +61,7 @@ export async function openQueryCache(storage) {
     client.setQueryData(queryKey, data, { updatedAt });
 
   const stopStoring = client.getQueryCache().subscribe(({ query, action }) => {
-    if (action?.type === 'success') stored.save(query);
+    if (action?.type === 'success' && !query.meta?.isTransient) stored.save(query);
   });
 
   function refetch(keyStart) {
@@ -61,6 +84,10 @@ export async function openQueryCache(storage) {
       await client.getQueryCache().get(hashKey(queryKey))?.cancel({ revert: true });
       client.setQueryData(queryKey, update);
       await stored.settled();
+    },
+
+    dropLaterPages(queryKey) {
+      client.setQueryData(queryKey, keepFirstPage);
     },
 
     refresh: (resource) => refetch([resource]),

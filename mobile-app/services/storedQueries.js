@@ -3,7 +3,7 @@ const BUDGET_BYTES = 1_500_000;
 
 const sizeOf = (record) => new TextEncoder().encode(JSON.stringify(record)).length;
 
-const firstPageOnly = (data) =>
+export const keepFirstPage = (data) =>
   data?.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
 
 /**
@@ -37,7 +37,7 @@ export async function openStoredQueries(storage) {
       queryKey,
       isEssential,
       updatedAt: state.dataUpdatedAt,
-      data: firstPageOnly(state.data),
+      data: keepFirstPage(state.data),
     };
     index.set(hash, { ...record, data: state.data, bytes: sizeOf(record) });
 

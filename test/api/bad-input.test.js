@@ -30,7 +30,7 @@ const BAD_VALUES = [
 /** Every copy of `value` in which one part, at any depth, is replaced by a bad value. */
 function* corruptions(value) {
   yield* BAD_VALUES;
-  if (typeof value !== 'object') return;
+  if (typeof value !== 'object' || Buffer.isBuffer(value)) return;
   for (const [key, part] of Object.entries(value)) {
     for (const corrupted of corruptions(part))
       yield Object.assign(structuredClone(value), { [key]: corrupted });
@@ -64,7 +64,7 @@ describe('bad input', () => {
         'x'.repeat(500),
       ]) {
         await assertHandled(method, url.replace(/[\da-f-]{36}/, text), body);
-        for (const name of ['cursor', 'limit', 'after', 'status'])
+        for (const name of ['cursor', 'limit', 'after', 'status', 'done'])
           await assertHandled('GET', `${url}?${name}=${text}`);
       }
     }

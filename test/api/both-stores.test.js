@@ -23,12 +23,18 @@ async function walk(stack) {
   await couple.ana.post('/tasks', PICKUP);
   const calls = await sampleCalls(stack, couple);
   const signOut = calls.pop();
-  const pages = ['/tasks?status=open&', '/tasks?status=ended&', '/coins?', '/notifications?'].map(
-    (list) => ({
-      method: 'GET',
-      url: `${list}limit=1`,
-    }),
-  );
+  const pages = [
+    '/tasks?status=open&',
+    '/tasks?status=ended&',
+    '/coins?',
+    '/wish-items?',
+    '/wish-items?done=false&',
+    '/item-categories?',
+    '/notifications?',
+  ].map((list) => ({
+    method: 'GET',
+    url: `${list}limit=1`,
+  }));
 
   const answers = [];
   // The second round replays each write and reads what the first one changed.
@@ -39,7 +45,9 @@ async function walk(stack) {
     signOut,
     signOut,
   ]) {
-    const answer = await couple.ben.send(method, url, body, { 'idempotency-key': route });
+    const answer = await couple.ben.send(method, url, body, {
+      'idempotency-key': `${route} ${calls.findIndex((call) => call.body === body)}`,
+    });
     const nextPage =
       answer.body?.nextCursor && (await couple.ben.get(`${url}&cursor=${answer.body.nextCursor}`));
     answers.push({ route, status: answer.status, body: answer.body, nextPage });

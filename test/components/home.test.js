@@ -20,7 +20,7 @@ test('tasks that could not be loaded are not shown as no tasks', async () => {
 
 test('the push token and a nudge go through the gateway', async () => {
   const { gateway, phone } = await openApp();
-  await tap('Thinking of you');
+  await tap('Nudge');
   expect(gateway.registered).toEqual([{ token: 'push-token', platform: 'ios' }]);
   expect(gateway.sent).toEqual([{ userId: 'ana', payload: { kind: 'thinking_of_you' } }]);
   expect(phone.state.snackbars).toEqual(['Sent to Ana']);

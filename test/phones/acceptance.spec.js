@@ -2,9 +2,11 @@ import { fixesOver } from '../support/rides.js';
 import { expect, test } from './support/fixtures.js';
 import {
   acceptAndStart,
+  addWishItem,
   askForRide,
   enterInviteCode,
   inviteCodeOf,
+  openHomeEntry,
   signUp,
 } from './support/journeys.js';
 
@@ -26,6 +28,7 @@ test('2. Pick-up coins', async ({ page, couple, ana, ben }) => {
   await ben.drive(fixesOver(3400, 18, 0));
   await ana.sees('3.4 km');
   await ben.tap('Complete');
+  await ben.tap('Lovely!');
 
   await ben.sees('26 kiss coins');
   for (const line of ['Pick-up+10', '3 full kilometres+6', 'Night bonus+5', 'Rain bonus+5'])
@@ -41,6 +44,7 @@ test('3. Location denied', async ({ couple, ana, ben }) => {
   await acceptAndStart(ben);
   await ben.sees(/may not use your location/);
   await ben.tap('Complete');
+  await ben.tap('Lovely!');
 
   for (const phone of [ben, ana]) {
     await phone.sees('10 kiss coins');
@@ -68,4 +72,17 @@ test('4. Offline route', async ({ couple, ana, ben }) => {
   const heights = await ana.routeHeights();
   expect(new Set(heights).size).toBe(18);
   expect(heights).toEqual(heights.toSorted((a, b) => b - a));
+});
+
+test('8. Wish-list item', async ({ couple: { ana, ben } }) => {
+  for (const phone of [ana, ben]) await openHomeEntry(phone, 'Wish list');
+  await ana.sees('Nothing wanted right now');
+  await addWishItem(ana, 'oat milk');
+  await ben.tap('oat milk', 'checkbox');
+
+  await expect(ana.banner).toContainText('Ben ticked off “oat milk”');
+  await ana.sees('Nothing wanted right now');
+  await ana.tap('Done', 'tab');
+  await expect(ana.find('checkbox', 'oat milk')).toBeChecked();
+  await ana.sees(/^Bought by Ben · Today\sAdded by you$/);
 });

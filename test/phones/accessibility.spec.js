@@ -1,34 +1,66 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './support/fixtures.js';
 import {
+  addWishItem,
   askForCode,
   codeSentTo,
   enterInviteCode,
   fillPickup,
   fillProfile,
   inviteCodeOf,
+  openDrawerEntry,
+  openHomeEntry,
   signUp,
 } from './support/journeys.js';
 
 // A colour measured while it fades in is not the one that people read.
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
+/** Sets the colour scheme. Returns a function that waits for a text on each phone, then runs axe. */
+async function prepareAudit({ page, ana, ben }, scheme) {
+  if (scheme === 'dark') for (const phone of [ana, ben]) await phone.switchOn('Dark mode');
+  return async function checkBothPhones(anaText, benText) {
+    await ana.sees(anaText);
+    await ben.sees(benText);
+    await expect(async () => {
+      const { violations } = await new AxeBuilder({ page })
+        .include('iframe')
+        .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+        .analyze();
+      expect(
+        violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+      ).toEqual([]);
+    }).toPass({ timeout: 30_000 });
+  };
+}
+
 for (const scheme of ['light', 'dark']) {
-  test(`every screen meets WCAG AA in ${scheme} mode`, async ({ page, ana, ben }) => {
-    async function checkBothPhones(anaSees, benSees) {
-      await ana.sees(anaSees);
-      await ben.sees(benSees);
-      await expect(async () => {
-        const { violations } = await new AxeBuilder({ page })
-          .include('iframe')
-          .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-          .analyze();
-        expect(
-          violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-        ).toEqual([]);
-      }).toPass({ timeout: 30_000 });
-    }
-    if (scheme === 'dark') for (const phone of [ana, ben]) await phone.switchOn('Dark mode');
+  test(`shopping, achievements and theme meet WCAG AA in ${scheme} mode`, async ({
+    page,
+    ana,
+    ben,
+  }) => {
+    const checkBothPhones = await prepareAudit({ page, ana, ben }, scheme);
+    await page.getByRole('button', { name: 'Sign in a sample couple' }).click();
+
+    await ana.tap(/^Buy for Theo/);
+    await openHomeEntry(ben, 'Shopping');
+    await checkBothPhones('Theo asks you to buy this', 'Ask again');
+
+    for (const phone of [ana, ben]) await phone.tap('Back');
+    for (const phone of [ana, ben]) await openHomeEntry(phone, 'Wish list');
+    await addWishItem(ana, 'Limes');
+    await ben.tap(/^Edit Coffee beans/);
+    await checkBothPhones('Added “Limes”', 'Edit item');
+
+    await ben.tap('Close');
+    await openDrawerEntry(ana, 'Achievements');
+    await openDrawerEntry(ben, 'Theme');
+    await checkBothPhones('Coin history', 'Our colour');
+  });
+
+  test(`sign-in and pick-ups meet WCAG AA in ${scheme} mode`, async ({ page, ana, ben }) => {
+    const checkBothPhones = await prepareAudit({ page, ana, ben }, scheme);
 
     const email = await askForCode(ana);
     await checkBothPhones('Enter your code', 'Welcome');
@@ -54,6 +86,8 @@ for (const scheme of ['light', 'dark']) {
 
     await ben.tap('Complete');
     await ana.tap('History', 'link');
+    await checkBothPhones('+10', 'The first of many extra miles.');
+    await ben.tap('Lovely!');
     await checkBothPhones('+10', '10 kiss coins');
 
     await ana.tap('Profile', 'link');

@@ -30,7 +30,7 @@ test('nudges reach only the partner, and stay in the activity list', async ({
   await ana.tap('Back');
   await ana.sees('Ben is outside');
 
-  await ana.tap('Thinking of you');
+  await ana.tap('Nudge');
   await ben.banner.filter({ hasText: 'Ana is thinking of you' }).click();
   await expect(ben.find('heading', 'Activity')).toBeVisible();
   await ben.sees('Ana is thinking of you');

@@ -21,15 +21,17 @@ describe('the native config', () => {
     assert.equal(config.extra.apiUrl, 'https://kissmile.example');
   });
 
-  it('gives iOS our own reasons for what the location library links, and keeps to HTTPS', () => {
+  it('gives iOS our own reasons for what the libraries link, and keeps to HTTPS', () => {
     const { infoPlist } = config._internal.modResults.ios;
     const reasons = Object.keys(infoPlist).filter((key) =>
       /(?<!LocalNetwork)UsageDescription$/.test(key),
     );
     assert.deepEqual(reasons.sort(), [
+      'NSCameraUsageDescription',
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMotionUsageDescription',
+      'NSPhotoLibraryUsageDescription',
     ]);
     for (const key of reasons) assert.match(infoPlist[key], /^Kissmile /);
     assert.ok(infoPlist.UIBackgroundModes.includes('location'));
@@ -49,6 +51,7 @@ describe('the native config', () => {
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
       'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
     ]);
     assert.equal(application.$['android:allowBackup'], 'false');
     assert.ok(application['meta-data'].some(({ $ }) => $['android:value'] === 'android-key'));

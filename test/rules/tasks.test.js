@@ -2,23 +2,27 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import {
   daysTogether,
-  newPickup,
-  stepChanges,
-  stepRefusal,
+  createPickupTask,
+  getStepChanges,
+  getStepRefusal,
   TASK_ACTIONS,
   TASK_STATES,
   toInstant,
 } from '@kissmile/core';
 import fc from 'fast-check';
 
-const REQUESTED = newPickup({ requesterId: 'ana', helperId: 'ben', createdAt: toInstant(1000) });
+const REQUESTED = createPickupTask({
+  requesterId: 'ana',
+  helperId: 'ben',
+  createdAt: toInstant(1000),
+});
 
 describe('task steps', () => {
   it('allows each person these steps in each state', () => {
     const allowed = (state, actorId) =>
-      TASK_ACTIONS.filter((action) => !stepRefusal({ ...REQUESTED, state }, action, actorId)).join(
-        ' ',
-      );
+      TASK_ACTIONS.filter(
+        (action) => !getStepRefusal({ ...REQUESTED, state }, action, actorId),
+      ).join(' ');
     assert.deepEqual(
       TASK_STATES.map((state) => [state, allowed(state, 'ana'), allowed(state, 'ben')]),
       [
@@ -27,9 +31,23 @@ describe('task steps', () => {
         ['in_progress', 'cancel', 'record arrive complete decline'],
         ['arrived', 'cancel', 'complete decline'],
         ['completed', '', ''],
+        ['bought', '', ''],
         ['cancelled', '', ''],
       ],
     );
+  });
+
+  it('allows the helper these steps in each state of a shopping task', () => {
+    const listAllowedActions = (state) =>
+      TASK_ACTIONS.filter(
+        (action) => !getStepRefusal({ ...REQUESTED, kind: 'shopping', state }, action, 'ben'),
+      );
+    assert.deepEqual(['requested', 'accepted', 'bought', 'cancelled'].map(listAllowedActions), [
+      ['accept', 'buy', 'decline'],
+      ['buy', 'decline'],
+      [],
+      [],
+    ]);
   });
 
   it("keeps a ride's times in order whatever the phone's clock says", () => {
@@ -39,7 +57,7 @@ describe('task steps', () => {
       const task = ['accept', 'start', 'arrive', 'complete'].reduce(
         (before, action, index) => ({
           ...before,
-          ...stepChanges(before, { action, at: times[index] }, now),
+          ...getStepChanges(before, { action, at: times[index] }, now),
         }),
         REQUESTED,
       );

@@ -5,9 +5,9 @@ import { meQuery } from '@kissmile/mobile-app/features/profile/services/index.js
 import {
   endedTasksQuery,
   openTasksQuery,
-  requestWrite,
+  createRequestWrite,
   takeStep,
-  withUnsentWrites,
+  applyUnsentTaskWrites,
 } from '@kissmile/mobile-app/features/tasks/services/index.js';
 import { itemsOf } from '@kissmile/mobile-app/services/queryCache.js';
 import { QueryObserver } from '@tanstack/react-query';
@@ -50,7 +50,7 @@ export function headlessPhone(stack, { transport = OVER_HTTP, disk = new Map() }
     outbox,
     me,
     app: () => kissmile,
-    tasks: () => withUnsentWrites(home.tasks.getCurrentResult().data ?? [], outbox().waiting),
+    tasks: () => applyUnsentTaskWrites(home.tasks.getCurrentResult().data ?? [], outbox().waiting),
     refusals: () => outbox().refused.map(({ refusal }) => refusal.message),
     banners: () => hardware.state.tray.map(({ body }) => body),
     history: async () =>
@@ -70,9 +70,9 @@ export function headlessPhone(stack, { transport = OVER_HTTP, disk = new Map() }
     },
 
     async ask(note = '') {
-      const write = requestWrite(me(), { ...PICKUP, note }, { text: note });
+      const write = createRequestWrite(me(), { ...PICKUP, note }, { text: note });
       await account().outbox.add(write);
-      return withUnsentWrites([], [write])[0];
+      return applyUnsentTaskWrites([], [write])[0];
     },
 
     async step(task, action, extra) {

@@ -1,13 +1,24 @@
 import assert from 'node:assert/strict';
+import { SAMPLE_PHOTO } from '../../dev/server/sample-shopping.js';
 import { PICKUP, pointAt, startedRide } from './rides.js';
+import { addWishItems, SHOPPING_REQUEST, uploadPhoto } from './shopping.js';
 
 /**
  * One well-formed call by Ben for each route in the server's own reference. A new route that
  * takes a body fails here until it has a sample, so no walk over the routes can miss it.
+ * A route with an array of sample bodies gets one call for each.
  */
 export async function sampleCalls(stack, couple) {
   const task = await startedRide(couple);
   const [notification] = (await couple.ben.get('/notifications')).items;
+  const [wishItem, anchorItem] = await addWishItems(couple.ana, ['tea', 'cola']);
+  const rowIdsByResource = {
+    tasks: task.id,
+    routes: task.id,
+    notifications: notification.id,
+    photos: await uploadPhoto(couple.ben),
+    'wish-items': wishItem.id,
+  };
   const bodies = {
     'POST /auth/code': { email: 'sample@example.com' },
     'POST /auth/verify': { phone: '07400 123456', region: 'GB', code: '123456' },
@@ -19,7 +30,21 @@ export async function sampleCalls(stack, couple) {
       locale: 'en-GB',
     },
     'POST /pair': { code: 'ABCDEF' },
-    'POST /tasks': PICKUP,
+    'PATCH /couple': {
+      startDate: '2024-09-14',
+      themeColor: '#2570D4',
+      petNames: { [couple.ana.id]: 'Bunny' },
+      carEmoji: { [couple.ben.id]: '🛵' },
+    },
+    'PUT /photos/{id}': SAMPLE_PHOTO,
+    'POST /wish-items': [{ text: 'Juice', category: 'drinks' }, { text: 'juice' }],
+    'PATCH /wish-items/{id}': [
+      { text: 'Green tea', category: 'drinks', afterId: anchorItem.id },
+      { done: true, at: task.startedAt },
+      { done: false, expectedDoneBy: couple.ben.id },
+    ],
+    'PATCH /medals': { celebratedCodes: ['first_ride'] },
+    'POST /tasks': [PICKUP, { ...SHOPPING_REQUEST, photoId: await uploadPhoto(couple.ben) }],
     'PATCH /tasks/{id}': {
       action: 'arrive',
       at: task.startedAt,
@@ -37,15 +62,12 @@ export async function sampleCalls(stack, couple) {
   };
 
   const calls = Object.entries(stack.app.swagger().paths).flatMap(([path, operations]) =>
-    Object.entries(operations).map(([verb, { requestBody }]) => {
+    Object.entries(operations).flatMap(([verb, { requestBody }]) => {
       const method = verb.toUpperCase();
       const route = `${method} ${path}`;
       assert.equal(route in bodies, Boolean(requestBody), `${route} needs a sample body`);
-      const url = path.replace(
-        /\{\w+\}/,
-        path.startsWith('/notifications') ? notification.id : task.id,
-      );
-      return { route, method, url, body: bodies[route] };
+      const url = path.replace(/\{\w+\}/, rowIdsByResource[path.split('/')[1]]);
+      return [bodies[route]].flat().map((body) => ({ route, method, url, body }));
     }),
   );
   const isSignOut = ({ route }) => route === 'POST /auth/sign-out';

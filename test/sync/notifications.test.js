@@ -52,7 +52,10 @@ describe('a notification shows once', () => {
     await eventually(async () => assert.ok((await ben.get('/notifications')).items[0].deliveredAt));
 
     await assertOnlyBanner(phone, /request/);
-    assert.equal(await phone.account().inbox.taskIdOf(phone.state.tray[0].data), task.id);
+    assert.deepEqual(await phone.account().inbox.resolveRoute(phone.state.tray[0].data), {
+      name: 'Task',
+      params: { id: task.id },
+    });
   });
 
   it('by the background task where no push comes, with its task ready offline', async (t) => {

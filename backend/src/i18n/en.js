@@ -1,5 +1,5 @@
 const TRY_LATER = 'Try again in {{minutes}} min.';
-const RIDE_NEWS = 'There is news about a request.';
+const TASK_UPDATE = 'There is news about a request.';
 const NUDGE = 'You have a new nudge.';
 
 export const en = {
@@ -13,13 +13,21 @@ export const en = {
   push: {
     title: 'Kissmile',
     pickup_requested: 'You have a new request.',
-    pickup_edited: RIDE_NEWS,
-    pickup_accepted: RIDE_NEWS,
-    pickup_declined: RIDE_NEWS,
-    pickup_started: RIDE_NEWS,
-    pickup_arrived: RIDE_NEWS,
-    pickup_completed: RIDE_NEWS,
-    pickup_cancelled: RIDE_NEWS,
+    pickup_edited: TASK_UPDATE,
+    pickup_accepted: TASK_UPDATE,
+    pickup_declined: TASK_UPDATE,
+    pickup_started: TASK_UPDATE,
+    pickup_arrived: TASK_UPDATE,
+    pickup_completed: TASK_UPDATE,
+    pickup_cancelled: TASK_UPDATE,
+    shopping_requested: 'You have a new request.',
+    shopping_edited: TASK_UPDATE,
+    shopping_accepted: TASK_UPDATE,
+    shopping_declined: TASK_UPDATE,
+    shopping_bought: TASK_UPDATE,
+    shopping_cancelled: TASK_UPDATE,
+    wish_done: 'Something on your wish list was bought.',
+    heading_to_shop: 'Need anything from the shop? Add it now.',
     outside: NUDGE,
     running_late: NUDGE,
     thinking_of_you: NUDGE,
@@ -31,6 +39,15 @@ export const en = {
     year: 'The year must lie between 1900 and 2999',
     timeZone: 'Not a known time zone, such as Europe/Berlin',
     locale: 'Not a language tag, such as en-GB',
+    currency: 'Not a three-letter currency code, such as EUR',
+    color: 'Not a hex colour, such as #D6336C',
+    emoji: 'Must be one emoji',
+    cursor: 'Not a nextCursor of this list',
+    budgetInvalid: 'Not an amount with at most two decimals, such as 12.50',
+    budgetAmbiguous:
+      'One separator before three digits can mean thousands or decimals. Write 1250 or 1.25',
+    budgetCurrency: 'Holds text other than the symbol or code of `currency`',
+    budgetRange: 'Must be above 0 and at most {{max, number}}',
     oneAddress: 'Give either email or phone',
     stepOrEdit: 'Give either an action or the fields to edit',
     pointsPerBatch: 'At most {{max, number}} points a batch',
@@ -39,7 +56,7 @@ export const en = {
   refusals: {
     invalid_input: '{{field}}: {{problem}}',
     malformed: 'The request could not be read: {{problem}}',
-    too_large: 'The request is larger than {{kilobytes}} KB.',
+    too_large: 'The request is larger than {{limit}}.',
     no_such_route: 'There is no such route.',
     websocket_only: 'Connect to this route with a WebSocket.',
     server_fault: 'Something went wrong on the server. Try again shortly.',
@@ -62,6 +79,8 @@ export const en = {
     too_many_codes_here: `One network gets {{limit}} codes an hour. ${TRY_LATER}`,
 
     future_birthday: 'A birthday cannot be in the future.',
+    future_start_date: 'The day you began cannot be in the future.',
+    members_only: 'The keys of petNames and carEmoji must be the ids of the two partners.',
     not_paired: 'Pair with your partner first.',
     other_couple: 'This was meant for an earlier pairing, so it was not saved.',
     already_paired: 'You are already paired.',
@@ -82,8 +101,17 @@ export const en = {
     already_in_progress: 'Already started',
     already_arrived: 'Already arrived',
     already_completed: 'Already completed',
+    already_bought: 'Already bought',
     already_cancelled: 'Already cancelled',
     already_driving: 'Complete your other ride before you start this one.',
+    wrong_task_kind: 'This action or field does not apply to a task of kind "{{kind}}".',
+
+    invalid_image: 'That file is not a photo, or it is damaged. Use a JPEG, PNG or WebP image.',
+    too_many_pixels: 'That photo has more than {{megapixels}} megapixels.',
+    too_many_photos: `That was {{limit}} photos in an hour. ${TRY_LATER}`,
+    no_such_photo: 'This photo does not exist.',
+    photo_unavailable: 'The photo was not uploaded, or belongs to another request. Add it again.',
+    no_such_wish_item: 'That item is no longer on the wish list.',
 
     partner_only: 'Nudges go to your partner only.',
     no_such_notification: 'This notification does not exist.',

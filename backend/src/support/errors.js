@@ -1,4 +1,3 @@
-import { LIMITS } from '@kissmile/core';
 import { Refusal } from './refusal.js';
 
 /** The store lost its database. The same request may well succeed a moment later. */
@@ -8,13 +7,18 @@ export class StoreUnavailableError extends Error {}
 export const describeError = ({ name, code, message, stack }) => ({ name, code, message, stack });
 
 export function answerError(error, request, reply) {
-  const { status, code, message, retryAfterS } = asRefusal(error);
+  const { status, code, message, retryAfterS } = convertToRefusal(error, request);
   if (status >= 500) request.log.error({ err: error }, 'Request failed');
   if (retryAfterS) reply.header('retry-after', retryAfterS);
   return reply.code(status).send({ code, message });
 }
 
-function asRefusal(error) {
+function formatBytes(bytes) {
+  const kilobytes = bytes / 1024;
+  return kilobytes < 1024 ? `${kilobytes} KB` : `${kilobytes / 1024} MB`;
+}
+
+function convertToRefusal(error, request) {
   if (error instanceof Refusal) return error;
   if (error instanceof StoreUnavailableError) return new Refusal(503, 'unavailable');
   if (error.validation) {
@@ -23,7 +27,7 @@ function asRefusal(error) {
     return new Refusal(400, 'invalid_input', { field, problem: message });
   }
   if (error.statusCode === 413)
-    return new Refusal(413, 'too_large', { kilobytes: LIMITS.jsonBytes / 1024 });
+    return new Refusal(413, 'too_large', { limit: formatBytes(request.routeOptions.bodyLimit) });
   if (error.statusCode < 500) return new Refusal(400, 'malformed', { problem: error.message });
   return new Refusal(500, 'server_fault');
 }

@@ -6,3 +6,12 @@ export function ownRow(caller, row, missingCode) {
   if (row.coupleId !== caller.coupleId) throw new Refusal(403, 'not_yours');
   return row;
 }
+
+/**
+ * Handles a create whose id is taken by `row`. Returns `row` if `row[authorField]` is the caller,
+ * so that a repeated create is harmless even without an Idempotency-Key. Otherwise throws a 409.
+ */
+export function requireRepeatedCreate(caller, row, authorField) {
+  if (row?.coupleId === caller.coupleId && row[authorField] === caller.id) return row;
+  throw new Refusal(409, 'id_taken');
+}

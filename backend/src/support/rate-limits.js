@@ -45,6 +45,7 @@ export function createRateLimits(store, settings) {
       HOUR_MS,
     ),
     nudgesPerPerson: rateLimit('too_many_nudges', settings.NUDGES_PER_PERSON_HOUR, HOUR_MS),
+    photosPerPerson: rateLimit('too_many_photos', settings.PHOTOS_PER_PERSON_HOUR, HOUR_MS),
   };
 }
 

@@ -1,6 +1,8 @@
-import { textProblem, toInstant } from '@kissmile/core';
+import { CATEGORIES, textProblem, toInstant } from '@kissmile/core';
 import { z } from 'zod';
 import { t } from '../i18n/index.js';
+
+const SINGLE_EMOJI = /^\p{RGI_Emoji}$/v;
 
 const isPlausibleYear = (iso) => iso >= '1900' && iso < '3000';
 
@@ -34,6 +36,13 @@ export const input = {
     .trim()
     .max(64)
     .refine((locale) => succeeds(() => Intl.getCanonicalLocales(locale)), t('problems.locale')),
+  category: z.string().trim().toLowerCase().pipe(z.enum(CATEGORIES)).meta({ enum: CATEGORIES }),
+  emoji: z
+    .string()
+    .trim()
+    // Some keyboards omit U+FE0F, the selector that makes a symbol such as U+1F3CE an emoji.
+    .transform((text) => (SINGLE_EMOJI.test(text) ? text : `${text}\uFE0F`))
+    .refine((text) => SINGLE_EMOJI.test(text), t('problems.emoji')),
   text: (rule) =>
     z
       .string()
@@ -50,6 +59,7 @@ export const output = {
   id: z.string().meta({ format: 'uuid' }),
   date: z.string().meta({ format: 'date' }),
   instant: z.string().meta({ format: 'date-time' }),
+  place: z.object({ lat: z.number(), lng: z.number(), label: z.string() }),
   accepted: z.object({}),
   nothing: z.null(),
   refusal: z.object({ code: z.string(), message: z.string() }),

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Heart from 'lucide-react-native/icons/heart';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Sheet } from '../../components/index.js';
 import { useNudge } from '../../features/notifications/index.js';
@@ -11,6 +13,8 @@ export function AddSheet({ onClose }) {
   const { partnerName: name } = useMe();
   const navigation = useNavigation();
   const nudge = useNudge('thinking_of_you');
+
+  const openWishComposer = () => navigation.navigate('WishList', { shouldFocusInput: true });
 
   const closeThen = (action) => () => {
     onClose();
@@ -25,6 +29,20 @@ export function AddSheet({ onClose }) {
         title={t('tasks.ask')}
         subtitle={t('tasks.askHint', { name })}
         onPress={closeThen(() => navigation.navigate('PickupForm'))}
+      />
+      <ListRow
+        icon={ShoppingBag}
+        iconTone="success"
+        title={t('shopping.ask')}
+        subtitle={t('shopping.askHint')}
+        onPress={closeThen(() => navigation.navigate('ShoppingForm'))}
+      />
+      <ListRow
+        icon={ListChecks}
+        iconTone="warning"
+        title={t('wishList.addEntry')}
+        subtitle={t('wishList.addEntryHint')}
+        onPress={closeThen(openWishComposer)}
       />
       <ListRow
         icon={Heart}

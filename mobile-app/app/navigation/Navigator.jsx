@@ -5,18 +5,32 @@ import {
   useIsFocused,
   useNavigationContainerRef,
 } from '@react-navigation/native';
+import { usePrefetchInfiniteQuery, usePrefetchQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAccount } from '../../context/AccountContext.jsx';
 import { useTheme } from '../../context/ThemeContext.jsx';
+import { createItemCategoriesQuery } from '../../features/item-categories/services/index.js';
 import { NotificationLink } from '../../features/notifications/index.js';
-import { PickupFormScreen, PickupScreen } from '../../features/tasks/index.js';
+import { createCoinsQuery } from '../../features/rewards/services/index.js';
+import { PickupFormScreen, ShoppingFormScreen, TaskScreen } from '../../features/tasks/index.js';
+import { createDoneWishQuery } from '../../features/wish-list/services/index.js';
 import { DrawerMenu } from './DrawerMenu.jsx';
 import { FloatingBar } from './FloatingBar.jsx';
 import { MAIN_ROUTES } from './mainRoutes.js';
 
 const Drawer = createDrawerNavigator();
 
+/** Loads the lists that Home does not show, so that their first visit works with no signal. */
+function useOfflinePrefetch() {
+  const { api } = useAccount();
+  usePrefetchQuery(createItemCategoriesQuery(api));
+  usePrefetchInfiniteQuery(createDoneWishQuery(api));
+  usePrefetchInfiniteQuery(createCoinsQuery(api));
+}
+
 export function Navigator() {
+  useOfflinePrefetch();
   const { colors, isDark } = useTheme();
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
@@ -44,8 +58,9 @@ export function Navigator() {
           ))}
         </Drawer.Group>
         <Drawer.Group screenLayout={freshEachVisit} screenOptions={{ swipeEnabled: false }}>
-          <Drawer.Screen name="Pickup" component={PickupScreen} />
+          <Drawer.Screen name="Task" component={TaskScreen} />
           <Drawer.Screen name="PickupForm" component={PickupFormScreen} />
+          <Drawer.Screen name="ShoppingForm" component={ShoppingFormScreen} />
         </Drawer.Group>
       </Drawer.Navigator>
       {isReady && <NotificationLink navigation={navigation} />}

@@ -1,16 +1,25 @@
 import Bell from 'lucide-react-native/icons/bell';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Palette from 'lucide-react-native/icons/palette';
+import Trophy from 'lucide-react-native/icons/trophy';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { HomeScreen } from '../../features/home/index.js';
 import { ActivityScreen } from '../../features/notifications/index.js';
 import { ProfileScreen } from '../../features/profile/index.js';
+import { AchievementsScreen } from '../../features/rewards/index.js';
 import { HistoryScreen } from '../../features/tasks/index.js';
+import { ThemeScreen } from '../../features/theme/index.js';
+import { WishListScreen } from '../../features/wish-list/index.js';
 
 /** The screens that the drawer lists and that the floating bar floats over. */
 export const MAIN_ROUTES = {
   Home: { component: HomeScreen, icon: House, group: 'together' },
+  WishList: { component: WishListScreen, icon: ListChecks, group: 'together' },
   History: { component: HistoryScreen, icon: History, group: 'together' },
   Activity: { component: ActivityScreen, icon: Bell, group: 'together' },
+  Theme: { component: ThemeScreen, icon: Palette, group: 'together' },
+  Achievements: { component: AchievementsScreen, icon: Trophy, group: 'you' },
   Profile: { component: ProfileScreen, icon: UserRound, group: 'you' },
 };

@@ -1,1 +1,2 @@
+export { CoupleHeader } from './components/CoupleHeader.jsx';
 export { HomeScreen } from './screens/HomeScreen.jsx';

@@ -3,5 +3,5 @@ export { NotificationLink } from './components/NotificationLink.jsx';
 export { NudgeButton } from './components/NudgeButton.jsx';
 export { RecentActivity } from './components/RecentActivity.jsx';
 export { useNudge } from './hooks/useNudge.js';
-export { useReadNewsOf } from './hooks/useReadNewsOf.js';
+export { useMarkNotificationsRead } from './hooks/useMarkNotificationsRead.js';
 export { ActivityScreen } from './screens/ActivityScreen.jsx';

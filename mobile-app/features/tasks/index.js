@@ -1,4 +1,5 @@
 export { OpenTasks } from './components/OpenTasks.jsx';
 export { HistoryScreen } from './screens/HistoryScreen.jsx';
 export { PickupFormScreen } from './screens/PickupFormScreen.jsx';
-export { PickupScreen } from './screens/PickupScreen.jsx';
+export { ShoppingFormScreen } from './screens/ShoppingFormScreen.jsx';
+export { TaskScreen } from './screens/TaskScreen.jsx';

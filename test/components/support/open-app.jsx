@@ -1,4 +1,4 @@
-import { newPickup } from '@kissmile/core';
+import { createPickupTask } from '@kissmile/core';
 import { App } from '@kissmile/mobile-app/app/App.jsx';
 import { createKissmile } from '@kissmile/mobile-app/app/createKissmile.js';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
@@ -24,7 +24,7 @@ const ME = {
 };
 
 export const anasRide = (changes) =>
-  newPickup({
+  createPickupTask({
     ...PICKUP,
     id: 'ride',
     coupleId: 'us',

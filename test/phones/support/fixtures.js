@@ -21,7 +21,8 @@ export const test = base.extend({
     const problems = [];
     page.on('pageerror', (error) => problems.push(error.stack));
     page.on('request', (request) => {
-      if (new URL(request.url()).hostname !== '127.0.0.1') problems.push(request.url());
+      if (!new URL(request.url()).origin.startsWith('http://127.0.0.1:'))
+        problems.push(request.url());
     });
     const offsetMs = Date.parse('2027-03-10T12:00+01:00') - Date.now();
     await page.request.post(`${url}/dev/clock`, { data: { offsetMs } });

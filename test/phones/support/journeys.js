@@ -54,3 +54,22 @@ export async function acceptAndStart(phone, { isRain } = {}) {
   if (isRain) await phone.tap(/It’s raining/, 'checkbox');
   await phone.tap('Start the ride');
 }
+
+/** Taps an entry of Home's grid. The closed drawer, earlier in the page, has the same labels. */
+export const openHomeEntry = (phone, label) =>
+  phone
+    .find('button', new RegExp(`^${label}(: \\d+)?$`))
+    .last()
+    .click();
+
+export async function openDrawerEntry(phone, label) {
+  await phone.tap('Open menu');
+  await phone.app.getByRole('navigation').getByRole('button', { name: label }).click();
+}
+
+export async function addWishItem(phone, text, category) {
+  await phone.type('Add an item', text);
+  if (category) await phone.tap(category, 'radio');
+  await phone.find('textbox', 'Add an item').press('Enter');
+  await phone.find('checkbox', text).waitFor();
+}

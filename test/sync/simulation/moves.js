@@ -1,5 +1,5 @@
 import { mock } from 'node:test';
-import { stepRefusal, TASK_ACTIONS } from '@kissmile/core';
+import { getStepRefusal, TASK_ACTIONS } from '@kissmile/core';
 import fc from 'fast-check';
 import { latAfter } from '../../support/rides.js';
 import { clock, NOON } from '../../support/stack.js';
@@ -11,7 +11,7 @@ function tapOneOf(actions, { phone }, dice) {
     .tasks()
     .sort((a, b) => a.note.localeCompare(b.note))
     .flatMap((task) => actions.map((action) => [task, action]))
-    .filter(([task, action]) => !stepRefusal(task, action, phone.me().user.id));
+    .filter(([task, action]) => !getStepRefusal(task, action, phone.me().user.id));
   if (offered.length === 0) return phone.ask(`Request ${dice}`);
   const [task, action] = offered[dice % offered.length];
   return phone.step(task, action, action === 'edit' ? { note: `Edit ${dice}` } : {});

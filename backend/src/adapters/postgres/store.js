@@ -1,11 +1,14 @@
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { createAuthRepository } from '../../modules/auth/index.js';
+import { createItemCategoryRepository } from '../../modules/item-categories/index.js';
 import { createNotificationRepository } from '../../modules/notifications/index.js';
 import { createInviteRepository } from '../../modules/pairing/index.js';
 import { createPeopleRepository } from '../../modules/people/index.js';
+import { createPhotoRepository } from '../../modules/photos/index.js';
 import { createRewardRepository } from '../../modules/rewards/index.js';
 import { createRoutePointRepository } from '../../modules/route-points/index.js';
 import { createTaskRepository } from '../../modules/tasks/index.js';
+import { createWishItemRepository } from '../../modules/wish-items/index.js';
 import { createReceiptRepository } from '../../modules/writes/index.js';
 import { createJobQueue, startWorker } from './job-queue.js';
 import { createLivePublisher, listen } from './live-channel.js';
@@ -16,14 +19,17 @@ import { createSql, rethrowStoreError } from './sql.js';
 const repositoriesOver = (sql) => ({
   auth: createAuthRepository(sql),
   invites: createInviteRepository(sql),
+  itemCategories: createItemCategoryRepository(sql),
   jobs: createJobQueue(sql),
   live: createLivePublisher(sql),
   notifications: createNotificationRepository(sql),
   people: createPeopleRepository(sql),
+  photos: createPhotoRepository(sql),
   receipts: createReceiptRepository(sql),
   rewards: createRewardRepository(sql),
   routePoints: createRoutePointRepository(sql),
   tasks: createTaskRepository(sql),
+  wishItems: createWishItemRepository(sql),
 });
 
 /** Migrates the database and returns the repositories, on their own and inside `transaction`. */

@@ -9,6 +9,9 @@ export const createNotificationRepository = (sql) => ({
       AND (created_at, id) < (${cursor.at}, ${cursor.id})
     ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`,
 
+  deleteByRefId: (coupleId, refId) =>
+    sql.rows`DELETE FROM notifications WHERE ref_id = ${refId} AND couple_id = ${coupleId}`,
+
   /** Sets each time only where it is still empty. */
   stamp: (userId, ids, { deliveredAt, readAt }) => sql.rows`
     UPDATE notifications

@@ -10,6 +10,8 @@ const notificationSchema = z.object({
   id: output.id,
   kind: z.enum(NOTIFICATION_KINDS),
   taskId: output.id.nullable(),
+  refId: output.id.nullable().describe('The row, other than a task, that it is about'),
+  subject: z.string().nullable().describe("That row's or the task's text at the time"),
   createdAt: output.instant,
   deliveredAt: output.instant.nullable(),
   readAt: output.instant.nullable(),

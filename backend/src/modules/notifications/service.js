@@ -1,5 +1,5 @@
 import { v7 as newId } from 'uuid';
-import { announce } from '../../support/announce.js';
+import { announce, announceToCouple } from '../../support/announce.js';
 import { now } from '../../support/clock.js';
 import { ownRow } from '../../support/membership.js';
 import { cursorBy, toPage } from '../../support/paging.js';
@@ -8,13 +8,19 @@ import { Refusal } from '../../support/refusal.js';
 import { schedulePush } from './push.js';
 
 /** Call this inside the transaction that makes the change, so that both happen or neither. */
-export async function notifyPartner(db, author, { kind, taskId = null }) {
+export async function notifyPartner(
+  db,
+  author,
+  { kind, taskId = null, refId = null, subject = null },
+) {
   const notification = {
     id: newId(),
     userId: author.partnerId,
     coupleId: author.coupleId,
     kind,
     taskId,
+    refId,
+    subject,
     createdAt: now(),
     deliveredAt: null,
     readAt: null,
@@ -25,6 +31,12 @@ export async function notifyPartner(db, author, { kind, taskId = null }) {
     message: { type: 'notification', notification },
   });
   await schedulePush(db, notification);
+}
+
+/** Deletes the couple's notifications about row `refId`, which also cancels their pending pushes. */
+export async function deleteNotificationsAbout(db, member, refId) {
+  await db.notifications.deleteByRefId(member.coupleId, refId);
+  await announceToCouple(db, member, ['notifications']);
 }
 
 export async function sendNudge(db, limits, caller, { userId, payload }) {

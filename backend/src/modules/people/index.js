@@ -1,3 +1,3 @@
 export { createPeopleRepository } from './repository.js';
-export { accountSchema, peopleRoutes } from './routes.js';
+export { accountSchema, coupleSchema, peopleRoutes } from './routes.js';
 export { describeAccount, findOrAddUser, formCouple, lockUsers } from './service.js';

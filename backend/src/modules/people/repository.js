@@ -14,4 +14,8 @@ export const createPeopleRepository = (sql) => ({
   addCouple: (couple) => sql.insert('couples', couple),
 
   findCouple: (id) => sql.row`SELECT * FROM couples WHERE id = ${id}`,
+
+  lockCouple: (id) => sql.row`SELECT * FROM couples WHERE id = ${id} FOR NO KEY UPDATE`,
+
+  updateCouple: (id, changes) => sql.update('couples', id, changes),
 });

@@ -13,6 +13,16 @@ const partnerSchema = z.object({
   coinBalance: z.number(),
 });
 
+export const coupleSchema = z.object({
+  id: output.id,
+  memberIds: z.array(output.id),
+  pairedAt: output.instant,
+  startDate: output.date.nullable(),
+  themeColor: z.string(),
+  petNames: z.record(z.string(), z.string()),
+  carEmoji: z.record(z.string(), z.string()),
+});
+
 export const accountSchema = z.object({
   user: partnerSchema.extend({
     authId: z.string(),
@@ -21,17 +31,7 @@ export const accountSchema = z.object({
     createdAt: output.instant,
   }),
   partner: partnerSchema.nullable(),
-  couple: z
-    .object({
-      id: output.id,
-      memberIds: z.array(output.id),
-      pairedAt: output.instant,
-      startDate: output.date.nullable(),
-      themeColor: z.string(),
-      petNames: z.record(z.string(), z.string()),
-      carEmoji: z.record(z.string(), z.string()),
-    })
-    .nullable(),
+  couple: coupleSchema.nullable(),
 });
 
 const profileChanges = z

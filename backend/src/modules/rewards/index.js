@@ -1,3 +1,3 @@
 export { createRewardRepository } from './repository.js';
-export { rewardRoutes } from './routes.js';
-export { balanceOf, rewardRide } from './service.js';
+export { registerRewardRoutes } from './routes.js';
+export { balanceOf, rewardPurchase, rewardRide } from './service.js';

@@ -12,6 +12,9 @@ export const createRewardRepository = (sql) => ({
 
   listMedals: (userId) => sql.rows`SELECT * FROM medals WHERE user_id = ${userId}`,
 
+  markCelebrated: (userId, codes) => sql.rows`
+    UPDATE medals SET is_celebrated = true WHERE user_id = ${userId} AND code = ANY(${codes})`,
+
   findTotals: (userId) => sql.row`SELECT * FROM ride_totals WHERE user_id = ${userId}`,
 
   saveTotals: (userId, { rides, distanceM, nightRides, rainRides }) => sql.rows`

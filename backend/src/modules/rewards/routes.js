@@ -1,7 +1,14 @@
+import { MEDALS } from '@kissmile/core';
 import { z } from 'zod';
 import { pageOf, pageQuery } from '../../support/paging.js';
 import { output } from '../../support/schemas.js';
-import { listCoins, listMedals } from './service.js';
+import { write } from '../writes/index.js';
+import { listCoins, listMedals, markMedalsCelebrated } from './service.js';
+
+const taskSummarySchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('pickup'), pickup: output.place, destination: output.place }),
+  z.object({ kind: z.literal('shopping'), item: z.string(), category: z.string() }),
+]);
 
 const entrySchema = z.object({
   id: output.id,
@@ -10,6 +17,7 @@ const entrySchema = z.object({
   reason: z.string(),
   refId: z.string(),
   at: output.instant,
+  task: taskSummarySchema.nullable().describe("Null unless refId is one of the couple's tasks"),
 });
 
 const medalSchema = z.object({
@@ -18,9 +26,10 @@ const medalSchema = z.object({
   goal: z.number().describe('Rides, or metres for hundred_km'),
   coins: z.number(),
   unlockedAt: output.instant.nullable(),
+  isCelebrated: z.boolean().describe('Whether a phone has shown the unlock'),
 });
 
-export async function rewardRoutes(app, { store }) {
+export async function registerRewardRoutes(app, { store }) {
   const config = { access: 'person' };
 
   app.get('/coins', {
@@ -40,5 +49,19 @@ export async function rewardRoutes(app, { store }) {
       response: { 200: pageOf(medalSchema) },
     },
     handler: ({ caller }) => listMedals(store, caller),
+  });
+
+  app.patch('/medals', {
+    config,
+    schema: {
+      summary: 'Record that a phone has shown the unlock of these medals',
+      body: z.object({
+        celebratedCodes: z.array(z.enum(MEDALS.map(({ code }) => code))).max(MEDALS.length),
+      }),
+      response: { 204: output.nothing },
+    },
+    handler: write(204, (db, { caller, body }) =>
+      markMedalsCelebrated(db, caller, body.celebratedCodes),
+    ),
   });
 }

@@ -1,49 +1,70 @@
-import { countRide, MEDALS, NO_RIDES, rideCoins } from '@kissmile/core';
-import { v7 as newId } from 'uuid';
+import { countRide, MEDALS, NO_RIDES, rideCoins, SHOPPING_COINS } from '@kissmile/core';
+import { v7 as createId } from 'uuid';
+import { announce } from '../../support/announce.js';
 import { cursorBy, toPage } from '../../support/paging.js';
 
 const totalsOf = async (db, userId) => (await db.rewards.findTotals(userId)) ?? NO_RIDES;
 
 export const balanceOf = async (db, userId) => (await db.rewards.sumEntries(userId)).balance;
 
+/** Adds a coin entry for `task`'s helper, dated at the task's completion. */
+const creditHelper = (db, task, entry) =>
+  db.rewards.addEntry({ id: createId(), userId: task.helperId, at: task.completedAt, ...entry });
+
 /**
  * Pays for a completed ride and the medals it unlocks, and returns what the task shows of that.
  * The totals need no lock of their own: a helper has one ride under way, and its row is locked.
  */
 export async function rewardRide(db, ride) {
-  const { helperId: userId, completedAt: at } = ride;
-  const pay = (amount, reason, refId) =>
-    db.rewards.addEntry({ id: newId(), userId, amount, reason, refId, at });
-
+  const { helperId: userId, completedAt } = ride;
   const coinBreakdown = rideCoins(ride);
-  await pay(coinBreakdown.total, 'pickup', ride.id);
+  await creditHelper(db, ride, { amount: coinBreakdown.total, reason: 'pickup', refId: ride.id });
 
   const { totals, unlocked } = countRide(await totalsOf(db, userId), ride);
   await db.rewards.saveTotals(userId, totals);
   for (const { code, coins } of unlocked) {
-    await db.rewards.addMedal({ userId, code, unlockedAt: at });
-    await pay(coins, 'medal', code);
+    await db.rewards.addMedal({ userId, code, unlockedAt: completedAt, isCelebrated: false });
+    await creditHelper(db, ride, { amount: coins, reason: 'medal', refId: code });
   }
   return { coins: coinBreakdown.total, coinBreakdown, medals: unlocked.map(({ code }) => code) };
 }
 
+export async function rewardPurchase(db, task) {
+  await creditHelper(db, task, { amount: SHOPPING_COINS, reason: 'shopping', refId: task.id });
+  return { coins: SHOPPING_COINS };
+}
+
 export async function listCoins(db, caller, page) {
   const entries = await db.rewards.listEntries(caller.id, page);
+  const taskIds = entries.filter(({ reason }) => reason !== 'medal').map(({ refId }) => refId);
+  // Entries outlive a couple, so only tasks of the caller's current couple are described.
+  const tasks = await db.tasks.listByIds(caller.coupleId, taskIds);
+  const tasksById = new Map(tasks.map((task) => [task.id, task]));
+  const items = entries.map((entry) => ({ ...entry, task: tasksById.get(entry.refId) ?? null }));
   return {
-    ...toPage(entries, page.limit, cursorBy('at')),
+    ...toPage(items, page.limit, cursorBy('at')),
     balance: await balanceOf(db, caller.id),
   };
 }
 
 export async function listMedals(db, caller) {
   const totals = await totalsOf(db, caller.id);
-  const won = await db.rewards.listMedals(caller.id);
-  const items = MEDALS.map(({ code, counts, goal, coins }) => ({
-    code,
-    goal,
-    coins,
-    progress: Math.min(totals[counts], goal),
-    unlockedAt: won.find((medal) => medal.code === code)?.unlockedAt ?? null,
-  }));
+  const unlockedMedals = await db.rewards.listMedals(caller.id);
+  const items = MEDALS.map(({ code, counts, goal, coins }) => {
+    const unlocked = unlockedMedals.find((medal) => medal.code === code);
+    return {
+      code,
+      goal,
+      coins,
+      progress: Math.min(totals[counts], goal),
+      unlockedAt: unlocked?.unlockedAt ?? null,
+      isCelebrated: unlocked?.isCelebrated ?? false,
+    };
+  });
   return { items, nextCursor: null };
+}
+
+export async function markMedalsCelebrated(db, caller, codes) {
+  await db.rewards.markCelebrated(caller.id, codes);
+  await announce(db, [caller.id], ['rewards']);
 }

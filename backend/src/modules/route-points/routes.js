@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { t } from '../../i18n/index.js';
 import { pageOf } from '../../support/paging.js';
 import { input, output } from '../../support/schemas.js';
-import { coordinates, taskSchema } from '../tasks/index.js';
+import { coordinates, pickupTaskSchema } from '../tasks/index.js';
 import { write } from '../writes/index.js';
 import { addPoints, listPoints } from './service.js';
 
@@ -56,7 +56,7 @@ export async function routePointRoutes(app, { store }) {
           .array(recordedPoint)
           .max(pointsPerBatch, t('problems.pointsPerBatch', { max: pointsPerBatch })),
       }),
-      response: { 200: taskSchema.pick({ distanceM: true, state: true, recorderId: true }) },
+      response: { 200: pickupTaskSchema.pick({ distanceM: true, state: true, recorderId: true }) },
     },
     handler: write(200, (db, { caller, params: { taskId }, body }) =>
       addPoints(db, caller, taskId, body),

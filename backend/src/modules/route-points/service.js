@@ -13,8 +13,13 @@ const progressOf = ({ distanceM, state, recorderId }) => ({
   recorderId,
 });
 
+function requirePickup(task) {
+  if (task.kind !== 'pickup') throw new Refusal(422, 'wrong_task_kind', { kind: task.kind });
+  return task;
+}
+
 export async function addPoints(db, caller, taskId, { points, recorderId }) {
-  const task = await lockTask(db, caller, taskId);
+  const task = requirePickup(await lockTask(db, caller, taskId));
   if (task.helperId !== caller.id) throw new Refusal(403, 'helper_only');
   if (!isOpen(task)) return progressOf(task);
   if (!isUnderway(task)) throw new Refusal(409, 'not_started');
@@ -43,7 +48,7 @@ export async function addPoints(db, caller, taskId, { points, recorderId }) {
 }
 
 export async function listPoints(db, caller, taskId, { after, cursor, limit }) {
-  const { pointCount } = await findTask(db, caller, taskId);
+  const { pointCount } = requirePickup(await findTask(db, caller, taskId));
   const points = await db.routePoints.listAfter(taskId, cursor ?? after ?? -1, limit);
   return { ...toPage(points, limit, ({ seq }) => String(seq)), pointCount };
 }

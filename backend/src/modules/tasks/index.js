@@ -1,4 +1,4 @@
 export { createTaskRepository } from './repository.js';
 export { taskRoutes } from './routes.js';
-export { coordinates, taskSchema } from './schemas.js';
+export { coordinates, pickupTaskSchema } from './schemas.js';
 export { findTask, lockTask, saveTask } from './service.js';

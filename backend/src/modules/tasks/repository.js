@@ -10,6 +10,9 @@ export const createTaskRepository = (sql) => ({
   findUnderway: (helperId) => sql.row`
     SELECT * FROM tasks WHERE helper_id = ${helperId} AND state IN ('in_progress', 'arrived')`,
 
+  listByIds: (coupleId, ids) =>
+    sql.rows`SELECT * FROM tasks WHERE id = ANY(${ids}) AND couple_id = ${coupleId}`,
+
   listAll: (coupleId, { cursor, limit }) => sql.rows`
     SELECT * FROM tasks
     WHERE couple_id = ${coupleId} AND (created_at, id) < (${cursor.at}, ${cursor.id})

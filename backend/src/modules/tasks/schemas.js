@@ -1,4 +1,12 @@
-import { EDITABLE_FIELDS, TASK_ACTIONS, TASK_STATES, TEXT_RULES } from '@kissmile/core';
+import {
+  CATEGORIES,
+  EDITABLE_FIELDS,
+  LIMITS,
+  parseBudget,
+  TASK_ACTIONS,
+  TASK_STATES,
+  TEXT_RULES,
+} from '@kissmile/core';
 import { z } from 'zod';
 import { t } from '../../i18n/index.js';
 import { input, output } from '../../support/schemas.js';
@@ -10,15 +18,59 @@ export const coordinates = z.object({
 
 const typedPlace = coordinates.extend({ label: input.text(TEXT_RULES.label).default('') });
 const note = input.text(TEXT_RULES.note);
+const quantity = z.int().min(1).max(LIMITS.maxQuantity);
 
-export const taskRequest = z.object({
-  id: input.id.optional(),
-  kind: z.literal('pickup'),
+const pickupFields = z.object({
   pickup: typedPlace,
   destination: typedPlace,
   wantedAt: input.instant,
-  note: note.default(''),
+  note,
 });
+
+const shoppingFields = z.object({
+  category: input.category,
+  item: input.text(TEXT_RULES.title),
+  qty: quantity,
+  budget: z.union([z.string(), z.number()]).nullish().describe('Such as "12.50" or "12,50"'),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, t('problems.currency'))
+    .nullish()
+    .describe("The budget's ISO 4217 code"),
+  photoId: input.id.nullish().describe('The id of an uploaded photo'),
+});
+
+function normalizeBudget(body, context) {
+  if (body.budget === undefined || body.budget === null) return body;
+  const { amount, problem } = parseBudget(String(body.budget), body.currency);
+  if (problem) {
+    const message = t(`problems.${problem}`, { max: LIMITS.maxBudget });
+    context.addIssue({ path: ['budget'], message });
+  }
+  return { ...body, budget: amount };
+}
+
+export const taskRequest = z
+  .discriminatedUnion('kind', [
+    pickupFields.extend({
+      id: input.id.optional(),
+      kind: z.literal('pickup'),
+      note: note.default(''),
+    }),
+    shoppingFields.extend({
+      id: input.id.optional(),
+      kind: z.literal('shopping'),
+      qty: quantity.default(1),
+    }),
+  ])
+  .transform(normalizeBudget);
+
+const hasEditableField = (step) =>
+  Object.values(EDITABLE_FIELDS)
+    .flat()
+    .some((field) => field in step);
 
 export const taskStep = z
   .object({
@@ -29,39 +81,37 @@ export const taskStep = z
     isRain: z.boolean().optional().describe('With start'),
     timeZone: input.timeZone.optional().describe('With start'),
     reason: note.optional().describe('With decline or cancel'),
-    pickup: typedPlace.optional(),
-    destination: typedPlace.optional(),
-    wantedAt: input.instant.optional(),
-    note: note.optional(),
+    ...pickupFields.partial().shape,
+    ...shoppingFields.partial().shape,
   })
-  .refine(
-    (step) => (step.action === 'edit') === EDITABLE_FIELDS.some((field) => field in step),
-    t('problems.stepOrEdit'),
-  );
+  .refine((step) => (step.action === 'edit') === hasEditableField(step), t('problems.stepOrEdit'))
+  .transform(normalizeBudget);
 
-const place = z.object({ lat: z.number(), lng: z.number(), label: z.string() });
-
-export const taskSchema = z.object({
+const commonTaskSchema = z.object({
   id: output.id,
-  kind: z.literal('pickup'),
   coupleId: output.id,
   requesterId: output.id,
   helperId: output.id.nullable(),
   state: z.enum(TASK_STATES),
   version: z.number().describe('Grows with every change'),
-  pickup: place,
-  destination: place,
-  wantedAt: output.instant,
-  note: z.string(),
   createdAt: output.instant,
   seenAt: output.instant.nullable(),
   acceptedAt: output.instant.nullable(),
-  startedAt: output.instant.nullable(),
-  arrivedAt: output.instant.nullable(),
   completedAt: output.instant.nullable(),
   endedAt: output.instant.nullable(),
   cancelledBy: output.id.nullable(),
   cancelReason: z.string(),
+  coins: z.number(),
+});
+
+export const pickupTaskSchema = commonTaskSchema.extend({
+  kind: z.literal('pickup'),
+  pickup: output.place,
+  destination: output.place,
+  wantedAt: output.instant,
+  note: z.string(),
+  startedAt: output.instant.nullable(),
+  arrivedAt: output.instant.nullable(),
   distanceM: z.number(),
   durationS: z.number(),
   nextSeq: z.number().describe('One past the highest seq stored'),
@@ -69,7 +119,6 @@ export const taskSchema = z.object({
   noRoute: z.boolean(),
   isNight: z.boolean(),
   isRain: z.boolean(),
-  coins: z.number(),
   coinBreakdown: z
     .object({
       base: z.number(),
@@ -82,3 +131,16 @@ export const taskSchema = z.object({
     .nullable(),
   medals: z.array(z.string()).describe('Codes of the medals that this ride unlocked'),
 });
+
+const shoppingTaskSchema = commonTaskSchema.extend({
+  kind: z.literal('shopping'),
+  category: z.enum(CATEGORIES),
+  item: z.string(),
+  qty: z.number(),
+  budget: z.string().nullable().describe('An exact decimal with two places'),
+  currency: z.string().nullable(),
+  photoId: output.id.nullable(),
+  photoUrl: z.string().nullable().describe('A path on this server, which needs the token'),
+});
+
+export const taskSchema = z.discriminatedUnion('kind', [pickupTaskSchema, shoppingTaskSchema]);

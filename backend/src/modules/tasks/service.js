@@ -1,39 +1,48 @@
-import { isNightAt, newPickup, stepChanges, stepRefusal, stepTime } from '@kissmile/core';
-import { v7 as newId } from 'uuid';
+import { EDITABLE_FIELDS, getStepChanges, getStepRefusal, stepTime } from '@kissmile/core';
+import { v7 as createId } from 'uuid';
 import { announceToCouple } from '../../support/announce.js';
 import { now } from '../../support/clock.js';
-import { ownRow } from '../../support/membership.js';
+import { ownRow, requireRepeatedCreate } from '../../support/membership.js';
 import { cursorBy, toPage } from '../../support/paging.js';
 import { Refusal } from '../../support/refusal.js';
 import { notifyPartner } from '../notifications/index.js';
-import { lockUsers } from '../people/index.js';
-import { rewardRide } from '../rewards/index.js';
+import { pickupKind } from './pickup.js';
+import { shoppingKind } from './shopping.js';
 
-const NEWS_OF_STEP = {
-  edit: 'pickup_edited',
-  accept: 'pickup_accepted',
-  start: 'pickup_started',
-  arrive: 'pickup_arrived',
-  complete: 'pickup_completed',
-  decline: 'pickup_declined',
-  cancel: 'pickup_cancelled',
-};
+/**
+ * The behaviour that differs by `task.kind`. `applyStepEffects` receives the task as it is after
+ * the step, writes to other tables, and returns further changes to the task.
+ */
+const TASK_KINDS = { pickup: pickupKind, shopping: shoppingKind };
 
-const present = (task) => ({
-  ...task,
-  distanceM: Math.round(task.distanceM),
-  noRoute: task.state === 'completed' && task.pointCount === 0,
-});
+const STATUS_BY_REFUSAL = { helper_only: 403, requester_only: 403, wrong_task_kind: 422 };
+
+const serializeTask = (task) => TASK_KINDS[task.kind].serializeTask(task);
+
+function notifyOfStep(db, caller, task, action) {
+  const kind = TASK_KINDS[task.kind].notificationKinds[action];
+  if (kind) return notifyPartner(db, caller, { kind, taskId: task.id, subject: task.item });
+}
+
+function assertStepAllowed(task, step, caller) {
+  const hasFieldOfOtherKind = Object.entries(EDITABLE_FIELDS).some(
+    ([kind, fields]) => kind !== task.kind && fields.some((field) => field in step),
+  );
+  const refusal = hasFieldOfOtherKind
+    ? 'wrong_task_kind'
+    : getStepRefusal(task, step.action, caller.id);
+  if (refusal) throw new Refusal(STATUS_BY_REFUSAL[refusal] ?? 409, refusal, { kind: task.kind });
+}
 
 export const findTask = async (db, caller, id) =>
-  present(ownRow(caller, await db.tasks.find(id), 'no_such_task'));
+  serializeTask(ownRow(caller, await db.tasks.find(id), 'no_such_task'));
 
 /** Returns the stored row and holds it, so that steps taken at the same moment go one by one. */
 export const lockTask = async (db, caller, id) =>
   ownRow(caller, await db.tasks.lock(id), 'no_such_task');
 
 export const saveTask = async (db, task, changes) =>
-  present(await db.tasks.update(task.id, { ...changes, version: task.version + 1 }));
+  serializeTask(await db.tasks.update(task.id, { ...changes, version: task.version + 1 }));
 
 export async function listTasks(db, caller, { status, ...page }) {
   const list = { all: db.tasks.listAll, open: db.tasks.listOpen, ended: db.tasks.listEnded }[
@@ -41,14 +50,15 @@ export async function listTasks(db, caller, { status, ...page }) {
   ];
   const tasks = await list(caller.coupleId, page);
   return toPage(
-    tasks.map(present),
+    tasks.map(serializeTask),
     page.limit,
     cursorBy(status === 'ended' ? 'endedAt' : 'createdAt'),
   );
 }
 
-export async function requestTask(db, caller, { id = newId(), ...request }) {
-  const task = newPickup({
+export async function requestTask(db, caller, { id = createId(), ...request }) {
+  const { createTask, applyStepEffects } = TASK_KINDS[request.kind];
+  const task = createTask({
     ...request,
     id,
     coupleId: caller.coupleId,
@@ -56,39 +66,28 @@ export async function requestTask(db, caller, { id = newId(), ...request }) {
     helperId: caller.partnerId,
     createdAt: now(),
   });
-  if (!(await db.tasks.addIfNew(task))) {
-    // A repeat of one's own create is harmless even without an Idempotency-Key.
-    const existing = await db.tasks.find(id);
-    if (existing?.coupleId === caller.coupleId && existing.requesterId === caller.id)
-      return present(existing);
-    throw new Refusal(409, 'id_taken');
-  }
+  if (!(await db.tasks.addIfNew(task)))
+    return serializeTask(requireRepeatedCreate(caller, await db.tasks.find(id), 'requesterId'));
+
+  await applyStepEffects(db, caller, { step: { action: 'request' }, task });
   await announceToCouple(db, caller, ['tasks']);
-  await notifyPartner(db, caller, { kind: 'pickup_requested', taskId: id });
-  return present(task);
+  await notifyOfStep(db, caller, task, 'request');
+  return serializeTask(task);
 }
 
 export async function takeStep(db, caller, id, step) {
   const task = await lockTask(db, caller, id);
-  const refusal = stepRefusal(task, step.action, caller.id);
-  if (refusal) throw new Refusal(refusal.endsWith('_only') ? 403 : 409, refusal);
+  assertStepAllowed(task, step, caller);
 
-  const changes = stepChanges(task, step, now());
-  const changed = ['tasks'];
-  if (step.action === 'start') {
-    await lockUsers(db, [caller.id]);
-    if (await db.tasks.findUnderway(caller.id)) throw new Refusal(422, 'already_driving');
-    changes.isNight = isNightAt(changes.startedAt, step.timeZone ?? caller.timeZone);
-  }
-  if (step.action === 'complete') {
-    Object.assign(changes, await rewardRide(db, present({ ...task, ...changes })));
-    changed.push('me');
-  }
-
-  const saved = await saveTask(db, task, changes);
-  await announceToCouple(db, caller, changed);
-  const kind = NEWS_OF_STEP[step.action];
-  if (kind) await notifyPartner(db, caller, { kind, taskId: id });
+  const changes = getStepChanges(task, step, now());
+  const effectChanges = await TASK_KINDS[task.kind].applyStepEffects(db, caller, {
+    step,
+    task: { ...task, ...changes },
+    previousTask: task,
+  });
+  const saved = await saveTask(db, task, { ...changes, ...effectChanges });
+  await announceToCouple(db, caller, saved.coins > 0 ? ['tasks', 'me', 'rewards'] : ['tasks']);
+  await notifyOfStep(db, caller, saved, step.action);
   return saved;
 }
 
@@ -96,7 +95,7 @@ export async function takeStep(db, caller, id, step) {
 export async function markSeen(db, caller, id, { version, at }) {
   const task = await lockTask(db, caller, id);
   if (task.helperId !== caller.id) throw new Refusal(403, 'helper_only');
-  if (task.seenAt || task.version !== version) return present(task);
+  if (task.seenAt || task.version !== version) return serializeTask(task);
   await announceToCouple(db, caller, ['tasks']);
   return saveTask(db, task, { seenAt: stepTime(task, at, now()) });
 }

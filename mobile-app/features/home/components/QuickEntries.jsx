@@ -3,17 +3,23 @@ import Bell from 'lucide-react-native/icons/bell';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Heart from 'lucide-react-native/icons/heart';
 import History from 'lucide-react-native/icons/history';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Palette from 'lucide-react-native/icons/palette';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Text } from '../../../components/index.js';
-import { spacing } from '../../../constants/theme.js';
+import { Card, CountBadge, Text, Touchable } from '../../../components/index.js';
+import { radii, spacing } from '../../../constants/theme.js';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useNudge } from '../../notifications/index.js';
+import { useOpenWishCount } from '../../wish-list/index.js';
 
 export function QuickEntries() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const nudge = useNudge('thinking_of_you');
+  const openWishCount = useOpenWishCount();
   const linkTo = (name) => ({
     label: t(`navigation.${name}`),
     onPress: () => navigation.navigate(name),
@@ -22,39 +28,48 @@ export function QuickEntries() {
   return (
     <View style={styles.grid}>
       <Entry icon={CarFront} {...linkTo('PickupForm')} />
-      <Entry icon={Heart} label={nudge.label} disabled={nudge.isPending} onPress={nudge.send} />
+      <Entry icon={ShoppingBag} {...linkTo('ShoppingForm')} />
+      <Entry icon={ListChecks} count={openWishCount} {...linkTo('WishList')} />
       <Entry icon={History} {...linkTo('History')} />
       <Entry icon={Bell} {...linkTo('Activity')} />
+      <Entry icon={Palette} {...linkTo('Theme')} />
+      <Entry icon={Trophy} {...linkTo('Achievements')} />
+      <Entry icon={Heart} label={t('home.nudge')} disabled={nudge.isPending} onPress={nudge.send} />
     </View>
   );
 }
 
-function Entry({ icon: Icon, label, ...button }) {
+function Entry({ icon: Icon, label, count = 0, ...button }) {
+  const { t } = useTranslation();
   const { tones } = useTheme();
   return (
-    <View style={styles.cell}>
-      <Card style={styles.entry} {...button}>
+    <Touchable
+      aria-label={count > 0 ? t('format.labelled', { label, value: count }) : label}
+      style={styles.cell}
+      {...button}
+    >
+      <Card style={styles.tile}>
         <Icon size={24} strokeWidth={1.7} color={tones.accent.ink} />
-        <View style={styles.label}>
-          <Text variant="caption" centred maxFontSizeMultiplier={1.3}>
-            {label}
-          </Text>
-        </View>
+        <CountBadge count={count} />
       </Card>
-    </View>
+      <View style={styles.label}>
+        <Text variant="caption" centred numberOfLines={1} adjustsFontSizeToFit>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '25%', padding: spacing.xs },
-  entry: {
-    flexGrow: 1,
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, marginHorizontal: -spacing.xs },
+  cell: { width: '25%', gap: spacing.xs },
+  tile: {
     alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: spacing.xs,
-    paddingTop: 14,
-    paddingBottom: spacing.sm,
+    marginHorizontal: spacing.xs,
+    paddingVertical: 13,
+    borderRadius: radii.md,
   },
-  label: { minHeight: 32, justifyContent: 'center' },
+  // On a 320-point screen, the longest label is wider than its cell.
+  label: { marginHorizontal: -6 },
 });

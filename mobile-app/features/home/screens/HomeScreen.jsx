@@ -6,6 +6,7 @@ import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useNow } from '../../../hooks/useNow.js';
 import { ActivityBell, RecentActivity } from '../../notifications/index.js';
 import { useMe } from '../../profile/index.js';
+import { MedalCelebration } from '../../rewards/index.js';
 import { OpenTasks } from '../../tasks/index.js';
 import { CoupleHeader } from '../components/CoupleHeader.jsx';
 import { QuickEntries } from '../components/QuickEntries.jsx';
@@ -34,6 +35,7 @@ export function HomeScreen() {
       <RefusedWrites />
       <OpenTasks />
       <RecentActivity />
+      <MedalCelebration />
     </Screen>
   );
 }

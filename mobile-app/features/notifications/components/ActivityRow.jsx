@@ -4,22 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '../../../components/index.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useMe } from '../../profile/index.js';
-import { newsText } from '../services/index.js';
-import { NEWS_LOOKS } from './newsLooks.js';
+import { formatNotification, getNotificationRoute } from '../services/index.js';
+import { NOTIFICATION_STYLES } from './notificationStyles.js';
 
-export function ActivityRow({ notification: { kind, taskId, createdAt, readAt } }) {
+export function ActivityRow({ notification }) {
+  const { kind, subject, createdAt, readAt } = notification;
   const { t } = useTranslation();
   const { partnerName } = useMe();
   const format = useFormat();
   const navigation = useNavigation();
-  const { icon, tone } = NEWS_LOOKS[kind] ?? { icon: Bell };
+  const { icon, tone } = NOTIFICATION_STYLES[kind] ?? { icon: Bell };
+  const route = getNotificationRoute(notification);
   return (
     <ListRow
       icon={icon}
       iconTone={tone}
-      title={newsText(kind, partnerName)}
+      title={formatNotification(kind, partnerName, subject)}
+      titleLineCount={3}
       subtitle={format.dayAndTime(createdAt)}
-      onPress={taskId ? () => navigation.navigate('Pickup', { id: taskId }) : undefined}
+      onPress={route ? () => navigation.navigate(route.name, route.params) : undefined}
     >
       {!readAt && <Badge tone="accent" label={t('activity.new')} />}
     </ListRow>

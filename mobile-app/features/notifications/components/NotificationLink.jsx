@@ -17,10 +17,10 @@ export function NotificationLink({ navigation }) {
   useEffect(() => {
     async function follow(tapped) {
       const { key } = navigation.getCurrentRoute();
-      const id = await inbox.taskIdOf(tapped);
+      const route = await inbox.resolveRoute(tapped);
       // On a slow network the person may have moved on by now.
       if (!navigation.isReady() || navigation.getCurrentRoute().key !== key) return;
-      if (id) navigation.navigate('Pickup', { id });
+      if (route) navigation.navigate(route.name, route.params);
       else navigation.navigate('Activity');
     }
     return notifications.onTap((tapped) =>

@@ -1,6 +1,6 @@
 import { Button } from '../../../components/index.js';
 import { useNudge } from '../hooks/useNudge.js';
-import { NEWS_LOOKS } from './newsLooks.js';
+import { NOTIFICATION_STYLES } from './notificationStyles.js';
 
 export function NudgeButton({ kind, taskId, style }) {
   const nudge = useNudge(kind, taskId);
@@ -8,7 +8,7 @@ export function NudgeButton({ kind, taskId, style }) {
     <Button
       small
       variant="soft"
-      icon={NEWS_LOOKS[kind].icon}
+      icon={NOTIFICATION_STYLES[kind].icon}
       title={nudge.label}
       busy={nudge.isPending}
       onPress={nudge.send}

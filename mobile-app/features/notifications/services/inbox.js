@@ -2,7 +2,8 @@ import pLimit from 'p-limit';
 import { t } from '../../../i18n/index.js';
 import { itemsOf } from '../../../services/queryCache.js';
 import { ME_KEY, nameOf } from '../../profile/services/index.js';
-import { markWrite, newsText, NOTIFICATIONS_KEY } from './notificationService.js';
+import { getNotificationRoute } from './notificationRoutes.js';
+import { markWrite, formatNotification, NOTIFICATIONS_KEY } from './notificationService.js';
 
 const KEY = 'shown-notifications';
 const IDS_REMEMBERED = 200;
@@ -34,9 +35,11 @@ export async function openInbox({ device, storage, api, cache, outbox, pushGatew
     if (isClosed || notifications.length === 0 || (!isAllowed && !device.appState.isActive()))
       return;
     const me = cache.client.getQueryData(ME_KEY);
-    for (const { id, kind, taskId } of notifications.slice(-MOST_SHOWN_AT_ONCE)) {
-      const body = newsText(kind, nameOf(me?.partner, me?.couple));
-      const banner = { title: t('common.appName'), body, data: { id, kind, taskId } };
+    for (const { id, kind, taskId, refId, subject } of notifications.slice(-MOST_SHOWN_AT_ONCE)) {
+      // In the background, the notification may appear on the lock screen.
+      const visibleSubject = device.appState.isActive() ? subject : null;
+      const body = formatNotification(kind, nameOf(me?.partner, me?.couple), visibleSubject);
+      const banner = { title: t('common.appName'), body, data: { id, kind, taskId, refId } };
       await claim(id, () =>
         isAllowed ? device.notifications.show(banner) : device.snackbar.show(body),
       );
@@ -74,13 +77,15 @@ export async function openInbox({ device, storage, api, cache, outbox, pushGatew
     claim,
     catchUp: () => Promise.all([showWhatIsWaiting(), registerToken()]).catch(untilNextConnection),
 
-    /** The task that a tapped notification is about, or null. A push carries only its own id. */
-    async taskIdOf({ id, taskId }) {
-      if (taskId !== undefined) return taskId;
+    /** Returns the route for a tapped notification, or null. A push has only `id` and `kind`. */
+    async resolveRoute(tapped) {
+      const route = getNotificationRoute(tapped);
+      if (route || tapped.taskId !== undefined) return route;
+      const { id } = tapped;
       const cached = itemsOf(cache.client.getQueryData(NOTIFICATIONS_KEY))?.find(
         (item) => item.id === id,
       );
-      return (cached ?? (await api.get(`/notifications/${id}`))).taskId;
+      return getNotificationRoute(cached ?? (await api.get(`/notifications/${id}`)));
     },
 
     close() {

@@ -1,7 +1,8 @@
 export { openInbox } from './inbox.js';
+export { getNotificationRoute } from './notificationRoutes.js';
 export {
   markWrite,
-  newsText,
+  formatNotification,
   notificationOutcomes,
   notificationsQuery,
   withUnsentMarks,

@@ -6,8 +6,11 @@ export const NOTIFICATIONS_KEY = ['notifications'];
 export const notificationsQuery = (api) =>
   pagedQuery(NOTIFICATIONS_KEY, (page) => api.get('/notifications', page));
 
-/** A server that is newer than the app may send kinds that it does not know. */
-export const newsText = (kind, name) => t([`news.${kind}`, 'news.unknown'], { name });
+/** Quotes `subject` if it is given. A newer server may send a `kind` that the app does not know. */
+export function formatNotification(kind, name, subject) {
+  const context = subject ? 'subject' : undefined;
+  return t([`news.${kind}`, 'news.unknown'], { name, subject, context });
+}
 
 /** `mark` is 'delivered' or 'read'. */
 export const markWrite = (ids, mark) => ({

@@ -1,17 +1,12 @@
 import { GENDERS } from '@kissmile/core';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import Cake from 'lucide-react-native/icons/cake';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { Choices, DateField, IconButton, TextField } from '../../../components/index.js';
-import { useFormat } from '../../../context/LocaleContext.jsx';
+import { Choices, PastDateField, TextField } from '../../../components/index.js';
 
 const PICKER_STARTS_AT = '1995-06-15';
 
 export function ProfileFields({ form: { values, errors, change } }) {
   const { t } = useTranslation();
-  const format = useFormat();
   return (
     <>
       <TextField
@@ -31,26 +26,16 @@ export function ProfileFields({ form: { values, errors, change } }) {
         error={errors.gender}
         onChange={(gender) => change({ gender })}
       />
-      <DateField
-        mode="date"
+      <PastDateField
         icon={Cake}
         label={t('profile.birthday')}
         placeholder={t('profile.birthdayPlaceholder')}
-        text={values.birthday && format.calendarDate(values.birthday)}
-        value={parseISO(values.birthday ?? PICKER_STARTS_AT)}
-        minimumDate={parseISO('1900-01-01')}
-        maximumDate={new Date()}
+        clearLabel={t('profile.clearBirthday')}
+        value={values.birthday}
+        defaultDate={PICKER_STARTS_AT}
         error={errors.birthday}
-        onChange={(date) => change({ birthday: lightFormat(date, 'yyyy-MM-dd') })}
-      >
-        {values.birthday && (
-          <IconButton
-            icon={X}
-            label={t('profile.clearBirthday')}
-            onPress={() => change({ birthday: null })}
-          />
-        )}
-      </DateField>
+        onChange={(birthday) => change({ birthday })}
+      />
     </>
   );
 }

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
-import { useShallow } from 'zustand/react/shallow';
-import { useAccount, useOutbox } from '../../../context/AccountContext.jsx';
+import { useAccount, useWaitingWritesOfKind } from '../../../context/AccountContext.jsx';
 import { useLocale } from '../../../context/LocaleContext.jsx';
-import { meQuery, profileWrite, withUnsentProfile } from '../services/index.js';
+import { meQuery, profileWrite, applyUnsentAccountWrites } from '../services/index.js';
 
 /** Loads the account for `MeProvider`, and keeps the server's copy of the phone's zone current. */
 export function useLoadMe() {
@@ -11,11 +10,9 @@ export function useLoadMe() {
   const { timeZone, languageTag: locale } = useLocale();
   const query = useQuery(meQuery(api));
   // Narrowed, or every route point would render the whole app again.
-  const unsent = useOutbox(
-    useShallow(({ waiting }) => waiting.filter(({ lanes }) => lanes.includes('profile'))),
-  );
+  const unsent = useWaitingWritesOfKind('profile.');
   const me = useMemo(
-    () => query.data && withUnsentProfile(query.data, unsent),
+    () => query.data && applyUnsentAccountWrites(query.data, unsent),
     [query.data, unsent],
   );
 

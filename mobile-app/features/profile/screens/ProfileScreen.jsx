@@ -14,7 +14,7 @@ export function ProfileScreen() {
     <Screen hasFloatingBar header={<TopBar title={t('navigation.Profile')} />}>
       <ListRow icon={UserRound} title={user.nickname} subtitle={user.authId} />
       <ProfileFields form={form} />
-      <Button title={t('profile.save')} disabled={!form.isChanged} onPress={form.submit} />
+      <Button title={t('common.save')} disabled={!form.isChanged} onPress={form.submit} />
       <SignOutButton />
     </Screen>
   );

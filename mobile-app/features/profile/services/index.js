@@ -1,8 +1,9 @@
 export {
+  createThemeWrite,
   ME_KEY,
   meQuery,
   nameOf,
   profileOutcomes,
   profileWrite,
-  withUnsentProfile,
+  applyUnsentAccountWrites,
 } from './profileService.js';

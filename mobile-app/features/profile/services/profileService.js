@@ -1,3 +1,4 @@
+import { mergeThemeChanges } from '@kissmile/core';
 import { t } from '../../../i18n/index.js';
 
 export const ME_KEY = ['me'];
@@ -16,19 +17,34 @@ export const profileWrite = (changes, { isQuiet = false } = {}) => ({
   isQuiet,
 });
 
+export const createThemeWrite = (couple, changes) => ({
+  kind: 'profile.theme',
+  coupleId: couple.id,
+  lanes: ['theme'],
+  request: { method: 'PATCH', url: '/couple', data: changes },
+});
+
 export const profileOutcomes = {
   // A replayed answer may predate a pairing, so only the fields that were sent are taken from it.
   async 'profile.change'(cache, answer, entry) {
-    await cache.put(ME_KEY, (me) => (me ? withUnsentProfile(me, [entry]) : answer));
+    await cache.put(ME_KEY, (me) => (me ? applyUnsentAccountWrites(me, [entry]) : answer));
+    cache.refresh('me');
+  },
+
+  async 'profile.theme'(cache, response, entry) {
+    await cache.put(ME_KEY, (me) => me && applyUnsentAccountWrites(me, [entry]));
     cache.refresh('me');
   },
 };
 
-export function withUnsentProfile(me, waiting) {
-  const changes = waiting
-    .filter(({ kind }) => kind === 'profile.change')
-    .map(({ request }) => request.data);
-  return changes.length > 0 ? { ...me, user: Object.assign({}, me.user, ...changes) } : me;
+export function applyUnsentAccountWrites(me, waiting) {
+  let { user, couple } = me;
+  for (const { kind, coupleId, request } of waiting) {
+    if (kind === 'profile.change') user = { ...user, ...request.data };
+    if (kind === 'profile.theme' && coupleId === couple?.id)
+      couple = mergeThemeChanges(couple, request.data);
+  }
+  return { ...me, user, couple };
 }
 
 export const nameOf = (person, couple) =>

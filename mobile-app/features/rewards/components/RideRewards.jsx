@@ -5,51 +5,38 @@ import Moon from 'lucide-react-native/icons/moon';
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, KissCoin, Rise, Row, Text } from '../../../components/index.js';
+import { Card, Rise, Row, Text } from '../../../components/index.js';
 import { useTheme } from '../../../context/ThemeContext.jsx';
-import { useMe } from '../../profile/index.js';
 import { CoinGain } from './CoinGain.jsx';
+import { EarnedCoinsCard } from './EarnedCoinsCard.jsx';
 import { MedalArt } from './MedalArt.jsx';
 
 const PARTS = Object.entries({ base: CarFront, distance: Route, night: Moon, rain: CloudRain });
 
 /** A completed ride's coins, part by part, and the medals that it unlocked. */
-export function RideRewards({ task: { helperId, coinBreakdown, distanceM, medals } }) {
+export function RideRewards({ task }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { user, partnerName: name } = useMe();
+  const { coinBreakdown, distanceM, medals } = task;
 
   return (
     <>
-      <Rise>
-        <Card>
-          <Row>
-            <KissCoin size={48} />
-            <View style={styles.words}>
-              <Text variant="small" tone="soft">
-                {helperId === user.id
-                  ? t('rewards.earnedByMe')
-                  : t('rewards.earnedByPartner', { name })}
-              </Text>
-              <Text variant="title">{t('common.coins', { count: coinBreakdown.total })}</Text>
-            </View>
-          </Row>
-          {PARTS.filter(([part]) => coinBreakdown[part] > 0).map(([part, Icon]) => (
-            <Row key={part} accessible>
-              <Icon size={18} strokeWidth={1.8} color={colors.soft} />
-              <Text variant="small" fills>
-                {t(`rewards.${part}`, { count: Math.floor(distanceM / 1000) })}
-              </Text>
-              <Text variant="label">{t('common.plus', { amount: coinBreakdown[part] })}</Text>
-            </Row>
-          ))}
-          {coinBreakdown.capped && (
-            <Text variant="small" tone="soft">
-              {t('rewards.capped', { count: RIDE_COINS.cap })}
+      <EarnedCoinsCard task={task}>
+        {PARTS.filter(([part]) => coinBreakdown[part] > 0).map(([part, Icon]) => (
+          <Row key={part} accessible>
+            <Icon size={18} strokeWidth={1.8} color={colors.soft} />
+            <Text variant="small" fills>
+              {t(`rewards.${part}`, { count: Math.floor(distanceM / 1000) })}
             </Text>
-          )}
-        </Card>
-      </Rise>
+            <Text variant="label">{t('common.plus', { amount: coinBreakdown[part] })}</Text>
+          </Row>
+        ))}
+        {coinBreakdown.capped && (
+          <Text variant="small" tone="soft">
+            {t('rewards.capped', { count: RIDE_COINS.cap })}
+          </Text>
+        )}
+      </EarnedCoinsCard>
       {MEDALS.filter(({ code }) => medals.includes(code)).map(({ code, coins }, index) => (
         <Rise key={code} delayMs={200 * (index + 1)}>
           <Card accessible tone="warning" style={styles.medal}>

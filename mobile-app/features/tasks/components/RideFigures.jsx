@@ -22,13 +22,13 @@ export function RideFigures({ task, distanceM }) {
       <Figure
         icon={Timer}
         tone="info"
-        label={t('ride.elapsed')}
+        label={t('pickup.elapsed')}
         value={format.stopwatch(seconds)}
       />
       <Figure
         icon={Route}
         tone={task.noRoute ? 'neutral' : 'success'}
-        label={t(task.noRoute ? 'tasks.noRoute' : 'ride.distance')}
+        label={t(task.noRoute ? 'tasks.noRoute' : 'pickup.distance')}
         value={format.distance(distanceM)}
       />
     </Row>

@@ -18,21 +18,21 @@ export function StartSheet({ taskId, onStep, onClose }) {
   );
 
   return (
-    <Sheet title={t('ride.startTitle')} onClose={onClose}>
-      <Text tone="soft">{t('ride.startBody', { name })}</Text>
+    <Sheet title={t('pickup.startTitle')} onClose={onClose}>
+      <Text tone="soft">{t('pickup.startBody', { name })}</Text>
       <CheckRow
         icon={CloudRain}
         iconTone="info"
-        title={t('ride.raining')}
-        subtitle={t('ride.rainingHint', { count: RIDE_COINS.rain })}
+        title={t('pickup.raining')}
+        subtitle={t('pickup.rainingHint', { count: RIDE_COINS.rain })}
         checked={isRain}
         onChange={setIsRain}
       />
       {isDrivingAnother && (
-        <Notice icon={CircleAlert} tone="warning" text={t('ride.otherRideFirst')} />
+        <Notice icon={CircleAlert} tone="warning" text={t('pickup.otherRideFirst')} />
       )}
       <Button
-        title={t('ride.startConfirm')}
+        title={t('pickup.startConfirm')}
         disabled={isDrivingAnother}
         onPress={() => onStep({ action: 'start', isRain, timeZone })}
       />

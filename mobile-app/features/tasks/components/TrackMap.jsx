@@ -17,7 +17,7 @@ export function TrackMap({ task, points }) {
 
   return (
     <RideMap
-      label={t('ride.map')}
+      label={t('pickup.map')}
       places={task}
       route={points}
       car={

@@ -16,7 +16,7 @@ export function TripCard({ task }) {
         {format.dayAndTime(task.wantedAt)}
       </TripLine>
       {task.note !== '' && (
-        <TripLine icon={MessageSquareText} label={t('ride.note')} selectable>
+        <TripLine icon={MessageSquareText} label={t('pickup.note')} selectable>
           {task.note}
         </TripLine>
       )}

@@ -9,7 +9,7 @@ export function useStartingView(pinned) {
   const { cache } = useAccount();
   const { location } = useDevice();
   const [view, setView] = useState(() => {
-    const [recent] = cachedTasks(cache.client);
+    const recent = cachedTasks(cache.client).find(({ kind }) => kind === 'pickup');
     return viewAround(pinned) ?? (recent && viewAround([recent.pickup, recent.destination]));
   });
 

@@ -3,22 +3,32 @@ import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useAccount, useWaitingWrites } from '../../../context/AccountContext.jsx';
 import { itemsOf } from '../../../services/queryCache.js';
-import { endedTasksQuery, openTasksQuery, taskQuery, withUnsentWrites } from '../services/index.js';
+import {
+  endedTasksQuery,
+  openTasksQuery,
+  taskQuery,
+  applyUnsentTaskWrites,
+} from '../services/index.js';
 
-const mostUrgentFirst = (a, b) =>
-  isUnderway(b) - isUnderway(a) || millisBetween(b.wantedAt, a.wantedAt);
+const getDueTime = (task) => task.wantedAt ?? task.createdAt;
+
+// Pick-ups have a deadline, so they sort before shopping requests.
+const compareUrgency = (a, b) =>
+  isUnderway(b) - isUnderway(a) ||
+  (b.kind === 'pickup') - (a.kind === 'pickup') ||
+  millisBetween(getDueTime(b), getDueTime(a));
 
 /** The tasks that the server has as open, with this phone's unsent writes laid over them. */
 function useCurrentTasks() {
   const query = useQuery(openTasksQuery(useAccount().api));
-  return { query, tasks: withUnsentWrites(query.data ?? [], useWaitingWrites()) };
+  return { query, tasks: applyUnsentTaskWrites(query.data ?? [], useWaitingWrites()) };
 }
 
 /** A task ended here counts as open until the partner can know of it. */
 export function useOpenTasks() {
   const { query, tasks } = useCurrentTasks();
   const open = tasks.filter((task) => isOpen(task) || task.hasUnsentStep);
-  return { query, tasks: open.sort(mostUrgentFirst) };
+  return { query, tasks: open.sort(compareUrgency) };
 }
 
 export function useEndedTasks() {
@@ -38,6 +48,6 @@ export function useTask(id) {
   const waiting = useWaitingWrites().filter(({ rowId }) => rowId === id);
   const isUnsent = waiting.some(({ kind }) => kind === 'task.request');
   const query = useQuery({ ...taskQuery(api, cache.client, id), enabled: !isUnsent });
-  const [task] = withUnsentWrites(query.data ? [query.data] : [], waiting);
+  const [task] = applyUnsentTaskWrites(query.data ? [query.data] : [], waiting);
   return { task, query: { data: task, error: query.error, refetch: query.refetch } };
 }

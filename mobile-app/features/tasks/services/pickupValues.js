@@ -1,5 +1,4 @@
 import { MINUTE_MS, millisBetween, TEXT_RULES, toInstant } from '@kissmile/core';
-import { shallow } from 'zustand/vanilla/shallow';
 import { t } from '../../../i18n/index.js';
 import { textError } from '../../../i18n/textError.js';
 
@@ -36,11 +35,6 @@ export function toFields({ pickup, destination, time, customAt, note }, now) {
     note: note.trim(),
   };
 }
-
-export const changedFields = (task, fields) =>
-  Object.fromEntries(
-    Object.entries(fields).filter(([field, value]) => !shallow(value, task[field])),
-  );
 
 export function pickupErrors({ pickup, destination, time, customAt, note }, task, now) {
   const placeError = (place) =>

@@ -5,7 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import { t } from '../../../i18n/index.js';
 import { trackKey, withUnsentPoints } from './routeTrack.js';
 import { cachedTask, taskQuery } from './taskQueries.js';
-import { pointsWrites, withUnsentWrites } from './taskWrites.js';
+import { pointsWrites, applyUnsentTaskWrites } from './taskWrites.js';
 
 const KEY = 'ride';
 const CLOCK_SLACK_MS = 10_000;
@@ -54,7 +54,7 @@ export async function openRideRecorder({ location, storage, api, cache, outbox }
   function hasEnded({ task: { id, recorderId } }) {
     const known = cachedTask(cache.client, id);
     if (!known) return false;
-    const [task] = withUnsentWrites([known], outbox.store.getState().waiting);
+    const [task] = applyUnsentTaskWrites([known], outbox.store.getState().waiting);
     return task.state !== 'in_progress' || task.recorderId !== recorderId;
   }
 

@@ -1,4 +1,5 @@
 import { isOpen } from '@kissmile/core';
+import { prependToPages } from '../../../services/queryCache.js';
 import { EMPTY_TRACK, extendTrack, trackKey } from './routeTrack.js';
 import { cachedTask, ENDED_KEY, OPEN_KEY, taskKey } from './taskQueries.js';
 
@@ -7,10 +8,6 @@ async function rememberTask(cache, answer) {
   const known = cachedTask(cache.client, answer.id);
   const task = known?.version > answer.version ? known : answer;
   const without = (tasks) => tasks.filter(({ id }) => id !== task.id);
-  const onFirstPage = ({ pages: [first, ...rest], pageParams }) => ({
-    pages: [{ ...first, items: [task, ...without(first.items)] }, ...rest],
-    pageParams,
-  });
 
   await Promise.all([
     cache.put(taskKey(task.id), task),
@@ -18,10 +15,12 @@ async function rememberTask(cache, answer) {
       OPEN_KEY,
       (open) => open && (isOpen(task) ? [task, ...without(open)] : without(open)),
     ),
-    cache.put(ENDED_KEY, (ended) => (ended && !isOpen(task) ? onFirstPage(ended) : undefined)),
+    cache.put(ENDED_KEY, (ended) =>
+      ended && !isOpen(task) ? prependToPages(ended, task) : undefined,
+    ),
   ]);
   cache.refresh('tasks');
-  if (task.state === 'completed') cache.refresh('me');
+  if (task.coins > 0) ['me', 'rewards'].forEach(cache.refresh);
 }
 
 async function rememberPoints(cache, { state, recorderId }, { rowId, request: { data } }) {

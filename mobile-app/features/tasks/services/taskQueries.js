@@ -1,5 +1,4 @@
-import { LIMITS } from '@kissmile/core';
-import { itemsOf, pagedQuery } from '../../../services/queryCache.js';
+import { fetchAllPages, itemsOf, pagedQuery } from '../../../services/queryCache.js';
 
 export const OPEN_KEY = ['tasks', 'open'];
 export const ENDED_KEY = ['tasks', 'ended'];
@@ -9,6 +8,9 @@ export const cachedTasks = (client) => [
   ...(client.getQueryData(OPEN_KEY) ?? []),
   ...(itemsOf(client.getQueryData(ENDED_KEY)) ?? []),
 ];
+
+export const getOpenTaskPhotoIds = (client) =>
+  (client.getQueryData(OPEN_KEY) ?? []).map(({ photoId }) => photoId).filter(Boolean);
 
 /** The newest copy of a task that any query holds. */
 export function cachedTask(client, id) {
@@ -42,17 +44,9 @@ export const openTasksQuery = (api) => ({
   queryKey: OPEN_KEY,
   meta: { isEssential: true },
   async queryFn({ client, signal }) {
-    const tasks = [];
-    let cursor;
-    do {
-      const page = await fetchTasks(api, client, {
-        status: 'open',
-        limit: LIMITS.maxPageSize,
-        cursor,
-      });
-      tasks.push(...page.items);
-      cursor = page.nextCursor;
-    } while (cursor);
+    const tasks = await fetchAllPages((page) =>
+      fetchTasks(api, client, { ...page, status: 'open' }),
+    );
     await fetchNewlyEnded(api, { client, signal }, tasks);
     return tasks;
   },

@@ -1,4 +1,11 @@
-import { isUnderway, newPickup, stepChanges, stepRefusal, toInstant } from '@kissmile/core';
+import {
+  createPickupTask,
+  createShoppingTask,
+  isUnderway,
+  getStepChanges,
+  getStepRefusal,
+  toInstant,
+} from '@kissmile/core';
 import { v4 as newId } from 'uuid';
 
 // Small enough to store again at every new point, large enough to upload a long ride quickly.
@@ -6,13 +13,14 @@ const POINTS_PER_ENTRY = 100;
 
 const about = ({ id, coupleId }) => ({ rowId: id, coupleId, lanes: [`task/${id}`] });
 
-export function requestWrite({ user, partner, couple }, fields, typed) {
+export function createRequestWrite({ user, partner, couple }, fields, typed) {
   const id = newId();
   return {
     ...about({ id, coupleId: couple.id }),
     kind: 'task.request',
-    request: { method: 'POST', url: '/tasks', data: { ...fields, id, kind: 'pickup' } },
+    request: { method: 'POST', url: '/tasks', data: { ...fields, id } },
     people: { requesterId: user.id, helperId: partner.id },
+    photoId: fields.photoId,
     typed,
   };
 }
@@ -27,6 +35,7 @@ export function stepWrite(task, actorId, step, typed) {
       data: { ...step, version: task.version, at: toInstant(Date.now()) },
     },
     actorId,
+    photoId: step.photoId,
     typed,
   };
   // The server refuses a second ride until the first has ended, so Start must not overtake that.
@@ -74,14 +83,15 @@ export function* pointsWrites(task, points) {
  * The server's tasks as they will be once the waiting writes arrive. A step that the server's
  * state rules out is not shown, since it is either saved already or about to be refused.
  */
-export function withUnsentWrites(tasks, waiting) {
+export function applyUnsentTaskWrites(tasks, waiting) {
   const byId = new Map(tasks.map((task) => [task.id, task]));
   for (const { kind, rowId, coupleId, people, actorId, queuedAt, request } of waiting) {
     const task = byId.get(rowId);
     if (kind === 'task.request' && !task) {
+      const createTask = request.data.kind === 'pickup' ? createPickupTask : createShoppingTask;
       byId.set(
         rowId,
-        newPickup({
+        createTask({
           ...request.data,
           ...people,
           coupleId,
@@ -90,10 +100,10 @@ export function withUnsentWrites(tasks, waiting) {
         }),
       );
     }
-    if (kind === 'task.step' && task && !stepRefusal(task, request.data.action, actorId)) {
+    if (kind === 'task.step' && task && !getStepRefusal(task, request.data.action, actorId)) {
       byId.set(rowId, {
         ...task,
-        ...stepChanges(task, request.data, queuedAt),
+        ...getStepChanges(task, request.data, queuedAt),
         hasUnsentStep: true,
       });
     }

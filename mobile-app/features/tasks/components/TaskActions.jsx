@@ -1,4 +1,4 @@
-import { stepRefusal } from '@kissmile/core';
+import { getStepRefusal } from '@kissmile/core';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,22 +7,28 @@ import { Button, DoubleTapGuard, Row } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
 import { useMe } from '../../profile/index.js';
 import { useTakeStep } from '../hooks/useTakeStep.js';
-import { CallOffSheet } from './CallOffSheet.jsx';
+import { CancelSheet } from './CancelSheet.jsx';
 import { StartSheet } from './StartSheet.jsx';
 
+const FORWARD_ACTIONS = ['accept', 'start', 'arrive', 'complete', 'buy'];
+
 /** A button for each step that the rules allow this person on an open task. */
-export function RideActions({ task }) {
+export function TaskActions({ task }) {
   const { t } = useTranslation();
   const { user } = useMe();
   const takeStep = useTakeStep(task);
   const [sheet, setSheet] = useState(null);
   const [reason, setReason] = useState('');
-  const can = (action) => !stepRefusal(task, action, user.id);
-  const callOff = can('decline') ? 'decline' : 'cancel';
 
-  const stepButton = (action) => ({
-    title: t(`ride.${action}`),
-    onPress: () => takeStep({ action }),
+  const isAllowed = (action) => !getStepRefusal(task, action, user.id);
+  const cancelAction = isAllowed('decline') ? 'decline' : 'cancel';
+  // `skipAction` ends the task without `nextAction`: Complete before Arrived, Bought before Accept.
+  const [nextAction, skipAction] = FORWARD_ACTIONS.filter(isAllowed);
+
+  const getButtonProps = (action) => ({
+    title: t(`${task.kind}.${action}`),
+    icon: action === 'arrive' ? Flag : undefined,
+    onPress: () => (action === 'start' ? setSheet('start') : takeStep({ action })),
   });
   const onClose = () => setSheet(null);
   function onStep(step) {
@@ -32,32 +38,27 @@ export function RideActions({ task }) {
 
   return (
     <DoubleTapGuard stage={task.state} style={styles.actions}>
-      {can('arrive') && <Button icon={Flag} {...stepButton('arrive')} />}
+      {skipAction && <Button {...getButtonProps(nextAction)} />}
       <Row wraps gap={spacing.sm}>
         <Button
-          small={can('arrive')}
+          small={Boolean(skipAction)}
           variant="neutral"
-          title={t(`ride.${callOff}.action`)}
-          onPress={() => setSheet('callOff')}
+          title={t(`${task.kind}.${cancelAction}.action`)}
+          onPress={() => setSheet('cancel')}
           style={styles.minor}
         />
-        {can('accept') && <Button {...stepButton('accept')} style={styles.major} />}
-        {can('start') && (
-          <Button title={t('ride.start')} onPress={() => setSheet('start')} style={styles.major} />
+        {skipAction && (
+          <Button small variant="soft" {...getButtonProps(skipAction)} style={styles.major} />
         )}
-        {can('complete') && (
-          <Button
-            small={can('arrive')}
-            variant={can('arrive') ? 'soft' : 'primary'}
-            {...stepButton('complete')}
-            style={styles.major}
-          />
+        {nextAction && !skipAction && (
+          <Button {...getButtonProps(nextAction)} style={styles.major} />
         )}
       </Row>
       {sheet === 'start' && <StartSheet taskId={task.id} onStep={onStep} onClose={onClose} />}
-      {sheet === 'callOff' && (
-        <CallOffSheet
-          action={callOff}
+      {sheet === 'cancel' && (
+        <CancelSheet
+          taskKind={task.kind}
+          action={cancelAction}
           reason={reason}
           onChangeReason={setReason}
           onStep={onStep}

@@ -6,10 +6,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import Hand from 'lucide-react-native/icons/hand';
 import Heart from 'lucide-react-native/icons/heart';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Store from 'lucide-react-native/icons/store';
 
-export const NEWS_LOOKS = {
+export const NOTIFICATION_STYLES = {
   pickup_requested: { icon: CarFront, tone: 'accent' },
   pickup_edited: { icon: Pencil, tone: 'warning' },
   pickup_accepted: { icon: Check, tone: 'info' },
@@ -18,6 +21,14 @@ export const NEWS_LOOKS = {
   pickup_arrived: { icon: Flag, tone: 'success' },
   pickup_completed: { icon: CheckCheck, tone: 'success' },
   pickup_cancelled: { icon: Ban, tone: 'neutral' },
+  shopping_requested: { icon: ShoppingBag, tone: 'accent' },
+  shopping_edited: { icon: Pencil, tone: 'warning' },
+  shopping_accepted: { icon: Check, tone: 'info' },
+  shopping_declined: { icon: Ban, tone: 'neutral' },
+  shopping_bought: { icon: CheckCheck, tone: 'success' },
+  shopping_cancelled: { icon: Ban, tone: 'neutral' },
+  wish_done: { icon: ListChecks, tone: 'success' },
+  heading_to_shop: { icon: Store, tone: 'accent' },
   outside: { icon: Hand, tone: 'accent' },
   running_late: { icon: Clock, tone: 'warning' },
   thinking_of_you: { icon: Heart, tone: 'accent' },

@@ -7,14 +7,14 @@ import { useDevice } from '../../../context/KissmileContext.jsx';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { useMe } from '../../profile/index.js';
 import { DeliveryBadge } from './DeliveryBadge.jsx';
-import { lookOf } from './taskLooks.js';
+import { getStatusStyle } from './taskLooks.js';
 
-export function RideHeadline({ task, isHelper }) {
+export function TaskHeadline({ task, isHelper }) {
   const { t } = useTranslation();
   const { haptics } = useDevice();
   const { partnerName: name } = useMe();
-  const { status, icon, tone } = lookOf(task);
-  const headline = t(`ride.${isHelper ? 'helper' : 'requester'}.${status}`, { name });
+  const { status, icon, tone } = getStatusStyle(task);
+  const headline = t(`${task.kind}.${isHelper ? 'helper' : 'requester'}.${status}`, { name });
   useAnnouncement(headline);
   // Only coins that arrive while the screen is open are celebrated, not those in the history.
   const [wasPaid] = useState(task.coins > 0);

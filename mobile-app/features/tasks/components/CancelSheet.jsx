@@ -5,22 +5,22 @@ import { textError } from '../../../i18n/textError.js';
 import { useMe } from '../../profile/index.js';
 
 /** Confirms an `action` of 'decline' or 'cancel', with an optional reason. */
-export function CallOffSheet({ action, reason, onChangeReason, onStep, onClose }) {
+export function CancelSheet({ taskKind, action, reason, onChangeReason, onStep, onClose }) {
   const { t } = useTranslation();
   const { partnerName: name } = useMe();
   const error = textError(reason, TEXT_RULES.note);
   return (
     <ConfirmSheet
-      title={t(`ride.${action}.title`)}
-      body={t('ride.callOffBody', { name })}
-      confirmLabel={t(`ride.${action}.confirm`)}
-      keepLabel={t('ride.keep')}
+      title={t(`${taskKind}.${action}.title`)}
+      body={t('tasks.cancelBody', { name })}
+      confirmLabel={t(`${taskKind}.${action}.confirm`)}
+      keepLabel={t(`${taskKind}.keep`)}
       onConfirm={() => !error && onStep({ action, reason: reason.trim() })}
       onClose={onClose}
     >
       <TextField
         multiline
-        label={t('ride.reason')}
+        label={t('tasks.reason')}
         value={reason}
         error={error}
         onChangeText={onChangeReason}

@@ -1,0 +1,3 @@
+export { createItemCategoryRepository } from './repository.js';
+export { registerItemCategoryRoutes } from './routes.js';
+export { findItemCategory, saveItemCategory } from './service.js';

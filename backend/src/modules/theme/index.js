@@ -1,0 +1,1 @@
+export { registerThemeRoutes } from './routes.js';

@@ -1,0 +1,2 @@
+export { createWishItemRepository } from './repository.js';
+export { registerWishItemRoutes } from './routes.js';

@@ -1,0 +1,33 @@
+export const createWishItemRepository = (sql) => ({
+  addIfNew: (item) => sql.insertIfNew('wish_items', item),
+
+  find: (id) => sql.row`SELECT * FROM wish_items WHERE id = ${id}`,
+
+  lock: (id) => sql.row`SELECT * FROM wish_items WHERE id = ${id} FOR UPDATE`,
+
+  update: (id, changes) => sql.update('wish_items', id, changes),
+
+  delete: (id) => sql.rows`DELETE FROM wish_items WHERE id = ${id}`,
+
+  findLast: (coupleId) => sql.row`
+    SELECT * FROM wish_items WHERE couple_id = ${coupleId} ORDER BY "order" DESC, id DESC LIMIT 1`,
+
+  shiftOrdersAfter: (coupleId, { order, id }, distance) => sql.rows`
+    UPDATE wish_items SET "order" = "order" + ${distance}, version = version + 1
+    WHERE couple_id = ${coupleId} AND ("order", id) > (${order}, ${id})`,
+
+  listAll: (coupleId, { cursor, limit }) => sql.rows`
+    SELECT * FROM wish_items
+    WHERE couple_id = ${coupleId} AND ("order", id) > (${cursor.order}, ${cursor.id})
+    ORDER BY "order", id LIMIT ${limit + 1}`,
+
+  listOpen: (coupleId, { cursor, limit }) => sql.rows`
+    SELECT * FROM wish_items
+    WHERE couple_id = ${coupleId} AND NOT done AND ("order", id) > (${cursor.order}, ${cursor.id})
+    ORDER BY "order", id LIMIT ${limit + 1}`,
+
+  listDone: (coupleId, { cursor, limit }) => sql.rows`
+    SELECT * FROM wish_items
+    WHERE couple_id = ${coupleId} AND done AND (done_at, id) < (${cursor.at}, ${cursor.id})
+    ORDER BY done_at DESC, id DESC LIMIT ${limit + 1}`,
+});

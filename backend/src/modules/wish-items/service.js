@@ -1,0 +1,72 @@
+import { getDoneChanges } from '@kissmile/core';
+import { v7 as createId } from 'uuid';
+import { announceToCouple } from '../../support/announce.js';
+import { now } from '../../support/clock.js';
+import { ownRow, requireRepeatedCreate } from '../../support/membership.js';
+import { cursorBy, toPage } from '../../support/paging.js';
+import { findItemCategory, saveItemCategory } from '../item-categories/index.js';
+import { deleteNotificationsAbout, notifyPartner } from '../notifications/index.js';
+import { allocateOrderAfter, getAppendOrder } from './ordering.js';
+
+const lockWishItem = async (db, caller, id) =>
+  ownRow(caller, await db.wishItems.lock(id), 'no_such_wish_item');
+
+export async function listWishItems(db, caller, { done, ...page }) {
+  if (done) {
+    const items = await db.wishItems.listDone(caller.coupleId, page);
+    return toPage(items, page.limit, cursorBy('doneAt'));
+  }
+  const listItems = done === false ? db.wishItems.listOpen : db.wishItems.listAll;
+  return toPage(await listItems(caller.coupleId, page), page.limit, cursorBy('order'));
+}
+
+export async function addWishItem(db, caller, { id = createId(), text, category }) {
+  const item = {
+    id,
+    coupleId: caller.coupleId,
+    addedBy: caller.id,
+    category: category ?? (await findItemCategory(db, caller, text)),
+    text,
+    order: await getAppendOrder(db, caller.coupleId),
+    done: false,
+    doneBy: null,
+    doneAt: null,
+    version: 1,
+    createdAt: now(),
+  };
+  if (!(await db.wishItems.addIfNew(item)))
+    return requireRepeatedCreate(caller, await db.wishItems.find(id), 'addedBy');
+
+  if (category) await saveItemCategory(db, caller, text, category);
+  await announceToCouple(db, caller, ['wish-items']);
+  return item;
+}
+
+export async function updateWishItem(db, caller, id, request) {
+  const item = await lockWishItem(db, caller, id);
+  const { text = item.text, category = item.category, afterId, at } = request;
+  const doneChanges = getDoneChanges(item, request, caller.id, at && at < now() ? at : now());
+  const isEdited = text !== item.text || category !== item.category;
+  const isMoved = afterId !== undefined;
+  if (!isEdited && !isMoved && doneChanges.done === undefined) return item;
+
+  const saved = await db.wishItems.update(id, {
+    text,
+    category,
+    order: isMoved ? await allocateOrderAfter(db, item, afterId) : item.order,
+    ...doneChanges,
+    version: item.version + 1,
+  });
+  if (isEdited) await saveItemCategory(db, caller, text, category);
+  await announceToCouple(db, caller, ['wish-items']);
+  if (doneChanges.done === true)
+    await notifyPartner(db, caller, { kind: 'wish_done', refId: id, subject: text });
+  if (doneChanges.done === false) await deleteNotificationsAbout(db, caller, id);
+  return saved;
+}
+
+export async function deleteWishItem(db, caller, id) {
+  await lockWishItem(db, caller, id);
+  await db.wishItems.delete(id);
+  await announceToCouple(db, caller, ['wish-items']);
+}

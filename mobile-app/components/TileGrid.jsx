@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing } from '../constants/theme.js';
+import { useTheme } from '../context/ThemeContext.jsx';
+import { Field } from './Field.jsx';
+import { Touchable } from './Touchable.jsx';
+
+const HALF_GAP = 3;
+
+/** A radio group of tiles. Each of `options` is `{ value, label, content, tone }`. */
+export function TileGrid({ label, columnCount, options, value, onChange, error }) {
+  const { colors, tones } = useTheme();
+
+  function getTileColors({ value: optionValue, tone = 'accent' }) {
+    return optionValue === value
+      ? { backgroundColor: tones[tone].tint, borderColor: tones[tone].ink }
+      : { backgroundColor: colors.surface, borderColor: colors.border };
+  }
+
+  return (
+    <Field label={label} error={error}>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
+        {options.map((option) => (
+          <View key={option.value} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+            <Touchable
+              role="radio"
+              aria-label={option.label}
+              aria-checked={option.value === value}
+              onPress={() => onChange(option.value)}
+              style={[styles.tile, getTileColors(option)]}
+            >
+              {option.content}
+            </Touchable>
+          </View>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
+  cell: { padding: HALF_GAP },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+    borderWidth: 1.5,
+  },
+});

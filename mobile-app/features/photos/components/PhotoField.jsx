@@ -1,0 +1,65 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Field, Row } from '../../../components/index.js';
+import { spacing } from '../../../constants/theme.js';
+import { useDevice } from '../../../context/KissmileContext.jsx';
+import { PhotoThumbnail } from './Photo.jsx';
+
+/** `picker` is the result of `usePhotoPicker`. */
+export function PhotoField({ photoId, picker, onRemove }) {
+  const { t } = useTranslation();
+  const { system } = useDevice();
+  const sourceButton = {
+    small: true,
+    variant: 'soft',
+    disabled: picker.isBusy,
+    style: styles.grow,
+  };
+
+  return (
+    <Field label={t('photo.label')} error={picker.problem && t(`photo.${picker.problem}`)}>
+      {photoId ? (
+        <Row>
+          <PhotoThumbnail photoId={photoId} size={88} />
+          <Button
+            small
+            variant="neutral"
+            icon={Trash2}
+            title={t('photo.remove')}
+            onPress={onRemove}
+          />
+        </Row>
+      ) : (
+        <Row wraps gap={spacing.sm}>
+          <Button
+            icon={Camera}
+            title={t('photo.camera')}
+            onPress={picker.takePhoto}
+            {...sourceButton}
+          />
+          <Button
+            icon={ImageIcon}
+            title={t('photo.library')}
+            onPress={picker.choosePhoto}
+            {...sourceButton}
+          />
+        </Row>
+      )}
+      {picker.problem === 'cameraDenied' && (
+        <Button
+          small
+          variant="neutral"
+          title={t('recording.openSettings')}
+          onPress={system.openSettings}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+});

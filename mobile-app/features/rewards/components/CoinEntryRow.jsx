@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import CarFront from 'lucide-react-native/icons/car-front';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../../components/index.js';
+import { useFormat } from '../../../context/LocaleContext.jsx';
+import { CoinGain } from './CoinGain.jsx';
+
+const REASON_STYLES = {
+  pickup: { icon: CarFront, iconTone: 'info' },
+  shopping: { icon: ShoppingBag, iconTone: 'success' },
+  medal: { icon: Trophy, iconTone: 'warning' },
+};
+
+export const CoinEntryRow = memo(function CoinEntryRow({ entry }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { reason, refId, task } = entry;
+
+  function getTitle() {
+    if (reason === 'medal')
+      return t('achievements.entries.medal', { name: t(`rewards.medals.${refId}`) });
+    if (!task) return t(`${reason}.title`);
+    if (task.kind === 'shopping') return t('achievements.entries.shopping', { item: task.item });
+    return t('achievements.entries.pickup', { from: format.place(task.pickup) });
+  }
+
+  return (
+    <ListRow
+      title={getTitle()}
+      titleLineCount={2}
+      subtitle={format.dayAndTime(entry.at)}
+      onPress={task ? () => navigation.navigate('Task', { id: refId }) : undefined}
+      {...REASON_STYLES[reason]}
+    >
+      <CoinGain amount={entry.amount} />
+    </ListRow>
+  );
+});

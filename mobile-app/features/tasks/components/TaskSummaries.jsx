@@ -1,0 +1,58 @@
+import Route from 'lucide-react-native/icons/route';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { isOpen } from '@kissmile/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '../../../components/index.js';
+import { useFormat } from '../../../context/LocaleContext.jsx';
+import { CATEGORY_STYLES } from '../../item-categories/index.js';
+import { PhotoThumbnail } from '../../photos/index.js';
+import { TripEnds } from './TripEnds.jsx';
+import { TripLine } from './TripLine.jsx';
+
+export function PickupSummary({ task }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View style={styles.lines}>
+      <TripEnds task={task} variant="small" numberOfLines={1} />
+      {task.coins > 0 && (
+        <TripLine icon={Route} label={t('pickup.distance')} variant="small">
+          {task.noRoute ? t('tasks.noRoute') : format.distance(task.distanceM)} ·{' '}
+          {format.duration(task.durationS)}
+        </TripLine>
+      )}
+    </View>
+  );
+}
+
+export function ShoppingSummary({ task }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Row>
+      <View style={[styles.lines, styles.fill]}>
+        <TripLine
+          label={t(`categories.${task.category}`)}
+          variant="small"
+          numberOfLines={2}
+          {...CATEGORY_STYLES[task.category]}
+        >
+          {t('shopping.itemWithQuantity', { item: task.item, count: task.qty })}
+        </TripLine>
+        {task.budget && (
+          <TripLine icon={Wallet} label={t('shopping.budgetLabel')} variant="small">
+            {t('shopping.budget', { amount: format.money(task.budget, task.currency) })}
+          </TripLine>
+        )}
+      </View>
+      {/* Open tasks only: scrolling the history would otherwise download every photo. */}
+      {task.photoId && isOpen(task) && <PhotoThumbnail photoId={task.photoId} size={48} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { gap: 6 },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import { DEFAULT_CATEGORY } from '@kissmile/core';
+import { useLocale } from '../../../context/LocaleContext.jsx';
+import { useForm } from '../../../hooks/useForm.js';
+import { useCategoryLookup } from '../../item-categories/index.js';
+import {
+  EMPTY_SHOPPING_VALUES,
+  getRepeatValues,
+  getShoppingFields,
+  validateShoppingValues,
+} from '../services/shoppingValues.js';
+import { useSaveTask } from './useSaveTask.js';
+
+/** Like `usePickupForm`. The result's `category` is the one that a submit would send. */
+export function useShoppingForm({ task, refused, onDone }) {
+  const { currency } = useLocale();
+  const findCategory = useCategoryLookup();
+  const saveTask = useSaveTask({ kind: 'shopping', task, refused });
+
+  const resolveCategory = ({ category, item }) =>
+    category ?? findCategory(item) ?? DEFAULT_CATEGORY;
+
+  function saveValues(values) {
+    const fields = getShoppingFields({ ...values, category: resolveCategory(values) });
+    return saveTask(fields, { text: fields.item, values });
+  }
+
+  const existingValues = task
+    ? { ...getRepeatValues(task), photoId: task.photoId }
+    : refused?.typed.values;
+  const form = useForm({
+    name: `shopping/${(task ?? refused)?.id ?? 'new'}`,
+    initial: { ...EMPTY_SHOPPING_VALUES, currency, ...existingValues },
+    errorsOf: validateShoppingValues,
+    save: saveValues,
+    onDone,
+  });
+  return { ...form, category: resolveCategory(form.values) };
+}

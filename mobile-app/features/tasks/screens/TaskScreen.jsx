@@ -1,0 +1,76 @@
+import { getStepRefusal, isOpen } from '@kissmile/core';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { IconButton, Notice, QueryStatus, Screen, TopBar } from '../../../components/index.js';
+import { GUTTER } from '../../../constants/theme.js';
+import { useAccount } from '../../../context/AccountContext.jsx';
+import { useIsDelayed } from '../../../hooks/useQueueing.js';
+import { useWhenSeen } from '../../../hooks/useWhenSeen.js';
+import { useMarkNotificationsRead } from '../../notifications/index.js';
+import { useMe } from '../../profile/index.js';
+import { PickupDetails } from '../components/PickupDetails.jsx';
+import { ShoppingDetails } from '../components/ShoppingDetails.jsx';
+import { TaskActions } from '../components/TaskActions.jsx';
+import { TaskHeadline } from '../components/TaskHeadline.jsx';
+import { useTask } from '../hooks/useTasks.js';
+import { seenWrite } from '../services/index.js';
+
+const FORM_ROUTES = { pickup: 'PickupForm', shopping: 'ShoppingForm' };
+
+export function TaskScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { user } = useMe();
+  const { sync } = useAccount();
+  const { id } = route.params;
+  const { task, query } = useTask(id);
+
+  const header = (
+    <TopBar goesBack title={t(task ? `${task.kind}.title` : 'tasks.title')}>
+      {task && !getStepRefusal(task, 'edit', user.id) && (
+        <IconButton
+          icon={Pencil}
+          label={t('tasks.edit')}
+          onPress={() => navigation.navigate(FORM_ROUTES[task.kind], { id })}
+        />
+      )}
+    </TopBar>
+  );
+  return (
+    <Screen
+      gap={GUTTER}
+      header={header}
+      footer={task && isOpen(task) && <TaskActions task={task} />}
+      onRefresh={sync}
+    >
+      <QueryStatus query={query} />
+      {task && <TaskBody task={task} isHelper={task.helperId === user.id} />}
+    </Screen>
+  );
+}
+
+function TaskBody({ task, isHelper }) {
+  const { t } = useTranslation();
+  const { outbox } = useAccount();
+  const isDelayed = useIsDelayed();
+  const isUnpaid = Boolean(task.completedAt) && task.coins === 0;
+
+  useWhenSeen(isHelper && isOpen(task) && !task.seenAt && task.version, () =>
+    outbox.add(seenWrite(task)),
+  );
+  useMarkNotificationsRead(({ taskId }) => taskId === task.id);
+
+  return (
+    <>
+      <TaskHeadline task={task} isHelper={isHelper} />
+      {isUnpaid && isDelayed && (
+        <Notice icon={CloudOff} tone="warning" text={t('rewards.pending')} />
+      )}
+      {task.kind === 'pickup' ? (
+        <PickupDetails task={task} isHelper={isHelper} />
+      ) : (
+        <ShoppingDetails task={task} />
+      )}
+    </>
+  );
+}

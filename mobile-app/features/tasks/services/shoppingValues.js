@@ -1,0 +1,68 @@
+import {
+  getItemKey,
+  LIMITS,
+  millisBetween,
+  normalizeDigits,
+  parseBudget,
+  TEXT_RULES,
+} from '@kissmile/core';
+import { t } from '../../../i18n/index.js';
+import { textError } from '../../../i18n/textError.js';
+
+const MAX_RECENT_REQUESTS = 10;
+
+export const EMPTY_SHOPPING_VALUES = {
+  category: null,
+  item: '',
+  qty: '1',
+  budget: '',
+  photoId: null,
+};
+
+/** Returns `text` as an integer from 1 to `LIMITS.maxQuantity`, or null. */
+export function parseQuantity(text) {
+  const digits = normalizeDigits(text);
+  const quantity = /^\d+$/.test(digits) ? Number(digits) : 0;
+  return quantity >= 1 && quantity <= LIMITS.maxQuantity ? quantity : null;
+}
+
+/** Returns the form values that request `task` again. A photo belongs to one task only. */
+export function getRepeatValues({ category, item, qty, budget, currency }) {
+  const values = { category, item, qty: String(qty), budget: budget ?? '' };
+  return budget ? { ...values, currency } : values;
+}
+
+/** Converts valid form values to the fields of the API request. */
+export function getShoppingFields({ category, item, qty, budget, currency, photoId }) {
+  const { amount } = parseBudget(budget, currency);
+  return {
+    category,
+    item: item.trim(),
+    qty: parseQuantity(qty),
+    budget: amount,
+    currency: amount && currency,
+    photoId,
+  };
+}
+
+export function validateShoppingValues({ item, qty, budget, currency }) {
+  const { problem } = parseBudget(budget, currency);
+  return {
+    item: textError(item, TEXT_RULES.title),
+    qty: parseQuantity(qty) === null && t('problems.quantity', { max: LIMITS.maxQuantity }),
+    budget: problem && t(`problems.${problem}`, { max: LIMITS.maxBudget }),
+  };
+}
+
+/** Returns `requesterId`'s latest shopping task for each distinct item, newest first. */
+export function selectRecentRequests(tasks, requesterId) {
+  const newestFirst = tasks
+    .filter((task) => task.kind === 'shopping' && task.requesterId === requesterId)
+    .sort((a, b) => millisBetween(a.createdAt, b.createdAt));
+  const tasksByItemKey = new Map();
+  for (const task of newestFirst) {
+    const itemKey = getItemKey(task.item);
+    if (!tasksByItemKey.has(itemKey)) tasksByItemKey.set(itemKey, task);
+  }
+  return [...tasksByItemKey.values()].slice(0, MAX_RECENT_REQUESTS);
+}

@@ -1,0 +1,2 @@
+export { useOpenWishCount } from './hooks/useWishItems.js';
+export { WishListScreen } from './screens/WishListScreen.jsx';
