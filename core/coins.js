@@ -1,11 +1,11 @@
-import { wallClock } from './time.js';
+import { getWallClock } from './time.js';
 
 export const RIDE_COINS = { base: 10, perKm: 2, night: 5, rain: 5, cap: 100 };
 
 export const SHOPPING_COINS = 5;
 
 export function isNightAt(time, timeZone) {
-  const { hour } = wallClock(time, timeZone);
+  const { hour } = getWallClock(time, timeZone);
   return hour >= 22 || hour < 6;
 }
 

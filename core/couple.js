@@ -1,4 +1,4 @@
-import { DAY_MS, millisBetween, wallClock } from './time.js';
+import { DAY_MS, millisBetween, getWallClock } from './time.js';
 
 export const GENDERS = ['female', 'male', 'other'];
 export const DEFAULT_THEME_COLOR = '#D6336C';
@@ -16,6 +16,6 @@ export function mergeThemeChanges(couple, changes) {
 
 /** The start date is day 1. Until the couple sets one, the pairing day is. */
 export function daysTogether({ startDate, pairedAt }, now, timeZone) {
-  const firstDay = startDate ?? wallClock(pairedAt, timeZone).date;
-  return Math.max(1, millisBetween(firstDay, wallClock(now, timeZone).date) / DAY_MS + 1);
+  const firstDay = startDate ?? getWallClock(pairedAt, timeZone).date;
+  return Math.max(1, millisBetween(firstDay, getWallClock(now, timeZone).date) / DAY_MS + 1);
 }

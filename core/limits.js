@@ -12,4 +12,6 @@ export const LIMITS = {
   maxBudget: 999_999_999,
   budgetTextLength: 30,
   linesPerPaste: 200,
+  skippedDatesPerEvent: 1000,
+  localReminderIds: 500,
 };

@@ -16,6 +16,13 @@ export const NOTIFICATION_KINDS = [
   'shopping_bought',
   'shopping_cancelled',
   'wish_done',
+  'card_thanks',
+  'card_bottle',
+  'card_holiday',
+  'event_created',
+  'event_updated',
+  'event_deleted',
+  'event_reminder',
   ...NUDGE_KINDS,
 ];
 

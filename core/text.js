@@ -4,6 +4,8 @@ export const TEXT_RULES = {
   petName: { max: 30, required: false },
   title: { max: 200, required: true },
   label: { max: 200, required: false },
+  sticker: { max: 30, required: false },
+  cardBody: { max: 500, required: true },
   note: { max: 1000, required: false },
 };
 
@@ -15,11 +17,13 @@ const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 const INVISIBLE = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const SEPARATORS = /[\s.\-\u2010-\u2015\u2212]/g;
 
+export const countCodePoints = (text) => [...text].length;
+
 /** Returns 'required', 'tooLong', 'unreadable' or null. Lengths count code points. */
 export function textProblem(typed, { max, required }) {
   const text = typed.trim();
   if (required && plainForm(text) === '') return 'required';
-  if ([...text].length > max) return 'tooLong';
+  if (countCodePoints(text) > max) return 'tooLong';
   return UNSTORABLE.test(text) ? 'unreadable' : null;
 }
 

@@ -10,11 +10,51 @@ export const toInstant = (time) => new Date(time).toISOString();
 
 export const millisBetween = (from, to) => new Date(to) - new Date(from);
 
+const MAX_CACHED_OFFSETS = 5000;
+const offsetsByZoneAndDay = new Map();
+
 /** All arithmetic in named zones starts here, because an unknown zone silently gives NaN. */
-export function wallClock(time, timeZone) {
-  const moment = new Date(time);
-  const offsetMinutes = tzOffset(timeZone, moment);
+function readOffsetMs(timeZone, timeMs) {
+  const offsetMinutes = tzOffset(timeZone, new Date(timeMs));
   if (Number.isNaN(offsetMinutes)) throw new RangeError(`Unknown time zone: ${timeZone}`);
-  const local = new Date(moment.getTime() + offsetMinutes * MINUTE_MS);
-  return { date: local.toISOString().slice(0, 10), hour: local.getUTCHours() };
+  return offsetMinutes * MINUTE_MS;
+}
+
+/** Cached, because a month of events needs thousands of offsets and each is an Intl call. */
+function getOffsetAtUtcMidnightMs(timeZone, dayIndex) {
+  const key = `${timeZone}/${dayIndex}`;
+  if (!offsetsByZoneAndDay.has(key)) {
+    if (offsetsByZoneAndDay.size >= MAX_CACHED_OFFSETS) offsetsByZoneAndDay.clear();
+    offsetsByZoneAndDay.set(key, readOffsetMs(timeZone, dayIndex * DAY_MS));
+  }
+  return offsetsByZoneAndDay.get(key);
+}
+
+export function getUtcOffsetMs(timeZone, timeMs) {
+  const dayIndex = Math.floor(timeMs / DAY_MS);
+  const offsetMs = getOffsetAtUtcMidnightMs(timeZone, dayIndex);
+  const isTransitionDay = offsetMs !== getOffsetAtUtcMidnightMs(timeZone, dayIndex + 1);
+  return isTransitionDay ? readOffsetMs(timeZone, timeMs) : offsetMs;
+}
+
+/** Returns `{ date, time, hour }` in `timeZone`, with `time` as HH:mm:ss. */
+export function getWallClock(instant, timeZone) {
+  const timeMs = new Date(instant).getTime();
+  const local = new Date(timeMs + getUtcOffsetMs(timeZone, timeMs));
+  const text = local.toISOString();
+  return { date: text.slice(0, 10), time: text.slice(11, 19), hour: local.getUTCHours() };
+}
+
+/**
+ * Returns the instant at which clocks in `timeZone` show `date` and `time`. As in iCalendar, a time
+ * that occurs twice means the first, and one that is skipped moves forward by the gap.
+ */
+export function getInstantAt(date, time, timeZone) {
+  const wallMs = Date.parse(`${date}T${time}Z`);
+  const offsetBeforeMs = getUtcOffsetMs(timeZone, wallMs - DAY_MS);
+  const offsetAfterMs = getUtcOffsetMs(timeZone, wallMs + DAY_MS);
+  const offsetMs = [offsetBeforeMs, offsetAfterMs].find(
+    (candidateMs) => getUtcOffsetMs(timeZone, wallMs - candidateMs) === candidateMs,
+  );
+  return toInstant(wallMs - (offsetMs ?? offsetBeforeMs));
 }

@@ -43,6 +43,7 @@ export default function appConfig() {
         monochromeImage: './assets/adaptive-icon.png',
         backgroundColor: ROSE,
       },
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera before Android 10.
       blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE'].map(
         (name) => `android.permission.${name}`,

@@ -6,6 +6,8 @@ import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { runJobs } from './jobs.js';
 import { authRoutes, guardRoutes } from './modules/auth/index.js';
+import { registerCardRoutes } from './modules/cards/index.js';
+import { registerEventRoutes } from './modules/events/index.js';
 import { registerItemCategoryRoutes } from './modules/item-categories/index.js';
 import { liveRoutes } from './modules/live/index.js';
 import { notificationRoutes } from './modules/notifications/index.js';
@@ -33,6 +35,8 @@ const ROUTES = [
   registerPhotoRoutes,
   registerWishItemRoutes,
   registerItemCategoryRoutes,
+  registerCardRoutes,
+  registerEventRoutes,
   registerRewardRoutes,
   notificationRoutes,
   liveRoutes,

@@ -1,5 +1,7 @@
 import { HOUR_MS } from '@kissmile/core';
 import { sweepSignIns } from './modules/auth/index.js';
+import { deliverCard } from './modules/cards/index.js';
+import { processAllDayReminders, processEventReminders } from './modules/events/index.js';
 import { pushNotification } from './modules/notifications/index.js';
 import { sweepInvites } from './modules/pairing/index.js';
 import { deleteExpiredPhotos } from './modules/photos/index.js';
@@ -13,6 +15,11 @@ export async function runJobs({ store, push, log }) {
   await store.work(
     {
       push: (payload) => pushNotification({ store, push }, payload),
+      deliverCard: ({ cardId }) => store.transaction((db) => deliverCard(db, cardId)),
+      processEventReminders: ({ eventId }) =>
+        store.transaction((db) => processEventReminders(db, eventId)),
+      processAllDayReminders: ({ coupleId }) =>
+        store.transaction((db) => processAllDayReminders(db, coupleId)),
       async sweep() {
         await sweepSignIns(store);
         await sweepInvites(store);

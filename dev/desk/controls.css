@@ -56,6 +56,7 @@ body {
 
   button,
   select,
+  [type='datetime-local'],
   .file {
     padding: 8px;
     border: 1px solid #d5cedb;

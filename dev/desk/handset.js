@@ -3,7 +3,9 @@ import { fromTemplate } from './dom.js';
 import { clock } from './server.js';
 
 const SHOWN_FOR_MS = 4000;
-const clockFace = new Intl.DateTimeFormat('en-GB', { timeStyle: 'short' });
+
+const formatClock = (timeZone) =>
+  new Date(clock.now()).toLocaleTimeString('en-GB', { timeStyle: 'short', timeZone });
 
 function showBriefly(place, node) {
   place.replaceChildren(node);
@@ -55,7 +57,7 @@ export function mountHandset(name) {
 
   function drawStatus() {
     for (const time of element.querySelectorAll('time'))
-      time.textContent = clockFace.format(clock.now());
+      time.textContent = formatClock(state.city?.timeZone);
     const signs = [state.isRecording && 'GPS', state.network === 'airplane' ? 'Airplane' : '5G'];
     part('.signs').textContent = signs.filter(Boolean).join(' · ');
     part('.lock-screen').hidden = state.isAppInFront;
@@ -70,6 +72,7 @@ export function mountHandset(name) {
   });
   part('.app-icon').onclick = () => phone.set({ isAppInFront: true });
   setInterval(drawStatus, 250);
+  setInterval(() => phone.fireDueNotifications(clock.now()), 250);
   drawStatus();
   document.body.append(element);
 

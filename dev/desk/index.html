@@ -18,6 +18,8 @@
         <output name="time"></output>
         <button type="button" name="toNight">Go to 23:10</button>
         <button type="button" name="skipHours">Skip 6 hours</button>
+        <input type="datetime-local" name="targetTime" aria-label="Date and time" required />
+        <button type="button" name="setClock">Go to that time</button>
         <button type="button" name="realTime">Back to the real time</button>
       </fieldset>
       <label>
@@ -70,6 +72,17 @@
               <option value="approximate">Approximate</option>
               <option value="denied">Denied</option>
               <option value="off">Switched off</option>
+            </select>
+          </label>
+          <label>
+            City
+            <select name="city">
+              <option value="">This computer’s</option>
+              <option value="Pacific/Auckland en-NZ">Auckland</option>
+              <option value="Europe/Berlin de-DE">Berlin</option>
+              <option value="America/Los_Angeles en-US">Los Angeles</option>
+              <option value="America/New_York en-US">New York</option>
+              <option value="Asia/Tokyo ja-JP">Tokyo</option>
             </select>
           </label>
           <fieldset>

@@ -14,6 +14,15 @@ export function connectPhoneControls({ phone, controls, runApp, killApp }) {
       controls.recording.value = '';
     });
 
+  function changeCity({ target }) {
+    const [timeZone, languageTag] = target.value.split(' ');
+    const { isAppInFront } = phone.state;
+    // On a phone, these settings change while the app is in the background.
+    phone.set({ city: timeZone ? { timeZone, languageTag } : null, isAppInFront: false });
+    phone.set({ isAppInFront });
+  }
+
+  controls.city.onchange = changeCity;
   controls.network.onchange = ({ target }) => phone.set({ network: target.value });
   controls.locationAccess.onchange = ({ target }) => phone.set({ locationAccess: target.value });
   controls.allowsNotifications.onchange = ({ target }) =>

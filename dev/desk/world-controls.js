@@ -33,6 +33,8 @@ export function connectWorldControls(handsets, serverEvents) {
     );
   controls.toNight.onclick = () => clock.moveTo(nextTenPastEleven());
   controls.skipHours.onclick = () => clock.moveTo(clock.now() + SIX_HOURS_MS);
+  controls.setClock.onclick = () =>
+    controls.targetTime.reportValidity() && clock.moveTo(new Date(controls.targetTime.value));
   controls.realTime.onclick = () => clock.moveTo(Date.now());
   controls.fault.onchange = ({ target }) => askServer('fault', { kind: target.value || null });
   setInterval(() => (controls.time.value = dateAndTime.format(clock.now())), 250);

@@ -1,3 +1,5 @@
+import { createCardRepository } from './card-repository.js';
+import { createEventRepository } from './event-repository.js';
 import {
   createItemCategoryRepository,
   createPhotoRepository,
@@ -6,8 +8,10 @@ import {
 
 /** The unique key of each table. */
 export const TABLE_KEYS = {
+  cards: ['id'],
   coinEntries: ['userId', 'reason', 'refId'],
   couples: ['id'],
+  events: ['id'],
   invites: ['code'],
   itemCategories: ['id'],
   jobs: ['key'],
@@ -27,6 +31,8 @@ export const TABLE_KEYS = {
 /** The twins of the backend's repository.js files. Transactions run one by one, so none locks. */
 export const repositoriesOver = (tables) => ({
   auth: auth(tables),
+  cards: createCardRepository(tables),
+  events: createEventRepository(tables),
   invites: invites(tables),
   itemCategories: createItemCategoryRepository(tables),
   notifications: notifications(tables),
@@ -57,6 +63,8 @@ const auth = ({ signInCodes, sessions, users }) => ({
       }
     );
   },
+  findSessionWithReminder: (userId, reminderId) =>
+    sessions.find((row) => row.userId === userId && row.localReminderIds?.includes(reminderId)),
   updateSession: (id, changes) => sessions.update({ id }, changes),
   deleteSession: (id) => sessions.remove({ id }),
   deleteSessionsBefore: (instant) => sessions.remove(({ lastUsedAt }) => lastUsedAt < instant),
@@ -79,7 +87,7 @@ const invites = ({ invites: table }) => ({
 });
 
 const notifications = ({ notifications: table }) => ({
-  add: table.insert,
+  addIfNew: table.insertIfNew,
   find: (id) => table.find({ id }),
   list: (userId, coupleId, page) => table.newestFirst({ userId, coupleId }, 'createdAt', page),
   deleteByRefId: (coupleId, refId) => table.remove({ coupleId, refId }),
@@ -94,6 +102,7 @@ const people = ({ users, couples }) => ({
   addUserIfNew: users.insertIfNew,
   findUser: (id) => users.find({ id }),
   findUserByAuthId: (authId) => users.find({ authId }),
+  listMembers: (coupleId) => users.all({ coupleId }),
   lockUsers: (ids) => users.all(({ id }) => ids.includes(id)),
   updateUser: (id, changes) => users.update({ id }, changes),
   addCouple: couples.insert,

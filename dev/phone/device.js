@@ -58,7 +58,7 @@ function createLocation({ state, set }, run) {
   };
 }
 
-function createNotifications({ state, set, pushToken }, run) {
+function createNotifications({ state, set, pushToken, scheduledNotifications }, run) {
   return {
     isAllowed: async () => state.allowsNotifications,
     askPermission: nothing,
@@ -66,7 +66,16 @@ function createNotifications({ state, set, pushToken }, run) {
     onToken: (listener) => run.on('token', listener),
     onPushWhileOpen: (isNew) => run.on('push', isNew),
     show: async (notification) => run.isAlive() && set({ tray: [...state.tray, notification] }),
-    clear: async () => set({ tray: [] }),
+    async schedule(notification) {
+      if (run.isAlive()) scheduledNotifications.set(notification.data.id, notification);
+    },
+    listScheduledIds: async () => [...scheduledNotifications.keys()],
+    cancelScheduled: async (id) => run.isAlive() && scheduledNotifications.delete(id),
+
+    async clear() {
+      scheduledNotifications.clear();
+      set({ tray: [] });
+    },
 
     onTap(listener) {
       function report() {

@@ -13,6 +13,8 @@ export function createPhone(pushToken) {
     locationAccess: 'precise',
     allowsNotifications: true,
     allowsCamera: true,
+    /** `{ timeZone, languageTag }`, or null for the browser's own. */
+    city: null,
     /** The JPEG bytes that the photo picker returns, or null if the user cancels it. */
     nextPhoto: null,
     isAppInFront: true,
@@ -24,6 +26,7 @@ export function createPhone(pushToken) {
     unreportedTap: null,
   };
   const heldPushes = [];
+  const scheduledNotifications = new Map();
   let app = null;
 
   function set(changes) {
@@ -47,6 +50,15 @@ export function createPhone(pushToken) {
     if (shows) set({ tray: [...kept, notification] });
   }
 
+  /** Shows the scheduled notifications that are due at `nowMs`, whether or not the app runs. */
+  function fireDueNotifications(nowMs) {
+    for (const [id, notification] of scheduledNotifications) {
+      if (notification.dueMs > nowMs) continue;
+      scheduledNotifications.delete(id);
+      if (state.allowsNotifications) set({ tray: [...state.tray, notification] });
+    }
+  }
+
   function killApp() {
     const killed = app;
     app = null;
@@ -58,6 +70,8 @@ export function createPhone(pushToken) {
     pushToken,
     state,
     fileContents: new Map(),
+    scheduledNotifications,
+    fireDueNotifications,
     set,
     receivePush,
     killApp,

@@ -6,6 +6,7 @@ import { getAdapter } from 'axios';
 import { createStandInDevice } from '../phone/device.js';
 import { DatePicker } from './DatePicker.jsx';
 import { createBrowserFiles } from './files.js';
+import { readLocale } from './locale.js';
 import { MapView } from './MapView.jsx';
 import { browserPhotoSources } from './photoPicker.js';
 import { SafeAreaProvider } from './SafeAreaProvider.jsx';
@@ -22,29 +23,15 @@ const disk = {
       .map((key) => key.slice(prefix.length)),
 };
 
-const { locale, timeZone, hour12 } = new Intl.DateTimeFormat(undefined, {
-  hour: 'numeric',
-}).resolvedOptions();
-
-const region = new Intl.Locale(locale).region ?? null;
-// Browsers do not report a currency.
-const CURRENCY_BY_REGION = { US: 'USD', GB: 'GBP', JP: 'JPY', TW: 'TWD' };
-
 const device = createStandInDevice(phone, {
   apiUrl,
   disk,
   transport: { send: getAdapter('xhr'), openSocket: (url) => new WebSocket(url) },
-  locale: {
-    languageTag: locale,
-    region,
-    currency: CURRENCY_BY_REGION[region] ?? 'EUR',
-    timeZone,
-    uses24hourClock: !hour12,
-  },
 });
 
 window.kissmile = launch({
   ...device,
+  readLocale,
   files: createBrowserFiles(window.name),
   photoPicker: { ...device.photoPicker, ...browserPhotoSources },
   DatePicker,

@@ -6,10 +6,11 @@ import {
   MINUTE_MS,
   SECOND_MS,
   toInstant,
-  wallClock,
+  getWallClock,
 } from '@kissmile/core';
 import { driveThroughTown } from '../town.js';
 import { pairUp, signIn } from './api-user.js';
+import { addSampleCards, addSampleEvents } from './sample-cards-and-events.js';
 import { addSamplePhotoRequest, addSampleShopping } from './sample-shopping.js';
 
 const HOME = { label: 'Home', lat: 45.002, lng: 9.993 };
@@ -52,7 +53,7 @@ export async function addSampleCouple(stack, clock, timeZone) {
   const { offsetMs } = clock;
   const today = Date.now();
   const travelTo = ({ daysAgo, hour }) =>
-    clock.set(today - daysAgo * DAY_MS + (hour - wallClock(today, timeZone).hour) * HOUR_MS);
+    clock.set(today - daysAgo * DAY_MS + (hour - getWallClock(today, timeZone).hour) * HOUR_MS);
   const tag = randomBytes(3).toString('hex');
 
   travelTo({ daysAgo: 41, hour: 20 });
@@ -76,13 +77,16 @@ export async function addSampleCouple(stack, clock, timeZone) {
     await liveRide(clock, ride, ride.driver === 'theo' ? [maya, theo] : [theo, maya]);
   }
   await addSampleShopping({ maya, theo }, travelTo);
+  await addSampleCards({ maya, theo }, travelTo);
+
+  clock.offsetMs = offsetMs;
+  await addSampleEvents({ maya, theo }, timeZone);
   for (const person of [maya, theo]) {
     await person.patch('/medals', { celebratedCodes: ['first_ride'] });
     const { items } = await person.get('/notifications');
     await person.patch('/notifications', { ids: items.map(({ id }) => id), mark: 'read' });
   }
 
-  clock.offsetMs = offsetMs;
   await addSamplePhotoRequest(theo);
   await ask(maya, { from: OFFICE, note: 'I have two heavy boxes today.' });
   return [maya.email, theo.email];

@@ -1,3 +1,4 @@
+import { Caveat_500Medium } from '@expo-google-fonts/caveat/500Medium';
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
@@ -20,7 +21,12 @@ import { SignedIn } from './SignedIn.jsx';
 export function App({ kissmile }) {
   const { SafeAreaProvider, splash } = kissmile.device;
   const { status, account } = useStore(kissmile.session);
-  const [hasFonts, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
+  const [hasFonts, fontError] = useFonts({
+    Caveat_500Medium,
+    Inter_400Regular,
+    Inter_600SemiBold,
+    Inter_700Bold,
+  });
   const isReady = (hasFonts || Boolean(fontError)) && status !== 'starting';
 
   useEffect(() => {

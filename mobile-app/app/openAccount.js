@@ -1,5 +1,7 @@
 import { SECOND_MS } from '@kissmile/core';
 import pTimeout from 'p-timeout';
+import { eventOutcomes, openReminderScheduler } from '../features/calendar/services/index.js';
+import { cardOutcomes, createCardListQuery } from '../features/cards/services/index.js';
 import { notificationOutcomes, openInbox } from '../features/notifications/services/index.js';
 import { profileOutcomes } from '../features/profile/services/index.js';
 import { rewardOutcomes } from '../features/rewards/services/index.js';
@@ -19,6 +21,8 @@ import { openQueryCache } from '../services/queryCache.js';
 
 /** For each kind of write, how the server's answer goes into the cache. */
 const OUTCOMES = {
+  ...cardOutcomes,
+  ...eventOutcomes,
   ...notificationOutcomes,
   ...profileOutcomes,
   ...rewardOutcomes,
@@ -54,7 +58,8 @@ export async function openAccount({
     onSent: (entry, answer) => OUTCOMES[entry.kind]?.(cache, answer, entry),
     onRefused: cache.refreshAll,
   });
-  const inbox = await openInbox({ device, storage, api, cache, outbox, pushGateway });
+  const reminders = await openReminderScheduler({ device, userId, storage, api, cache, outbox });
+  const inbox = await openInbox({ device, storage, api, cache, outbox, pushGateway, reminders });
   const recorder = await openRideRecorder({
     location: device.location,
     storage,
@@ -63,7 +68,8 @@ export async function openAccount({
     outbox,
   });
 
-  const fetchChanges = () => Promise.all([cache.refreshAll(), inbox.catchUp()]);
+  const fetchChanges = () =>
+    Promise.all([cache.refreshAll().then(reminders.syncReminders), inbox.catchUp()]);
   const sync = () => Promise.all([outbox.retryNow(), fetchChanges()]);
   let newsFetchedAt = 0;
 
@@ -84,10 +90,11 @@ export async function openAccount({
     return records.map(({ photoId }) => photoId).filter(Boolean);
   }
 
-  /** Caches what the user may need later with no signal: open requests and the wish list. */
+  /** Caches what the user may need later with no signal: open requests, the wish list and cards. */
   async function prefetchForOffline() {
     await cache.client.prefetchQuery(openTasksQuery(api));
     await cache.client.prefetchQuery(createOpenWishQuery(api));
+    await cache.client.prefetchInfiniteQuery(createCardListQuery(api, 'inbox'));
     await Promise.allSettled(getOpenTaskPhotoIds(cache.client).map(photos.loadPhoto));
   }
 
@@ -121,6 +128,7 @@ export async function openAccount({
     photos,
     pushGateway,
     recorder,
+    reminders,
     sync,
 
     async handleFixes(fixes) {
@@ -137,7 +145,9 @@ export async function openAccount({
     async close() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       live.disconnect();
-      await Promise.all([recorder, inbox, outbox, cache, photos].map((part) => part.close()));
+      await Promise.all(
+        [recorder, reminders, inbox, outbox, cache, photos].map((part) => part.close()),
+      );
     },
 
     async erase({ keepsUnsent }) {

@@ -16,7 +16,7 @@ export function Choices({ label, hidesLabel, options, labelOf, value, onChange, 
             label={labelOf(option)}
             isChecked={option === value}
             onPress={() => onChange(option)}
-            style={styles.chip}
+            style={[styles.chip, options.length > 4 && styles.threePerLine]}
           />
         ))}
       </Row>
@@ -26,4 +26,5 @@ export function Choices({ label, hidesLabel, options, labelOf, value, onChange, 
 
 const styles = StyleSheet.create({
   chip: { flexGrow: 1, maxWidth: '100%' },
+  threePerLine: { minWidth: '28%' },
 });

@@ -7,13 +7,13 @@ export function EmojiPicker({ emojis, ...props }) {
   const options = emojis.map((emoji) => ({
     value: emoji,
     label: emoji,
-    content: (
+    picture: (
       <Text allowFontScaling={false} style={styles.emoji}>
         {emoji}
       </Text>
     ),
   }));
-  return <TileGrid columnCount={5} options={options} {...props} />;
+  return <TileGrid hidesOptionLabels columnCount={5} options={options} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,10 +7,11 @@ import { TopBar } from './TopBar.jsx';
 
 /**
  * A main screen over a paged query. `empty` shows only once the server has said so.
- * `toolbar` is fixed below the title, and `children` scroll above the items.
+ * `actions` follow the title, `toolbar` is fixed below it, and `children` scroll above the items.
  */
 export function ListScreen({
   title,
+  actions,
   toolbar,
   query,
   items,
@@ -21,7 +22,7 @@ export function ListScreen({
 }) {
   const header = (
     <>
-      <TopBar title={title} />
+      <TopBar title={title}>{actions}</TopBar>
       {toolbar}
     </>
   );

@@ -2,12 +2,22 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../constants/theme.js';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { Field } from './Field.jsx';
+import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
 const HALF_GAP = 3;
 
-/** A radio group of tiles. Each of `options` is `{ value, label, content, tone }`. */
-export function TileGrid({ label, columnCount, options, value, onChange, error }) {
+/** A radio group of tiles. Each of `options` is `{ value, label, picture, tone, isDisabled }`. */
+export function TileGrid({
+  label,
+  columnCount,
+  options,
+  hidesOptionLabels,
+  value,
+  onChange,
+  hint,
+  error,
+}) {
   const { colors, tones } = useTheme();
 
   function getTileColors({ value: optionValue, tone = 'accent' }) {
@@ -17,7 +27,7 @@ export function TileGrid({ label, columnCount, options, value, onChange, error }
   }
 
   return (
-    <Field label={label} error={error}>
+    <Field label={label} hint={hint} error={error}>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {options.map((option) => (
           <View key={option.value} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
@@ -25,10 +35,16 @@ export function TileGrid({ label, columnCount, options, value, onChange, error }
               role="radio"
               aria-label={option.label}
               aria-checked={option.value === value}
+              disabled={option.isDisabled}
               onPress={() => onChange(option.value)}
               style={[styles.tile, getTileColors(option)]}
             >
-              {option.content}
+              {option.picture}
+              {!hidesOptionLabels && (
+                <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
+                  {option.label}
+                </Text>
+              )}
             </Touchable>
           </View>
         ))}

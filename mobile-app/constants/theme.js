@@ -13,6 +13,7 @@ export const fonts = {
   regular: 'Inter_400Regular',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
+  handwriting: 'Caveat_500Medium',
 };
 
 export const typography = {

@@ -7,10 +7,10 @@ export function DatePicker(props) {
   return Platform.OS === 'android' ? <Dialog {...props} /> : <Wheel {...props} />;
 }
 
-function Wheel({ isDark, onChange, mode, value, minimumDate, maximumDate }) {
+function Wheel({ isDark, onChange, mode, value, minimumDate, maximumDate, timeZoneName }) {
   return (
     <DateTimePicker
-      {...{ mode, value, minimumDate, maximumDate }}
+      {...{ mode, value, minimumDate, maximumDate, timeZoneName }}
       display="spinner"
       themeVariant={isDark ? 'dark' : 'light'}
       onValueChange={(event, date) => onChange(date)}
@@ -18,11 +18,20 @@ function Wheel({ isDark, onChange, mode, value, minimumDate, maximumDate }) {
   );
 }
 
-function Dialog({ onChange, onClose, mode, value, minimumDate, maximumDate, is24Hour }) {
+function Dialog({
+  onChange,
+  onClose,
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  timeZoneName,
+  is24Hour,
+}) {
   // Opened once: the library's component would reset the dialog at every render of the form.
   const open = useEffectEvent(() =>
     DateTimePickerAndroid.open({
-      ...{ mode, value, minimumDate, maximumDate, is24Hour },
+      ...{ mode, value, minimumDate, maximumDate, timeZoneName, is24Hour },
       onDismiss: onClose,
       onValueChange(event, date) {
         onClose();

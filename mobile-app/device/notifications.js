@@ -2,18 +2,22 @@ import * as Notifications from 'expo-notifications';
 
 // The server names the same channel in its pushes.
 const CHANNEL = 'partner';
+const REMINDER_CHANNEL = 'reminders';
 
 const dataOf = (notification) => notification.request.content.data;
 
 export const notifications = {
   isAllowed: async () => (await Notifications.getPermissionsAsync()).granted,
 
-  async askPermission(channelName) {
+  /** `channelNames` maps each Android channel id to the name that Settings shows. */
+  async askPermission(channelNames) {
     // Android 13 shows its prompt only once a channel exists.
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: channelName,
-      importance: Notifications.AndroidImportance.HIGH,
-    });
+    for (const channelId of [CHANNEL, REMINDER_CHANNEL]) {
+      await Notifications.setNotificationChannelAsync(channelId, {
+        name: channelNames[channelId],
+        importance: Notifications.AndroidImportance.HIGH,
+      });
+    }
     await Notifications.requestPermissionsAsync();
   },
 
@@ -33,6 +37,19 @@ export const notifications = {
       content: { title, body, data, sound: 'default' },
       trigger: { channelId: CHANNEL },
     }),
+
+  /** Replaces any pending notification with the same `data.id`. */
+  schedule: ({ title, body, data, dueMs }) =>
+    Notifications.scheduleNotificationAsync({
+      identifier: data.id,
+      content: { title, body, data, sound: 'default' },
+      trigger: { type: 'date', date: new Date(dueMs), channelId: REMINDER_CHANNEL },
+    }),
+
+  listScheduledIds: async () =>
+    (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+
+  cancelScheduled: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
   /** `isNew(data)` decides whether a push that finds the app open is shown. */
   onPushWhileOpen(isNew) {
@@ -62,5 +79,8 @@ export const notifications = {
     return () => subscription.remove();
   },
 
-  clear: () => Notifications.dismissAllNotificationsAsync(),
+  async clear() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
 };

@@ -11,6 +11,11 @@ export const system = {
       ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
       : Linking.openSettings(),
 
+  // From Android 12 (API 31), an alarm may be an hour late without this permission.
+  hasExactAlarmSetting: Platform.OS === 'android' && Platform.Version >= 31,
+
+  openExactAlarmSettings: () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+
   /** Takes over Android's Back button until the returned function is called. */
   onBackButton(listener) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

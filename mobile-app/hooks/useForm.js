@@ -6,6 +6,7 @@ import { useQueueing } from './useQueueing.js';
 /**
  * A form whose changes are kept on the phone, as the draft called `name`, until `save(values)`
  * has queued them. `errorsOf(values)` gives a message per field, shown from the first submit on.
+ * `initial` holds the values of untouched fields, or is a function from the draft to them.
  */
 export function useForm({ name, initial, errorsOf, save, confirmation, onDone }) {
   const { drafts } = useAccount();
@@ -13,7 +14,11 @@ export function useForm({ name, initial, errorsOf, save, confirmation, onDone })
   const draft = useStore(drafts.store, (all) => all[name]);
   const [showsErrors, setShowsErrors] = useState(false);
   const [resets, setResets] = useState(0);
-  const values = { ...initial, ...draft };
+  const mergeValues = (changes) => ({
+    ...(typeof initial === 'function' ? initial(changes) : initial),
+    ...changes,
+  });
+  const values = mergeValues(draft);
 
   function discard() {
     drafts.set(name, null);
@@ -24,7 +29,7 @@ export function useForm({ name, initial, errorsOf, save, confirmation, onDone })
   async function submit() {
     if (Object.values(errorsOf(values)).some(Boolean)) return setShowsErrors(true);
     if (!(await queue(() => save(values), confirmation))) return;
-    onDone?.();
+    onDone?.(values);
     discard();
   }
 
@@ -42,7 +47,7 @@ export function useForm({ name, initial, errorsOf, save, confirmation, onDone })
       const latest = drafts.store.getState()[name];
       drafts.set(name, {
         ...latest,
-        ...(typeof changes === 'function' ? changes({ ...initial, ...latest }) : changes),
+        ...(typeof changes === 'function' ? changes(mergeValues(latest)) : changes),
       });
     },
   };

@@ -1,4 +1,4 @@
-import { DAY_MS, millisBetween, wallClock } from '@kissmile/core';
+import { countDaysBetween, getWallClock, millisBetween, MINUTE_MS } from '@kissmile/core';
 import { i18n, t } from './index.js';
 
 const NEAR_DAYS = { '-1': 'format.yesterday', 0: 'format.today', 1: 'format.tomorrow' };
@@ -6,41 +6,56 @@ const NEAR_DAYS = { '-1': 'format.yesterday', 0: 'format.today', 1: 'format.tomo
 const twoDigits = (number) => String(number).padStart(2, '0');
 const coordinates = ({ lat, lng }) => `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
 
+function formatMinutes(minuteCount) {
+  const hours = Math.floor(minuteCount / 60);
+  const minutes = minuteCount % 60;
+  if (hours === 0) return t('format.minutes', { minutes });
+  return t(minutes === 0 ? 'format.hours' : 'format.hoursAndMinutes', { hours, minutes });
+}
+
 /** Words in the app's language, with the date order and the clock of the phone. */
 export function createFormat({ region, timeZone, uses24hourClock }) {
   const locale = region ? `${i18n.language}-${region}` : i18n.language;
-  const dayOptions = { timeZone, weekday: 'short', day: 'numeric', month: 'short' };
-  const thisYear = new Intl.DateTimeFormat(locale, dayOptions);
-  const otherYear = new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric' });
-  const calendar = new Intl.DateTimeFormat(locale, {
-    timeZone: 'UTC',
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  });
+  // All formatters run in UTC on wall-clock values, so that one serves every time zone.
+  function createFormatter(options) {
+    const formatter = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+    return (utcValue) => formatter.format(new Date(utcValue));
+  }
+  const shortDateOptions = { weekday: 'short', day: 'numeric', month: 'short' };
+  const formatShortDate = createFormatter(shortDateOptions);
+  const formatShortDateWithYear = createFormatter({ ...shortDateOptions, year: 'numeric' });
   const hours = uses24hourClock
     ? { hour: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', hourCycle: 'h12' };
-  const clock = new Intl.DateTimeFormat(locale, { timeZone, ...hours, minute: '2-digit' });
+  const formatClock = createFormatter({ ...hours, minute: '2-digit' });
 
-  const time = (instant) => clock.format(new Date(instant));
-
-  function day(instant) {
-    const today = wallClock(Date.now(), timeZone).date;
-    const { date } = wallClock(instant, timeZone);
-    const nearDay = NEAR_DAYS[millisBetween(today, date) / DAY_MS];
-    if (nearDay) return t(nearDay);
-    return (date.slice(0, 4) === today.slice(0, 4) ? thisYear : otherYear).format(
-      new Date(instant),
-    );
+  function formatTimeInZone(instant, zone) {
+    const { date, time } = getWallClock(instant, zone);
+    return formatClock(`${date}T${time}Z`);
   }
 
+  function formatRelativeDate(date, now = Date.now()) {
+    const today = getWallClock(now, timeZone).date;
+    const nearDay = NEAR_DAYS[countDaysBetween(today, date)];
+    if (nearDay) return t(nearDay);
+    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+    return isThisYear ? formatShortDate(date) : formatShortDateWithYear(date);
+  }
+
+  const formatTime = (instant) => formatTimeInZone(instant, timeZone);
+  const formatDay = (instant, now) => formatRelativeDate(getWallClock(instant, timeZone).date, now);
+
   return {
-    time,
-    day,
+    time: formatTime,
+    timeInZone: formatTimeInZone,
+    day: formatDay,
+    relativeDate: formatRelativeDate,
+    dayAndTime: (instant, now) =>
+      t('format.dayAndTime', { day: formatDay(instant, now), time: formatTime(instant) }),
+    calendarDate: createFormatter({ day: 'numeric', month: 'long', year: 'numeric' }),
+    month: createFormatter({ month: 'long', year: 'numeric' }),
+    weekday: createFormatter({ weekday: 'short' }),
     coordinates,
-    dayAndTime: (instant) => t('format.dayAndTime', { day: day(instant), time: time(instant) }),
-    calendarDate: (date) => calendar.format(new Date(date)),
     place: (place) => place.label || coordinates(place),
 
     /** `amount` is a decimal string. Its cents are shown unless they are zero, in any currency. */
@@ -57,12 +72,8 @@ export function createFormat({ region, timeZone, uses24hourClock }) {
         ? t('format.metres', { metres })
         : t('format.kilometres', { kilometres: Math.floor(metres / 100) / 10 }),
 
-    duration(seconds) {
-      const minutes = Math.max(1, Math.round(seconds / 60));
-      return minutes < 60
-        ? t('format.minutes', { minutes })
-        : t('format.hoursAndMinutes', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
-    },
+    duration: (seconds) => formatMinutes(Math.max(1, Math.round(seconds / 60))),
+    timeUntil: (instant, now) => formatMinutes(Math.ceil(millisBetween(now, instant) / MINUTE_MS)),
 
     stopwatch(seconds) {
       const minutes = Math.floor(seconds / 60);

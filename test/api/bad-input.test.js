@@ -64,7 +64,7 @@ describe('bad input', () => {
         'x'.repeat(500),
       ]) {
         await assertHandled(method, url.replace(/[\da-f-]{36}/, text), body);
-        for (const name of ['cursor', 'limit', 'after', 'status', 'done'])
+        for (const name of ['cursor', 'limit', 'after', 'status', 'done', 'box'])
           await assertHandled('GET', `${url}?${name}=${text}`);
       }
     }

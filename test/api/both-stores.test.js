@@ -30,6 +30,8 @@ async function walk(stack) {
     '/wish-items?',
     '/wish-items?done=false&',
     '/item-categories?',
+    '/cards?box=sent&',
+    '/events?',
     '/notifications?',
   ].map((list) => ({
     method: 'GET',

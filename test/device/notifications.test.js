@@ -8,21 +8,22 @@ jest.mock('expo-notifications', () => ({
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
 
 const arriving = (trigger) => ({ request: { trigger, content: { data: { id: 'news' } } } });
 
-test('makes the channel, then asks, and does not wait for a token', async () => {
+test('makes the channels, then asks, and does not wait for a token', async () => {
   const order = [];
   const noting = (step, answer) => () => order.push(step) && answer;
   Notifications.setNotificationChannelAsync.mockImplementation(noting('channel'));
   Notifications.requestPermissionsAsync.mockImplementation(noting('ask', { granted: true }));
   Notifications.getDevicePushTokenAsync.mockImplementation(noting('token', new Promise(() => {})));
-  await notifications.askPermission('Your partner');
+  await notifications.askPermission({ partner: 'Your partner', reminders: 'Reminders' });
   await notifications.requestToken();
-  expect(order).toEqual(['channel', 'ask', 'token']);
+  expect(order).toEqual(['channel', 'channel', 'ask', 'token']);
 });
 
 test('an open app shows its own notifications, and a push only if it is new', async () => {
@@ -35,6 +36,14 @@ test('an open app shows its own notifications, and a push only if it is new', as
   });
   expect(await handleNotification(arriving(null))).toMatchObject(showing(true));
   expect(await handleNotification(arriving({ type: 'push' }))).toMatchObject(showing(false));
+});
+
+test("schedules a reminder with a date trigger, under the reminder's id", () => {
+  notifications.schedule({ title: 'Dinner', data: { id: 'reminder' }, dueMs: 1e12 });
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
+    identifier: 'reminder',
+    trigger: { type: 'date', date: new Date(1e12), channelId: 'reminders' },
+  });
 });
 
 test('reports the tap that launched the app, and clears it', () => {

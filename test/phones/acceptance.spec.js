@@ -7,6 +7,9 @@ import {
   enterInviteCode,
   inviteCodeOf,
   openHomeEntry,
+  pickDate,
+  sendCard,
+  setClock,
   signUp,
 } from './support/journeys.js';
 
@@ -74,6 +77,50 @@ test('4. Offline route', async ({ couple, ana, ben }) => {
   expect(heights).toEqual(heights.toSorted((a, b) => b - a));
 });
 
+test('5. Drift bottle', async ({ page, couple: { ana, ben } }) => {
+  await setClock(page, '2027-03-11T10:00');
+  await sendCard(ana, 'Drift bottle', 'Guess who');
+  await ana.sees(/^Arrives in (6 h|5 h 5\d min)$/);
+
+  await setClock(page, '2027-03-11T15:55');
+  await ben.press('Kill the app');
+  await ben.press('Open Kissmile');
+  await openHomeEntry(ben, 'Mailbox');
+  await ben.sees('No cards yet');
+  await ben.press('Kill the app');
+  await expect(ben.lockScreen).toHaveCount(0);
+
+  await setClock(page, '2027-03-11T16:01');
+  await ben.lockScreen.filter({ hasText: 'A drift bottle has washed ashore.' }).click();
+  await ben.tap(/Tap to open/);
+  await ben.sees('Guess who');
+  await expect(ben.text(/Ana/)).toHaveCount(0);
+});
+
+test('6. Thank-you card', async ({ couple: { ana, ben } }) => {
+  await openHomeEntry(ben, 'Mailbox');
+  await sendCard(ana, 'Thank-you', 'For everything');
+  await ben.tap(/^Thank-you card.*New$/);
+  await ben.tap(/Tap to open/);
+  await ben.sees('For everything');
+  await ben.sees('With love, Ana');
+});
+
+test('7. Holiday card window', async ({ page, couple: { ana } }) => {
+  await setClock(page, '2027-02-01T12:00');
+  await openHomeEntry(ana, 'Mailbox');
+  await ana.tap('Write');
+  await expect(ana.find('radio', 'Holiday')).toBeDisabled();
+  await ana.sees('Holiday cards open on 11 February 2027: Valentine’s Day.');
+
+  await setClock(page, '2027-02-12T12:00');
+  await ana.tap('Holiday', 'radio');
+  await expect(ana.find('radio', 'Valentine’s Day')).toBeChecked();
+  await ana.type('Message', 'Be mine');
+  await ana.tap('Send to Ben');
+  await expect(ana.find('button', /^Valentine’s card.*Delivered$/)).toBeVisible();
+});
+
 test('8. Wish-list item', async ({ couple: { ana, ben } }) => {
   for (const phone of [ana, ben]) await openHomeEntry(phone, 'Wish list');
   await ana.sees('Nothing wanted right now');
@@ -85,4 +132,22 @@ test('8. Wish-list item', async ({ couple: { ana, ben } }) => {
   await ana.tap('Done', 'tab');
   await expect(ana.find('checkbox', 'oat milk')).toBeChecked();
   await ana.sees(/^Bought by Ben · Today\sAdded by you$/);
+});
+
+test('11. Shared calendar', async ({ page, couple: { ana, ben } }) => {
+  await openHomeEntry(ana, 'Calendar');
+  await ana.tap('New event');
+  await ana.type('Title', 'First kiss');
+  await ana.tap('Anniversary', 'radio');
+  await pickDate(ana, 'First day', '2024-03-20');
+  await expect(ana.find('radio', 'Yearly')).toBeChecked();
+  await expect(ana.find('checkbox', '1 day')).toBeChecked();
+  await ben.press('Kill the app');
+  await ana.tap('Add to our calendar');
+  await expect(ben.lockScreen).toHaveText([/There is a new event on your calendar/]);
+
+  await ana.press('Kill the app');
+  await setClock(page, '2027-03-19T09:00');
+  await expect(ben.lockScreen).toHaveText([/Reminder: an event is coming up/, /new event/]);
+  await expect(ana.lockScreen).toHaveText([/First kiss.*Tomorrow/]);
 });

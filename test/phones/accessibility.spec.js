@@ -59,6 +59,27 @@ for (const scheme of ['light', 'dark']) {
     await checkBothPhones('Coin history', 'Our colour');
   });
 
+  test(`cards and the calendar meet WCAG AA in ${scheme} mode`, async ({ page, ana, ben }) => {
+    const checkBothPhones = await prepareAudit({ page, ana, ben }, scheme);
+    await page.getByRole('button', { name: 'Sign in a sample couple' }).click();
+
+    await openHomeEntry(ana, 'Mailbox');
+    await openHomeEntry(ben, 'Calendar');
+    await checkBothPhones('Inbox · 1 new', 'March 2027');
+
+    await ana.tap(/^Drift bottle/);
+    await ben.tap('Agenda', 'tab');
+    await checkBothPhones('Tap to open', 'Dinner by the river');
+
+    await ana.tap(/Tap to open/);
+    await ben.tap(/^Dinner by the river/);
+    await checkBothPhones('From somewhere at sea', 'The table by the window is booked.');
+
+    await ana.tap('Write back');
+    await ben.tap('Edit event');
+    await checkBothPhones('Kind of card', 'Save changes');
+  });
+
   test(`sign-in and pick-ups meet WCAG AA in ${scheme} mode`, async ({ page, ana, ben }) => {
     const checkBothPhones = await prepareAudit({ page, ana, ben }, scheme);
 

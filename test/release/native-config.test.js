@@ -50,6 +50,7 @@ describe('the native config', () => {
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
+      'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);

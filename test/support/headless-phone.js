@@ -25,7 +25,11 @@ const OVER_HTTP = {
 };
 
 /** The real app without its screens on a pretend phone, with what a person can do and see. */
-export function headlessPhone(stack, { transport = OVER_HTTP, disk = new Map() } = {}) {
+export function headlessPhone(
+  stack,
+  { transport = OVER_HTTP, disk = new Map(), timeZone = 'UTC' } = {},
+) {
+  const locale = { region: 'GB', timeZone, uses24hourClock: true };
   const hardware = createPhone(randomUUID());
   let kissmile;
   let home;
@@ -46,6 +50,7 @@ export function headlessPhone(stack, { transport = OVER_HTTP, disk = new Map() }
   return {
     ...hardware,
     disk,
+    locale,
     account,
     outbox,
     me,
@@ -57,7 +62,7 @@ export function headlessPhone(stack, { transport = OVER_HTTP, disk = new Map() }
       itemsOf(await account().cache.client.fetchInfiniteQuery(endedTasksQuery(account().api))),
 
     async launch() {
-      const device = createStandInDevice(hardware, { apiUrl: stack.url, transport, disk });
+      const device = createStandInDevice(hardware, { apiUrl: stack.url, transport, disk, locale });
       kissmile = createKissmile(device);
       if ((await kissmile.start()) && hardware.state.isAppInFront) openHome();
     },

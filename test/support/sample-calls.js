@@ -3,6 +3,18 @@ import { SAMPLE_PHOTO } from '../../dev/server/sample-shopping.js';
 import { PICKUP, pointAt, startedRide } from './rides.js';
 import { addWishItems, SHOPPING_REQUEST, uploadPhoto } from './shopping.js';
 
+const SAMPLE_EVENT = {
+  title: 'Film night',
+  type: 'date',
+  startAt: '2027-03-12T20:00:00Z',
+  allDay: false,
+  timeZone: 'America/New_York',
+  repeat: 'weekly',
+  repeatUntil: '2027-12-31',
+  reminders: [5, 1440],
+  note: 'Popcorn',
+};
+
 /**
  * One well-formed call by Ben for each route in the server's own reference. A new route that
  * takes a body fails here until it has a sample, so no walk over the routes can miss it.
@@ -18,6 +30,8 @@ export async function sampleCalls(stack, couple) {
     notifications: notification.id,
     photos: await uploadPhoto(couple.ben),
     'wish-items': wishItem.id,
+    cards: (await couple.ana.post('/cards', { kind: 'thanks', body: 'Thanks' })).id,
+    events: (await couple.ana.post('/events', { title: 'Dinner', startAt: '2027-03-12' })).id,
   };
   const bodies = {
     'POST /auth/code': { email: 'sample@example.com' },
@@ -43,6 +57,15 @@ export async function sampleCalls(stack, couple) {
       { done: true, at: task.startedAt },
       { done: false, expectedDoneBy: couple.ben.id },
     ],
+    'POST /cards': [
+      { kind: 'thanks', body: 'Thank you', sticker: '💋' },
+      { kind: 'bottle', body: 'Guess who' },
+      { kind: 'holiday', body: 'Be mine', occasion: 'valentines', at: task.startedAt },
+    ],
+    'PATCH /cards/{id}': { read: true },
+    'POST /events': SAMPLE_EVENT,
+    'PATCH /events/{id}': { ...SAMPLE_EVENT, skipDate: '2027-03-19', restoreDate: '2027-03-26' },
+    'PUT /local-reminders': { ids: [task.id] },
     'PATCH /medals': { celebratedCodes: ['first_ride'] },
     'POST /tasks': [PICKUP, { ...SHOPPING_REQUEST, photoId: await uploadPhoto(couple.ben) }],
     'PATCH /tasks/{id}': {

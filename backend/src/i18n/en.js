@@ -27,6 +27,13 @@ export const en = {
     shopping_bought: TASK_UPDATE,
     shopping_cancelled: TASK_UPDATE,
     wish_done: 'Something on your wish list was bought.',
+    card_thanks: 'You have a new card.',
+    card_holiday: 'You have a new card.',
+    card_bottle: 'A drift bottle has washed ashore.',
+    event_created: 'There is a new event on your calendar.',
+    event_updated: 'Your calendar has changed.',
+    event_deleted: 'Your calendar has changed.',
+    event_reminder: 'Reminder: an event is coming up.',
     heading_to_shop: 'Need anything from the shop? Add it now.',
     outside: NUDGE,
     running_late: NUDGE,
@@ -43,6 +50,7 @@ export const en = {
     color: 'Not a hex colour, such as #D6336C',
     emoji: 'Must be one emoji',
     cursor: 'Not a nextCursor of this list',
+    eventStart: 'Not a date (2027-06-12) or an instant with an offset (2027-06-12T18:00:00Z)',
     budgetInvalid: 'Not an amount with at most two decimals, such as 12.50',
     budgetAmbiguous:
       'One separator before three digits can mean thousands or decimals. Write 1250 or 1.25',
@@ -112,6 +120,16 @@ export const en = {
     no_such_photo: 'This photo does not exist.',
     photo_unavailable: 'The photo was not uploaded, or belongs to another request. Add it again.',
     no_such_wish_item: 'That item is no longer on the wish list.',
+
+    no_such_card: 'This card does not exist.',
+    recipient_only: 'Only the person who received a card can mark it as read.',
+    occasion_closed:
+      'A holiday card can be sent from 3 days before its occasion until that day ends. The next chance is on {{opensOn}}.',
+    no_such_event: 'That event is no longer on the calendar.',
+    all_day_mismatch: 'startAt must be a date if allDay is true, and an instant if it is false.',
+    ends_before_start: 'A repeat cannot end before the event starts.',
+    not_repeating: 'This event does not repeat, so there is nothing to skip.',
+    too_many_skips: 'An event can have {{max, number}} skipped dates at most.',
 
     partner_only: 'Nudges go to your partner only.',
     no_such_notification: 'This notification does not exist.',

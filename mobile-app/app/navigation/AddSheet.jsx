@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Heart from 'lucide-react-native/icons/heart';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Mail from 'lucide-react-native/icons/mail';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Sheet } from '../../components/index.js';
@@ -43,6 +45,20 @@ export function AddSheet({ onClose }) {
         title={t('wishList.addEntry')}
         subtitle={t('wishList.addEntryHint')}
         onPress={closeThen(openWishComposer)}
+      />
+      <ListRow
+        icon={Mail}
+        iconTone="teal"
+        title={t('cardForm.addEntry')}
+        subtitle={t('cardForm.addEntryHint')}
+        onPress={closeThen(() => navigation.navigate('CardForm'))}
+      />
+      <ListRow
+        icon={CalendarPlus}
+        iconTone="violet"
+        title={t('calendar.addEntry')}
+        subtitle={t('calendar.addEntryHint')}
+        onPress={closeThen(() => navigation.navigate('EventForm'))}
       />
       <ListRow
         icon={Heart}

@@ -72,11 +72,11 @@ function MenuRow({ icon: Icon, label, isCurrent, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  menu: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: GUTTER },
+  menu: { flexGrow: 1, gap: spacing.md, paddingHorizontal: GUTTER },
   inset: { paddingHorizontal: GUTTER },
   group: { gap: spacing.xs },
   row: {
-    minHeight: 52,
+    minHeight: 46,
     flexDirection: 'row',
     alignItems: 'center',
     gap: GUTTER,

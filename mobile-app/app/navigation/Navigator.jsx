@@ -10,6 +10,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../context/AccountContext.jsx';
 import { useTheme } from '../../context/ThemeContext.jsx';
+import { EventFormScreen, EventScreen } from '../../features/calendar/index.js';
+import { CardFormScreen, CardScreen } from '../../features/cards/index.js';
+import { createCardListQuery } from '../../features/cards/services/index.js';
 import { createItemCategoriesQuery } from '../../features/item-categories/services/index.js';
 import { NotificationLink } from '../../features/notifications/index.js';
 import { createCoinsQuery } from '../../features/rewards/services/index.js';
@@ -27,6 +30,7 @@ function useOfflinePrefetch() {
   usePrefetchQuery(createItemCategoriesQuery(api));
   usePrefetchInfiniteQuery(createDoneWishQuery(api));
   usePrefetchInfiniteQuery(createCoinsQuery(api));
+  usePrefetchInfiniteQuery(createCardListQuery(api, 'sent'));
 }
 
 export function Navigator() {
@@ -61,6 +65,10 @@ export function Navigator() {
           <Drawer.Screen name="Task" component={TaskScreen} />
           <Drawer.Screen name="PickupForm" component={PickupFormScreen} />
           <Drawer.Screen name="ShoppingForm" component={ShoppingFormScreen} />
+          <Drawer.Screen name="Card" component={CardScreen} />
+          <Drawer.Screen name="CardForm" component={CardFormScreen} />
+          <Drawer.Screen name="Event" component={EventScreen} />
+          <Drawer.Screen name="EventForm" component={EventFormScreen} />
         </Drawer.Group>
       </Drawer.Navigator>
       {isReady && <NotificationLink navigation={navigation} />}

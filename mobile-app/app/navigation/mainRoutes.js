@@ -1,10 +1,14 @@
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Mail from 'lucide-react-native/icons/mail';
 import Palette from 'lucide-react-native/icons/palette';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { CalendarScreen } from '../../features/calendar/index.js';
+import { MailboxScreen } from '../../features/cards/index.js';
 import { HomeScreen } from '../../features/home/index.js';
 import { ActivityScreen } from '../../features/notifications/index.js';
 import { ProfileScreen } from '../../features/profile/index.js';
@@ -17,9 +21,11 @@ import { WishListScreen } from '../../features/wish-list/index.js';
 export const MAIN_ROUTES = {
   Home: { component: HomeScreen, icon: House, group: 'together' },
   WishList: { component: WishListScreen, icon: ListChecks, group: 'together' },
+  Mailbox: { component: MailboxScreen, icon: Mail, group: 'together' },
+  Calendar: { component: CalendarScreen, icon: CalendarDays, group: 'together' },
   History: { component: HistoryScreen, icon: History, group: 'together' },
-  Activity: { component: ActivityScreen, icon: Bell, group: 'together' },
   Theme: { component: ThemeScreen, icon: Palette, group: 'together' },
+  Activity: { component: ActivityScreen, icon: Bell, group: 'you' },
   Achievements: { component: AchievementsScreen, icon: Trophy, group: 'you' },
   Profile: { component: ProfileScreen, icon: UserRound, group: 'you' },
 };

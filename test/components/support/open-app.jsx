@@ -9,7 +9,13 @@ import { createRecordingPushGateway } from '../../../dev/recording-push-gateway.
 import { PICKUP } from '../../support/rides.js';
 
 const NOON = '2027-03-10T12:00:00.000Z';
-const LOCALE = { languageTag: 'en-GB', region: 'GB', timeZone: 'UTC', uses24hourClock: true };
+const LOCALE = {
+  languageTag: 'en-GB',
+  region: 'GB',
+  timeZone: 'UTC',
+  uses24hourClock: true,
+  firstWeekday: 1,
+};
 const ME = {
   user: {
     id: 'ben',

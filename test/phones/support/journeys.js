@@ -73,3 +73,28 @@ export async function addWishItem(phone, text, category) {
   await phone.find('textbox', 'Add an item').press('Enter');
   await phone.find('checkbox', text).waitFor();
 }
+
+/** Moves the clock with the dev controls. `localTime` is YYYY-MM-DDTHH:mm in the page's zone. */
+export async function setClock(page, localTime) {
+  await page.getByLabel('Date and time').fill(localTime);
+  await page.getByRole('button', { name: 'Go to that time' }).click();
+  await page.waitForFunction(
+    (time) => Math.abs(window.desk.clock.now() - new Date(time)) < 60_000,
+    localTime,
+  );
+}
+
+export async function pickDate(phone, fieldLabel, date) {
+  const field = phone.find('button', new RegExp(`^${fieldLabel}`));
+  await field.click();
+  await phone.app.getByLabel('Pick a date').fill(date);
+  await field.click();
+}
+
+export async function sendCard(phone, kindLabel, message) {
+  await phone.tap('Add');
+  await phone.app.getByRole('dialog').getByText('Write a card').click();
+  await phone.tap(kindLabel, 'radio');
+  await phone.type('Message', message);
+  await phone.tap(/^(Send to|Set it adrift)/);
+}

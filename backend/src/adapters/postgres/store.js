@@ -1,5 +1,7 @@
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { createAuthRepository } from '../../modules/auth/index.js';
+import { createCardRepository } from '../../modules/cards/index.js';
+import { createEventRepository } from '../../modules/events/index.js';
 import { createItemCategoryRepository } from '../../modules/item-categories/index.js';
 import { createNotificationRepository } from '../../modules/notifications/index.js';
 import { createInviteRepository } from '../../modules/pairing/index.js';
@@ -18,6 +20,8 @@ import { createSql, rethrowStoreError } from './sql.js';
 
 const repositoriesOver = (sql) => ({
   auth: createAuthRepository(sql),
+  cards: createCardRepository(sql),
+  events: createEventRepository(sql),
   invites: createInviteRepository(sql),
   itemCategories: createItemCategoryRepository(sql),
   jobs: createJobQueue(sql),

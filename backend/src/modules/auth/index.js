@@ -5,7 +5,9 @@ export { sweepSignIns } from './service.js';
 export {
   findCaller,
   forgetPushToken,
+  hasLocalReminder,
   openSession,
   pushTargetsOf,
+  setLocalReminderIds,
   setPushToken,
 } from './sessions.js';

@@ -20,6 +20,9 @@ export const createAuthRepository = (sql) => ({
     FROM sessions JOIN users ON users.id = sessions.user_id
     WHERE token_hash = ${tokenHash} AND last_used_at > ${usedSince}`,
 
+  findSessionWithReminder: (userId, reminderId) => sql.row`
+    SELECT id FROM sessions WHERE user_id = ${userId} AND ${reminderId} = ANY(local_reminder_ids)`,
+
   updateSession: (id, changes) => sql.update('sessions', id, changes),
 
   deleteSession: (id) => sql.rows`DELETE FROM sessions WHERE id = ${id}`,

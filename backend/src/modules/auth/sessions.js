@@ -37,4 +37,12 @@ export const forgetPushToken = (db, token) => db.auth.clearPushToken(token);
 
 export const pushTargetsOf = (db, userId) => db.auth.listPushTargets(userId);
 
+/** Stored on the session, so that after a sign-out the server sends these reminders again. */
+export async function setLocalReminderIds(db, caller, localReminderIds) {
+  await db.auth.updateSession(caller.sessionId, { localReminderIds });
+}
+
+export const hasLocalReminder = async (db, userId, reminderId) =>
+  Boolean(await db.auth.findSessionWithReminder(userId, reminderId));
+
 export const sweepSessions = (db) => db.auth.deleteSessionsBefore(fromNow(-UNUSED_LIFE_MS));

@@ -1,4 +1,4 @@
 export { pushNotification } from './push.js';
 export { createNotificationRepository } from './repository.js';
 export { notificationRoutes } from './routes.js';
-export { deleteNotificationsAbout, notifyPartner } from './service.js';
+export { deleteNotificationsAbout, notifyPartner, notifyUser } from './service.js';

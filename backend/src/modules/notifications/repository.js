@@ -1,5 +1,5 @@
 export const createNotificationRepository = (sql) => ({
-  add: (notification) => sql.insert('notifications', notification),
+  addIfNew: (notification) => sql.insertIfNew('notifications', notification),
 
   find: (id) => sql.row`SELECT * FROM notifications WHERE id = ${id}`,
 

@@ -7,31 +7,30 @@ import { spend } from '../../support/rate-limits.js';
 import { Refusal } from '../../support/refusal.js';
 import { schedulePush } from './push.js';
 
-/** Call this inside the transaction that makes the change, so that both happen or neither. */
-export async function notifyPartner(
-  db,
-  author,
-  { kind, taskId = null, refId = null, subject = null },
-) {
+/**
+ * Call this inside the transaction that makes the change, so that both happen or neither. `fields`
+ * has `kind`, and may have `taskId`, `refId`, `subject`, and an `id` that makes the call idempotent.
+ */
+export async function notifyUser(db, user, fields) {
   const notification = {
     id: newId(),
-    userId: author.partnerId,
-    coupleId: author.coupleId,
-    kind,
-    taskId,
-    refId,
-    subject,
+    userId: user.id,
+    coupleId: user.coupleId,
+    taskId: null,
+    refId: null,
+    subject: null,
     createdAt: now(),
     deliveredAt: null,
     readAt: null,
+    ...fields,
   };
-  await db.notifications.add(notification);
-  await db.live.publish({
-    to: [author.partnerId],
-    message: { type: 'notification', notification },
-  });
+  if (!(await db.notifications.addIfNew(notification))) return;
+  await db.live.publish({ to: [user.id], message: { type: 'notification', notification } });
   await schedulePush(db, notification);
 }
+
+export const notifyPartner = (db, author, fields) =>
+  notifyUser(db, { id: author.partnerId, coupleId: author.coupleId }, fields);
 
 /** Deletes the couple's notifications about row `refId`, which also cancels their pending pushes. */
 export async function deleteNotificationsAbout(db, member, refId) {

@@ -5,6 +5,8 @@ export const createPeopleRepository = (sql) => ({
 
   findUserByAuthId: (authId) => sql.row`SELECT * FROM users WHERE auth_id = ${authId}`,
 
+  listMembers: (coupleId) => sql.rows`SELECT * FROM users WHERE couple_id = ${coupleId}`,
+
   // Always in id order, so that two transactions cannot each hold the row the other wants.
   lockUsers: (ids) =>
     sql.rows`SELECT * FROM users WHERE id = ANY(${ids}) ORDER BY id FOR NO KEY UPDATE`,

@@ -1,4 +1,4 @@
-import { DEFAULT_CAR_EMOJIS, DEFAULT_THEME_COLOR, wallClock } from '@kissmile/core';
+import { DEFAULT_CAR_EMOJIS, DEFAULT_THEME_COLOR, getWallClock } from '@kissmile/core';
 import { v7 as newId } from 'uuid';
 import { announce, announceToCouple } from '../../support/announce.js';
 import { now } from '../../support/clock.js';
@@ -42,9 +42,11 @@ export async function describeAccount(db, person) {
 }
 
 export async function updateProfile(db, caller, changes) {
-  const today = wallClock(now(), changes.timeZone ?? caller.timeZone).date;
+  const today = getWallClock(now(), changes.timeZone ?? caller.timeZone).date;
   if (changes.birthday && changes.birthday > today) throw new Refusal(422, 'future_birthday');
   const user = await db.people.updateUser(caller.id, changes);
+  if (user.coupleId && user.timeZone !== caller.timeZone)
+    await db.jobs.add('processAllDayReminders', { coupleId: user.coupleId }, { runAt: now() });
   await (user.coupleId ? announceToCouple(db, user, ['me']) : announce(db, [user.id], ['me']));
   return describeAccount(db, user);
 }

@@ -21,7 +21,7 @@ const serializeTask = (task) => TASK_KINDS[task.kind].serializeTask(task);
 
 function notifyOfStep(db, caller, task, action) {
   const kind = TASK_KINDS[task.kind].notificationKinds[action];
-  if (kind) return notifyPartner(db, caller, { kind, taskId: task.id, subject: task.item });
+  if (kind) return notifyPartner(db, caller, { kind, taskId: task.id, subject: task.item ?? null });
 }
 
 function assertStepAllowed(task, step, caller) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import Bell from 'lucide-react-native/icons/bell';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Heart from 'lucide-react-native/icons/heart';
-import History from 'lucide-react-native/icons/history';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Mail from 'lucide-react-native/icons/mail';
 import Palette from 'lucide-react-native/icons/palette';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, CountBadge, Text, Touchable } from '../../../components/index.js';
 import { radii, spacing } from '../../../constants/theme.js';
 import { useTheme } from '../../../context/ThemeContext.jsx';
+import { useUnreadCardCount } from '../../cards/index.js';
 import { useNudge } from '../../notifications/index.js';
 import { useOpenWishCount } from '../../wish-list/index.js';
 
@@ -20,6 +21,7 @@ export function QuickEntries() {
   const navigation = useNavigation();
   const nudge = useNudge('thinking_of_you');
   const openWishCount = useOpenWishCount();
+  const unreadCardCount = useUnreadCardCount();
   const linkTo = (name) => ({
     label: t(`navigation.${name}`),
     onPress: () => navigation.navigate(name),
@@ -30,8 +32,8 @@ export function QuickEntries() {
       <Entry icon={CarFront} {...linkTo('PickupForm')} />
       <Entry icon={ShoppingBag} {...linkTo('ShoppingForm')} />
       <Entry icon={ListChecks} count={openWishCount} {...linkTo('WishList')} />
-      <Entry icon={History} {...linkTo('History')} />
-      <Entry icon={Bell} {...linkTo('Activity')} />
+      <Entry icon={Mail} count={unreadCardCount} {...linkTo('Mailbox')} />
+      <Entry icon={CalendarDays} {...linkTo('Calendar')} />
       <Entry icon={Palette} {...linkTo('Theme')} />
       <Entry icon={Trophy} {...linkTo('Achievements')} />
       <Entry icon={Heart} label={t('home.nudge')} disabled={nudge.isPending} onPress={nudge.send} />

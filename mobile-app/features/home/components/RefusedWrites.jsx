@@ -5,7 +5,12 @@ import { Button, Notice, Row, Text } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
 import { useAccount, useOutbox } from '../../../context/AccountContext.jsx';
 
-const SCREEN_OF_FORM = { pickup: 'PickupForm', shopping: 'ShoppingForm' };
+const SCREEN_OF_FORM = {
+  pickup: 'PickupForm',
+  shopping: 'ShoppingForm',
+  card: 'CardForm',
+  event: 'EventForm',
+};
 
 /** What the person typed for writes that the server refused, until they reuse or discard it. */
 export function RefusedWrites() {

@@ -1,9 +1,10 @@
-import { MINUTE_MS, wallClock } from '@kissmile/core';
+import { MINUTE_MS, getWallClock } from '@kissmile/core';
 import { useTranslation } from 'react-i18next';
 import { Screen, TopBar } from '../../../components/index.js';
 import { useAccount } from '../../../context/AccountContext.jsx';
 import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useNow } from '../../../hooks/useNow.js';
+import { NextEventCard } from '../../calendar/index.js';
 import { ActivityBell, RecentActivity } from '../../notifications/index.js';
 import { useMe } from '../../profile/index.js';
 import { MedalCelebration } from '../../rewards/index.js';
@@ -21,7 +22,7 @@ export function HomeScreen() {
   const { t } = useTranslation();
   const { myName } = useMe();
   const { sync } = useAccount();
-  const { hour } = wallClock(useNow(MINUTE_MS), useLocale().timeZone);
+  const { hour } = getWallClock(useNow(MINUTE_MS), useLocale().timeZone);
 
   const header = (
     <TopBar overline={t(`home.greeting.${partOfDay(hour)}`)} title={myName}>
@@ -32,6 +33,7 @@ export function HomeScreen() {
     <Screen hasFloatingBar header={header} onRefresh={sync}>
       <CoupleHeader />
       <QuickEntries />
+      <NextEventCard />
       <RefusedWrites />
       <OpenTasks />
       <RecentActivity />

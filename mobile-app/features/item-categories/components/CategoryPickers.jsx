@@ -1,22 +1,16 @@
 import { CATEGORIES } from '@kissmile/core';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipScroller, IconBubble, Text, TileGrid } from '../../../components/index.js';
+import { Chip, ChipScroller, IconBubble, TileGrid } from '../../../components/index.js';
 import { CATEGORY_STYLES } from './categoryStyles.js';
 
 export function CategoryTiles(props) {
   const { t } = useTranslation();
-  const options = CATEGORIES.map((category) => {
-    const label = t(`categories.${category}`);
-    const content = (
-      <>
-        <IconBubble size={38} {...CATEGORY_STYLES[category]} />
-        <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
-          {label}
-        </Text>
-      </>
-    );
-    return { value: category, label, content, tone: CATEGORY_STYLES[category].tone };
-  });
+  const options = CATEGORIES.map((category) => ({
+    value: category,
+    label: t(`categories.${category}`),
+    tone: CATEGORY_STYLES[category].tone,
+    picture: <IconBubble size={38} {...CATEGORY_STYLES[category]} />,
+  }));
   return <TileGrid label={t('categories.label')} columnCount={4} options={options} {...props} />;
 }
 

@@ -7,12 +7,15 @@ import { useDevice } from '../../../context/KissmileContext.jsx';
 export function NotificationLink({ navigation }) {
   const { t } = useTranslation();
   const { notifications, background, snackbar } = useDevice();
-  const { inbox } = useAccount();
+  const { inbox, reminders } = useAccount();
 
   useEffect(() => {
-    notifications.askPermission(t('common.yourPartner')).then(inbox.catchUp);
+    const channelNames = { partner: t('common.yourPartner'), reminders: t('eventForm.reminders') };
+    notifications
+      .askPermission(channelNames)
+      .then(() => Promise.all([inbox.catchUp(), reminders.syncReminders()]));
     background.schedule();
-  }, [notifications, background, inbox, t]);
+  }, [notifications, background, inbox, reminders, t]);
 
   useEffect(() => {
     async function follow(tapped) {

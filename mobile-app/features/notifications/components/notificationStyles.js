@@ -1,12 +1,19 @@
 import Ban from 'lucide-react-native/icons/ban';
+import Bell from 'lucide-react-native/icons/bell';
+import BottleWine from 'lucide-react-native/icons/bottle-wine';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CarFront from 'lucide-react-native/icons/car-front';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
+import Gift from 'lucide-react-native/icons/gift';
 import Hand from 'lucide-react-native/icons/hand';
 import Heart from 'lucide-react-native/icons/heart';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Mail from 'lucide-react-native/icons/mail';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
@@ -28,6 +35,13 @@ export const NOTIFICATION_STYLES = {
   shopping_bought: { icon: CheckCheck, tone: 'success' },
   shopping_cancelled: { icon: Ban, tone: 'neutral' },
   wish_done: { icon: ListChecks, tone: 'success' },
+  card_thanks: { icon: Mail, tone: 'accent' },
+  card_bottle: { icon: BottleWine, tone: 'teal' },
+  card_holiday: { icon: Gift, tone: 'violet' },
+  event_created: { icon: CalendarPlus, tone: 'violet' },
+  event_updated: { icon: CalendarDays, tone: 'warning' },
+  event_deleted: { icon: CalendarX, tone: 'neutral' },
+  event_reminder: { icon: Bell, tone: 'teal' },
   heading_to_shop: { icon: Store, tone: 'accent' },
   outside: { icon: Hand, tone: 'accent' },
   running_late: { icon: Clock, tone: 'warning' },

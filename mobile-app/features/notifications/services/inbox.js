@@ -14,7 +14,7 @@ const MOST_SHOWN_AT_ONCE = 10;
 const untilNextConnection = () => null;
 
 /** Shows each notification once, whether it comes live, by push or by catching up. */
-export async function openInbox({ device, storage, api, cache, outbox, pushGateway }) {
+export async function openInbox({ device, storage, api, cache, outbox, pushGateway, reminders }) {
   const inTurn = pLimit(1);
   let shownIds = (await storage.read(KEY)) ?? [];
   let token = null;
@@ -23,7 +23,8 @@ export async function openInbox({ device, storage, api, cache, outbox, pushGatew
 
   /** True for the first caller only. Stored after `present`, so that a crash cannot swallow it. */
   async function claim(id, present) {
-    if (shownIds.includes(id)) return false;
+    // The server also sends a locally scheduled reminder if the phone's report did not reach it.
+    if (shownIds.includes(id) || reminders.isScheduledLocally(id)) return false;
     shownIds = [...shownIds, id].slice(-IDS_REMEMBERED);
     await present?.();
     await storage.write(KEY, shownIds);

@@ -1,7 +1,10 @@
 /** Returns the `{ name, params }` of the screen that `notification` is about, or null. */
-export function getNotificationRoute({ kind, taskId }) {
+export function getNotificationRoute({ kind, taskId, refId, date }) {
   if (taskId) return { name: 'Task', params: { id: taskId } };
   if (kind === 'wish_done') return { name: 'WishList', params: { filter: 'done' } };
   if (kind === 'heading_to_shop') return { name: 'WishList', params: { shouldFocusInput: true } };
+  if (kind === 'event_deleted') return { name: 'Calendar' };
+  if (refId && kind.startsWith('event_')) return { name: 'Event', params: { id: refId, date } };
+  if (refId && kind.startsWith('card_')) return { name: 'Card', params: { id: refId } };
   return null;
 }

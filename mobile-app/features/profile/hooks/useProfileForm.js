@@ -1,4 +1,4 @@
-import { TEXT_RULES, wallClock } from '@kissmile/core';
+import { TEXT_RULES, getWallClock } from '@kissmile/core';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../context/AccountContext.jsx';
 import { useLocale } from '../../../context/LocaleContext.jsx';
@@ -21,7 +21,9 @@ export function useProfileForm(confirmation) {
       nickname: textError(nickname, TEXT_RULES.name),
       gender: !gender && t('profile.genderMissing'),
       birthday:
-        birthday && birthday > wallClock(Date.now(), timeZone).date && t('profile.birthdayAhead'),
+        birthday &&
+        birthday > getWallClock(Date.now(), timeZone).date &&
+        t('profile.birthdayAhead'),
     }),
     save(values) {
       const fields = Object.entries({ ...values, nickname: values.nickname.trim() });

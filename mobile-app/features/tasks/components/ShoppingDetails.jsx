@@ -2,12 +2,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import Hash from 'lucide-react-native/icons/hash';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
-import { Card, Text } from '../../../components/index.js';
+import { Card, DetailRow, Text } from '../../../components/index.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { CATEGORY_STYLES } from '../../item-categories/index.js';
 import { Photo } from '../../photos/index.js';
 import { EarnedCoinsCard } from '../../rewards/index.js';
-import { TripLine } from './TripLine.jsx';
 
 export function ShoppingDetails({ task }) {
   const { t } = useTranslation();
@@ -19,20 +18,20 @@ export function ShoppingDetails({ task }) {
         <Text variant="title" selectable>
           {task.item}
         </Text>
-        <TripLine label={t('categories.label')} {...CATEGORY_STYLES[task.category]}>
+        <DetailRow label={t('categories.label')} {...CATEGORY_STYLES[task.category]}>
           {t(`categories.${task.category}`)}
-        </TripLine>
-        <TripLine icon={Hash} label={t('shoppingForm.quantity')}>
+        </DetailRow>
+        <DetailRow icon={Hash} label={t('shoppingForm.quantity')}>
           {t('shopping.quantity', { count: task.qty })}
-        </TripLine>
+        </DetailRow>
         {task.budget && (
-          <TripLine icon={Wallet} label={t('shopping.budgetLabel')}>
+          <DetailRow icon={Wallet} label={t('shopping.budgetLabel')}>
             {t('shopping.budget', { amount: format.money(task.budget, task.currency) })}
-          </TripLine>
+          </DetailRow>
         )}
-        <TripLine icon={Clock} label={t('tasks.states.requested')}>
+        <DetailRow icon={Clock} label={t('tasks.states.requested')}>
           {format.dayAndTime(task.createdAt)}
-        </TripLine>
+        </DetailRow>
       </Card>
       {task.photoId && <Photo photoId={task.photoId} label={t('photo.of', { item: task.item })} />}
     </>

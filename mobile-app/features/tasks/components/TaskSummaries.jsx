@@ -3,12 +3,11 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { isOpen } from '@kissmile/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../../../components/index.js';
+import { DetailRow, Row } from '../../../components/index.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { CATEGORY_STYLES } from '../../item-categories/index.js';
 import { PhotoThumbnail } from '../../photos/index.js';
 import { TripEnds } from './TripEnds.jsx';
-import { TripLine } from './TripLine.jsx';
 
 export function PickupSummary({ task }) {
   const { t } = useTranslation();
@@ -17,10 +16,10 @@ export function PickupSummary({ task }) {
     <View style={styles.lines}>
       <TripEnds task={task} variant="small" numberOfLines={1} />
       {task.coins > 0 && (
-        <TripLine icon={Route} label={t('pickup.distance')} variant="small">
+        <DetailRow icon={Route} label={t('pickup.distance')} variant="small">
           {task.noRoute ? t('tasks.noRoute') : format.distance(task.distanceM)} ·{' '}
           {format.duration(task.durationS)}
-        </TripLine>
+        </DetailRow>
       )}
     </View>
   );
@@ -32,18 +31,18 @@ export function ShoppingSummary({ task }) {
   return (
     <Row>
       <View style={[styles.lines, styles.fill]}>
-        <TripLine
+        <DetailRow
           label={t(`categories.${task.category}`)}
           variant="small"
           numberOfLines={2}
           {...CATEGORY_STYLES[task.category]}
         >
           {t('shopping.itemWithQuantity', { item: task.item, count: task.qty })}
-        </TripLine>
+        </DetailRow>
         {task.budget && (
-          <TripLine icon={Wallet} label={t('shopping.budgetLabel')} variant="small">
+          <DetailRow icon={Wallet} label={t('shopping.budgetLabel')} variant="small">
             {t('shopping.budget', { amount: format.money(task.budget, task.currency) })}
-          </TripLine>
+          </DetailRow>
         )}
       </View>
       {/* Open tasks only: scrolling the history would otherwise download every photo. */}

@@ -1,10 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../../components/index.js';
+import { Card, DetailRow } from '../../../components/index.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { TripEnds } from './TripEnds.jsx';
-import { TripLine } from './TripLine.jsx';
 
 export function TripCard({ task }) {
   const { t } = useTranslation();
@@ -12,13 +11,13 @@ export function TripCard({ task }) {
   return (
     <Card>
       <TripEnds task={task} selectable />
-      <TripLine icon={Clock} label={t('pickupForm.when')}>
+      <DetailRow icon={Clock} label={t('pickupForm.when')}>
         {format.dayAndTime(task.wantedAt)}
-      </TripLine>
+      </DetailRow>
       {task.note !== '' && (
-        <TripLine icon={MessageSquareText} label={t('pickup.note')} selectable>
+        <DetailRow icon={MessageSquareText} label={t('pickup.note')} selectable>
           {task.note}
-        </TripLine>
+        </DetailRow>
       )}
     </Card>
   );

@@ -7,6 +7,7 @@ import { GUTTER } from '../../../constants/theme.js';
 import { useAccount } from '../../../context/AccountContext.jsx';
 import { useIsDelayed } from '../../../hooks/useQueueing.js';
 import { useWhenSeen } from '../../../hooks/useWhenSeen.js';
+import { SayThanksButton } from '../../cards/index.js';
 import { useMarkNotificationsRead } from '../../notifications/index.js';
 import { useMe } from '../../profile/index.js';
 import { PickupDetails } from '../components/PickupDetails.jsx';
@@ -25,6 +26,11 @@ export function TaskScreen({ navigation, route }) {
   const { id } = route.params;
   const { task, query } = useTask(id);
 
+  function renderFooter() {
+    if (isOpen(task)) return <TaskActions task={task} />;
+    return task.completedAt && task.requesterId === user.id && <SayThanksButton task={task} />;
+  }
+
   const header = (
     <TopBar goesBack title={t(task ? `${task.kind}.title` : 'tasks.title')}>
       {task && !getStepRefusal(task, 'edit', user.id) && (
@@ -37,12 +43,7 @@ export function TaskScreen({ navigation, route }) {
     </TopBar>
   );
   return (
-    <Screen
-      gap={GUTTER}
-      header={header}
-      footer={task && isOpen(task) && <TaskActions task={task} />}
-      onRefresh={sync}
-    >
+    <Screen gap={GUTTER} header={header} footer={task && renderFooter()} onRefresh={sync}>
       <QueryStatus query={query} />
       {task && <TaskBody task={task} isHelper={task.helperId === user.id} />}
     </Screen>

@@ -2,7 +2,7 @@ import { DEFAULT_THEME_COLOR } from '@kissmile/core';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, TileGrid } from '../../../components/index.js';
+import { TileGrid } from '../../../components/index.js';
 import { radii } from '../../../constants/theme.js';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 
@@ -20,20 +20,15 @@ const SWATCHES = {
 export function ColorPicker({ value, onChange }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const options = Object.entries(SWATCHES).map(([name, color]) => {
-    const label = t(`theme.colors.${name}`);
-    const content = (
-      <>
-        <View style={[styles.swatch, { backgroundColor: color }]}>
-          {color === value && <Check size={18} strokeWidth={3} color={colors.onAccent} />}
-        </View>
-        <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit>
-          {label}
-        </Text>
-      </>
-    );
-    return { value: color, label, content };
-  });
+  const options = Object.entries(SWATCHES).map(([name, color]) => ({
+    value: color,
+    label: t(`theme.colors.${name}`),
+    picture: (
+      <View style={[styles.swatch, { backgroundColor: color }]}>
+        {color === value && <Check size={18} strokeWidth={3} color={colors.onAccent} />}
+      </View>
+    ),
+  }));
   return (
     <TileGrid
       label={t('theme.color')}

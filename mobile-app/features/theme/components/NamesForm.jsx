@@ -1,4 +1,4 @@
-import { wallClock } from '@kissmile/core';
+import { getWallClock } from '@kissmile/core';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, PastDateField, TextField } from '../../../components/index.js';
@@ -37,7 +37,7 @@ export function NamesForm() {
         placeholder={t('theme.startDatePlaceholder')}
         clearLabel={t('theme.clearStartDate')}
         value={values.startDate}
-        defaultDate={wallClock(couple.pairedAt, timeZone).date}
+        defaultDate={getWallClock(couple.pairedAt, timeZone).date}
         error={errors.startDate}
         onChange={(startDate) => change({ startDate })}
       />

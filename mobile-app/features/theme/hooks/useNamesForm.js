@@ -1,4 +1,4 @@
-import { TEXT_RULES, wallClock } from '@kissmile/core';
+import { TEXT_RULES, getWallClock } from '@kissmile/core';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../context/AccountContext.jsx';
 import { useLocale } from '../../../context/LocaleContext.jsx';
@@ -16,7 +16,7 @@ export function useNamesForm() {
   const savedNames = { [user.id]: '', [partner.id]: '', ...couple.petNames };
 
   function validateValues({ ownPetName, partnerPetName, startDate }) {
-    const today = wallClock(Date.now(), timeZone).date;
+    const today = getWallClock(Date.now(), timeZone).date;
     // The partner may have saved a date that is still tomorrow in this time zone.
     const isFuture = startDate !== couple.startDate && startDate !== null && startDate > today;
     return {

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { Row, Text } from '../../../components/index.js';
-import { useTheme } from '../../../context/ThemeContext.jsx';
+import { useTheme } from '../context/ThemeContext.jsx';
+import { Row } from './Row.jsx';
+import { Text } from './Text.jsx';
 
-/** One fact about a trip after its icon. `label` is for screen readers, which cannot see the icon. */
-export function TripLine({ icon: Icon, tone = 'neutral', label, ...text }) {
+/** One value after its icon. `label` is for screen readers, which cannot see the icon. */
+export function DetailRow({ icon: Icon, tone = 'neutral', label, ...text }) {
   const { tones } = useTheme();
   return (
     <Row style={styles.line}>

@@ -1,0 +1,3 @@
+export { createCardRepository } from './repository.js';
+export { registerCardRoutes } from './routes.js';
+export { deliverCard } from './service.js';

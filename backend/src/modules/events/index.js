@@ -1,0 +1,3 @@
+export { processAllDayReminders, processEventReminders } from './reminders.js';
+export { createEventRepository } from './repository.js';
+export { registerEventRoutes } from './routes.js';

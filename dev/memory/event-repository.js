@@ -1,0 +1,13 @@
+export const createEventRepository = ({ events }) => ({
+  addIfNew: events.insertIfNew,
+  find: (id) => events.find({ id }),
+  lock: (id) => events.find({ id }),
+  update: (id, changes) => events.update({ id }, changes),
+  delete: (id) => events.remove({ id }),
+  list: (coupleId, page) => events.newestFirst({ coupleId }, 'createdAt', page),
+  listAnniversaries: (coupleId) => events.all({ coupleId, type: 'anniversary' }),
+  listAllDayWithReminders: (coupleId) =>
+    events.all(
+      (event) => event.coupleId === coupleId && event.allDay && event.reminders.length > 0,
+    ),
+});

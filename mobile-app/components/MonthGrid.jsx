@@ -1,0 +1,148 @@
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  countDaysBetween,
+  getMonthRange,
+} from '@kissmile/core';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { radii, spacing, TOUCH_TARGET } from '../constants/theme.js';
+import { useLocale } from '../context/LocaleContext.jsx';
+import { useTheme } from '../context/ThemeContext.jsx';
+import { Card } from './Card.jsx';
+import { IconButton } from './IconButton.jsx';
+import { Row } from './Row.jsx';
+import { Text } from './Text.jsx';
+
+/** Returns the weeks that cover `date`'s month, each as seven dates. `firstWeekday` 0 is Sunday. */
+function listWeeks(date, firstWeekday) {
+  const { fromDate, toDate } = getMonthRange(date);
+  const leadingDayCount = (new Date(fromDate).getUTCDay() - firstWeekday + 7) % 7;
+  const gridStart = addCalendarDays(fromDate, -leadingDayCount);
+  const weekCount = Math.floor(countDaysBetween(gridStart, toDate) / 7) + 1;
+  return Array.from({ length: weekCount }, (_, weekIndex) =>
+    Array.from({ length: 7 }, (_, dayIndex) =>
+      addCalendarDays(gridStart, weekIndex * 7 + dayIndex),
+    ),
+  );
+}
+
+/**
+ * The month of `selectedDate`. `describeDate(date)` returns `{ dotTones, summary }`: the tones of
+ * the dots under the day's number, and what a screen reader says after the date.
+ */
+export function MonthGrid({ selectedDate, today, describeDate, onSelectDate }) {
+  const { t } = useTranslation();
+  const { format, firstWeekday } = useLocale();
+  const weeks = listWeeks(selectedDate, firstWeekday);
+  const month = selectedDate.slice(0, 7);
+
+  function changeMonth(monthCount) {
+    const firstDate = addCalendarMonths(`${month}-01`, monthCount);
+    onSelectDate(today.startsWith(firstDate.slice(0, 7)) ? today : firstDate);
+  }
+
+  const renderDay = (date, dayIndex) =>
+    date.startsWith(month) ? (
+      <DayButton
+        key={dayIndex}
+        date={date}
+        isToday={date === today}
+        isSelected={date === selectedDate}
+        onPress={() => onSelectDate(date)}
+        {...describeDate(date)}
+      />
+    ) : (
+      <View key={dayIndex} style={styles.cell} />
+    );
+
+  return (
+    <Card style={styles.card}>
+      <Row style={styles.header}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('month.previous')}
+          onPress={() => changeMonth(-1)}
+        />
+        <Text variant="heading" role="heading" aria-live="polite" centred fills>
+          {format.month(selectedDate)}
+        </Text>
+        <IconButton icon={ChevronRight} label={t('month.next')} onPress={() => changeMonth(1)} />
+      </Row>
+      <Row aria-hidden gap={0} style={styles.weekdays}>
+        {weeks[0].map((date, dayIndex) => (
+          <Text key={dayIndex} variant="tag" tone="soft" maxFontSizeMultiplier={1.2} centred fills>
+            {format.weekday(date)}
+          </Text>
+        ))}
+      </Row>
+      {weeks.map((week, weekIndex) => (
+        <Row key={weekIndex} gap={0}>
+          {week.map(renderDay)}
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+function DayButton({ date, isToday, isSelected, dotTones, summary, onPress }) {
+  const { t } = useTranslation();
+  const { colors, tones } = useTheme();
+  const { format } = useLocale();
+  const labelParts = [isToday && t('format.today'), format.calendarDate(date), summary];
+  const unselectedTone = isToday ? 'accent' : 'text';
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      accessibilityState={{ selected: isSelected }}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.cell,
+        isToday && { borderColor: tones.accent.ink },
+        pressed && { backgroundColor: tones.accent.tint },
+        isSelected && { backgroundColor: colors.accent, borderColor: colors.accent },
+      ]}
+    >
+      <Text
+        variant={isToday || isSelected ? 'strong' : 'body'}
+        tone={isSelected ? 'onAccent' : unselectedTone}
+        maxFontSizeMultiplier={1.4}
+      >
+        {Number(date.slice(8))}
+      </Text>
+      <Row gap={2} style={styles.dots}>
+        {dotTones.map((tone) => (
+          <View
+            key={tone}
+            style={[
+              styles.dot,
+              { backgroundColor: isSelected ? colors.onAccent : tones[tone].ink },
+            ]}
+          />
+        ))}
+      </Row>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: spacing.sm },
+  header: { padding: spacing.xs },
+  weekdays: { paddingVertical: 6 },
+  cell: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: 3,
+    borderRadius: 14,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  dots: { height: 7 },
+  dot: { width: 5, height: 5, borderRadius: radii.full },
+});

@@ -1,0 +1,68 @@
+import {
+  countDaysBetween,
+  DAY_MS,
+  findNextOccurrence,
+  getWallClock,
+  MINUTE_MS,
+} from '@kissmile/core';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge, Card, IconBubble, Text } from '../../../components/index.js';
+import { GUTTER, radii, spacing } from '../../../constants/theme.js';
+import { useLocale } from '../../../context/LocaleContext.jsx';
+import { useNow } from '../../../hooks/useNow.js';
+import { useEvents } from '../hooks/useEvents.js';
+import { useEventText } from '../hooks/useEventText.js';
+import { EVENT_TYPE_STYLES } from './eventStyles.js';
+
+export function NextEventCard() {
+  const { t } = useTranslation();
+  const { format, timeZone } = useLocale();
+  const navigation = useNavigation();
+  const { formatTitle } = useEventText();
+  const { allEvents } = useEvents();
+  const now = useNow(MINUTE_MS);
+  const occurrence = useMemo(
+    () => findNextOccurrence(allEvents, now, timeZone),
+    [allEvents, now, timeZone],
+  );
+  if (!occurrence) return null;
+
+  const { event, date, localDate, startAt } = occurrence;
+  const typeStyle = EVENT_TYPE_STYLES[event.type];
+
+  function formatCountdown() {
+    if (!event.allDay && Date.parse(startAt) - now < DAY_MS)
+      return t('calendar.inDuration', { duration: format.timeUntil(startAt, now) });
+    const dayCount = countDaysBetween(getWallClock(now, timeZone).date, localDate);
+    return t('calendar.inDays', { count: dayCount });
+  }
+
+  return (
+    <Card style={styles.card} onPress={() => navigation.navigate('Event', { id: event.id, date })}>
+      <IconBubble size={36} {...typeStyle} />
+      <View style={styles.text}>
+        <Text variant="label" numberOfLines={1}>
+          {formatTitle(occurrence)}
+        </Text>
+        <Text variant="caption" tone="soft">
+          {event.allDay ? format.calendarDate(localDate) : format.dayAndTime(startAt)}
+        </Text>
+      </View>
+      <Badge tone={typeStyle.tone} label={formatCountdown()} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: GUTTER,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+  },
+  text: { flex: 1 },
+});

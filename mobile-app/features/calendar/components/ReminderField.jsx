@@ -1,0 +1,90 @@
+import { REMINDER_OFFSETS_MINUTES } from '@kissmile/core';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Chip, Field, Notice, Row } from '../../../components/index.js';
+import { spacing } from '../../../constants/theme.js';
+import { useDevice } from '../../../context/KissmileContext.jsx';
+
+export function ReminderField({ form: { values, change } }) {
+  const { t } = useTranslation();
+  const { reminders, allDay } = values;
+  const hasReminders = reminders.length > 0;
+
+  function toggleOffset(offset) {
+    const offsets = reminders.includes(offset)
+      ? reminders.filter((other) => other !== offset)
+      : [...reminders, offset];
+    change({ reminders: offsets.sort((a, b) => a - b) });
+  }
+
+  return (
+    <>
+      <Field
+        label={t('eventForm.reminders')}
+        hint={allDay && hasReminders && t('eventForm.allDayReminderHint')}
+      >
+        <Row wraps gap={spacing.sm} role="group" aria-label={t('eventForm.reminders')}>
+          {REMINDER_OFFSETS_MINUTES.map((offset) => (
+            <Chip
+              key={offset}
+              role="checkbox"
+              label={t(`eventForm.offsets.${offset}`)}
+              icon={reminders.includes(offset) ? Bell : undefined}
+              isChecked={reminders.includes(offset)}
+              onPress={() => toggleOffset(offset)}
+              style={styles.chip}
+            />
+          ))}
+        </Row>
+      </Field>
+      {hasReminders && <PermissionHelp />}
+    </>
+  );
+}
+
+function useAreNotificationsAllowed() {
+  const { notifications, appState } = useDevice();
+  const [isAllowed, setIsAllowed] = useState(true);
+  useEffect(() => {
+    const checkPermission = () => notifications.isAllowed().then(setIsAllowed);
+    checkPermission();
+    return appState.onChange(checkPermission);
+  }, [notifications, appState]);
+  return isAllowed;
+}
+
+function PermissionHelp() {
+  const { t } = useTranslation();
+  const { system } = useDevice();
+  const areNotificationsAllowed = useAreNotificationsAllowed();
+
+  if (!areNotificationsAllowed) {
+    return (
+      <Notice icon={BellOff} tone="warning" text={t('eventForm.notificationsOff')}>
+        <Button
+          small
+          variant="raised"
+          title={t('recording.openSettings')}
+          onPress={system.openSettings}
+        />
+      </Notice>
+    );
+  }
+  // expo-notifications cannot read this permission, so the link shows wherever the setting exists.
+  if (!system.hasExactAlarmSetting) return null;
+  return (
+    <Button
+      small
+      variant="plain"
+      title={t('eventForm.allowExactAlarms')}
+      onPress={system.openExactAlarmSettings}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1 },
+});

@@ -1,0 +1,50 @@
+import { parseOccasionId } from '@kissmile/core';
+import {
+  AnniversaryScene,
+  BirthdayScene,
+  BottleScene,
+  ThanksScene,
+  ValentinesScene,
+} from './scenes.jsx';
+
+// Like printed cards, these keep their colours in dark mode and in every theme.
+export const CARD_DESIGNS = {
+  thanks: {
+    Scene: ThanksScene,
+    paperColor: '#FFFAF3',
+    headingColor: '#B8264F',
+    textColor: '#4A3038',
+  },
+  bottle: {
+    Scene: BottleScene,
+    paperColor: '#FBF1D9',
+    headingColor: '#17607A',
+    textColor: '#3F3626',
+  },
+  valentines: {
+    Scene: ValentinesScene,
+    paperColor: '#FFF1F4',
+    headingColor: '#A81543',
+    textColor: '#4D2231',
+  },
+  birthday: {
+    Scene: BirthdayScene,
+    paperColor: '#FBF8FF',
+    headingColor: '#6541CF',
+    textColor: '#372C55',
+  },
+  anniversary: {
+    Scene: AnniversaryScene,
+    paperColor: '#FBF9EF',
+    headingColor: '#14584A',
+    textColor: '#2C3A35',
+  },
+};
+
+/** Returns the key in `CARD_DESIGNS` for `card`. */
+export function getDesignName({ kind, occasion }) {
+  if (kind !== 'holiday') return kind;
+  // A draft has no occasion once its window has closed.
+  const occasionKind = occasion && parseOccasionId(occasion).kind;
+  return occasionKind in CARD_DESIGNS ? occasionKind : 'anniversary';
+}

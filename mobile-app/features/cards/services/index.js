@@ -1,0 +1,7 @@
+export { cardOutcomes, createCardListQuery, createCardQuery } from './cardQueries.js';
+export {
+  applyUnsentReads,
+  createCardReadWrite,
+  createCardSendWrite,
+  listUnsentCards,
+} from './cardWrites.js';
