@@ -13,12 +13,16 @@ export const millisBetween = (from, to) => new Date(to) - new Date(from);
 const MAX_CACHED_OFFSETS = 5000;
 const offsetsByZoneAndDay = new Map();
 
-/** All arithmetic in named zones starts here, because an unknown zone silently gives NaN. */
-function readOffsetMs(timeZone, timeMs) {
-  const offsetMinutes = tzOffset(timeZone, new Date(timeMs));
-  if (Number.isNaN(offsetMinutes)) throw new RangeError(`Unknown time zone: ${timeZone}`);
-  return offsetMinutes * MINUTE_MS;
-}
+// An older phone knows these zones only by their former ids, which every system still accepts.
+const FORMER_ZONE_IDS = new Map([
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+]);
+
+/** Returns NaN if `timeZone` is unknown. */
+const readOffsetMs = (timeZone, timeMs) =>
+  tzOffset(FORMER_ZONE_IDS.get(timeZone) ?? timeZone, new Date(timeMs)) * MINUTE_MS;
 
 /** Cached, because a month of events needs thousands of offsets and each is an Intl call. */
 function getOffsetAtUtcMidnightMs(timeZone, dayIndex) {
@@ -30,9 +34,14 @@ function getOffsetAtUtcMidnightMs(timeZone, dayIndex) {
   return offsetsByZoneAndDay.get(key);
 }
 
+/** The partner's phone may be in a zone that is newer than this system's time zone data. */
+export const isKnownTimeZone = (timeZone) => !Number.isNaN(getOffsetAtUtcMidnightMs(timeZone, 0));
+
+/** All arithmetic in named zones starts here. Throws a RangeError if `timeZone` is unknown. */
 export function getUtcOffsetMs(timeZone, timeMs) {
   const dayIndex = Math.floor(timeMs / DAY_MS);
   const offsetMs = getOffsetAtUtcMidnightMs(timeZone, dayIndex);
+  if (Number.isNaN(offsetMs)) throw new RangeError(`Unknown time zone: ${timeZone}`);
   const isTransitionDay = offsetMs !== getOffsetAtUtcMidnightMs(timeZone, dayIndex + 1);
   return isTransitionDay ? readOffsetMs(timeZone, timeMs) : offsetMs;
 }

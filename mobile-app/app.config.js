@@ -22,7 +22,7 @@ export default function appConfig() {
     name: 'Kissmile',
     slug: 'kissmile',
     scheme: 'kissmile',
-    version: '0.1.0',
+    version: '0.2.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',

@@ -38,6 +38,7 @@ export function DateField({ label, icon, text, placeholder, error, children, ...
       {isOpen && (
         <DatePicker
           isDark={isDark}
+          isFieldEmpty={!text}
           is24Hour={uses24hourClock}
           onClose={() => setIsOpen(false)}
           {...picker}

@@ -6,10 +6,10 @@ import { Row } from './Row.jsx';
 import { Text } from './Text.jsx';
 
 /** A control under its label, with its error or hint below. */
-export function Field({ label, error, hint, children }) {
+export function Field({ label, error, hint, onLayout, children }) {
   useAnnouncement(error);
   return (
-    <View style={styles.field}>
+    <View style={styles.field} onLayout={onLayout}>
       {Boolean(label) && <Text variant="label">{label}</Text>}
       {children}
       {Boolean(error || hint) && (

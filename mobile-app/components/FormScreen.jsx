@@ -5,7 +5,7 @@ import { Text } from './Text.jsx';
 import { TopBar } from './TopBar.jsx';
 
 /** The frame of a `useForm` form: Back and Reset above the fields, the submit button below. */
-export function FormScreen({ form, title, submitLabel, isBusy, children }) {
+export function FormScreen({ form, title, submitLabel, isBusy, ...screenProps }) {
   const { t } = useTranslation();
   const header = (
     <TopBar goesBack title={title}>
@@ -24,9 +24,5 @@ export function FormScreen({ form, title, submitLabel, isBusy, children }) {
       <Button title={submitLabel} busy={isBusy} onPress={form.submit} />
     </>
   );
-  return (
-    <Screen header={header} footer={footer}>
-      {children}
-    </Screen>
-  );
+  return <Screen header={header} footer={footer} {...screenProps} />;
 }

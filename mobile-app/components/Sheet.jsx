@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { GUTTER, radii, spacing } from '../constants/theme.js';
+import { GUTTER, radii, SHEET_CLOSING_MS, spacing } from '../constants/theme.js';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { IconButton } from './IconButton.jsx';
 import { Rise } from './Rise.jsx';
@@ -13,6 +13,9 @@ import { Text } from './Text.jsx';
 
 const useOpenSheetCount = create(() => 0);
 
+const changeOpenSheetCount = (delta) => useOpenSheetCount.setState((count) => count + delta);
+
+/** A sheet counts as open until its native fade-out has ended. */
 export const useIsSheetOpen = () => useOpenSheetCount() > 0;
 
 /** A bottom sheet, open for as long as it is mounted. */
@@ -21,8 +24,10 @@ export function Sheet({ title, onClose, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   useEffect(() => {
-    useOpenSheetCount.setState((count) => count + 1);
-    return () => useOpenSheetCount.setState((count) => count - 1);
+    changeOpenSheetCount(1);
+    return () => {
+      setTimeout(() => changeOpenSheetCount(-1), SHEET_CLOSING_MS);
+    };
   }, []);
 
   return (

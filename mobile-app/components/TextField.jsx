@@ -1,8 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { PixelRatio, StyleSheet, TextInput } from 'react-native';
 import { fonts, GUTTER } from '../constants/theme.js';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { Field, FieldFrame } from './Field.jsx';
+
+const COMPACT_PADDING = 15;
+
+// iOS keeps a multiline input at the height of its previous text when `value` is cleared.
+const getSingleLineStyle = () => ({ height: 2 * COMPACT_PADDING + 20 * PixelRatio.getFontScale() });
 
 /**
  * `isCode` sets a short code in large, spaced type. `isCompact` makes a multiline input one line
@@ -45,6 +50,7 @@ export function TextField({
           style={[
             styles.input,
             input.multiline && (isCompact ? styles.compact : styles.multiline),
+            isCompact && input.value === '' && getSingleLineStyle(),
             isCode && styles.code,
             { color: colors.text },
           ]}
@@ -69,6 +75,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 76, textAlignVertical: 'top' },
-  compact: { maxHeight: 112, paddingTop: 15, paddingBottom: 15 },
+  compact: { maxHeight: 112, paddingTop: COMPACT_PADDING, paddingBottom: COMPACT_PADDING },
   code: { fontFamily: fonts.bold, fontSize: 22, letterSpacing: 6, textAlign: 'center' },
 });

@@ -7,7 +7,22 @@ export function DatePicker(props) {
   return Platform.OS === 'android' ? <Dialog {...props} /> : <Wheel {...props} />;
 }
 
-function Wheel({ isDark, onChange, mode, value, minimumDate, maximumDate, timeZoneName }) {
+function Wheel({
+  isDark,
+  isFieldEmpty,
+  onChange,
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  timeZoneName,
+}) {
+  // The wheel reports only changes, so the value that it opens on could not be chosen otherwise.
+  const fillEmptyField = useEffectEvent(() => isFieldEmpty && onChange(value));
+  useEffect(() => {
+    fillEmptyField();
+  }, []);
+
   return (
     <DateTimePicker
       {...{ mode, value, minimumDate, maximumDate, timeZoneName }}

@@ -7,13 +7,16 @@ function expectItems(phone, expectedTexts) {
   return expect.poll(getTexts).toEqual(expectedTexts);
 }
 
-async function dragItem(page, phone, fromIndex, toIndex) {
-  const handles = phone.app.getByTestId('drag-handle');
-  const target = await handles.nth(toIndex).boundingBox();
-  await handles.nth(fromIndex).hover();
+async function startDrag(page, phone, index) {
+  await phone.app.getByTestId('drag-handle').nth(index).hover();
   await page.mouse.down();
   // The list disables scrolling once it has started the drag.
   await expect(phone.app.getByTestId('open-wish-list')).toHaveCSS('overflow-y', 'hidden');
+}
+
+async function dragItem(page, phone, fromIndex, toIndex) {
+  const target = await phone.app.getByTestId('drag-handle').nth(toIndex).boundingBox();
+  await startDrag(page, phone, fromIndex);
   await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 25 });
   await page.mouse.up();
 }
@@ -39,6 +42,25 @@ test('a drag reorders the list on both phones', async ({ page, ana, ben }) => {
   await expectItems(ben, ['tea', 'cola', 'juice']);
   await dragItem(page, ana, 2, 0);
   for (const phone of [ana, ben]) await expectItems(phone, ['juice', 'tea', 'cola']);
+});
+
+test('a row released exactly on its new offset is saved', async ({ page, ana, ben }) => {
+  await ana.type('Add an item', 'tea\ncola');
+  await expectItems(ben, ['tea', 'cola']);
+  const handles = ana.app.getByTestId('drag-handle');
+  const target = await handles.first().boundingBox();
+  await startDrag(page, ana, 1);
+  await page.mouse.move(target.x, target.y, { steps: 25 });
+
+  let pointerY = target.y;
+  await expect(async () => {
+    const distance = Math.round(target.y - (await handles.last().boundingBox()).y);
+    pointerY += distance;
+    await page.mouse.move(target.x, pointerY);
+    expect(distance).toBeCloseTo(0);
+  }).toPass({ timeout: 30_000 });
+  await page.mouse.up();
+  await expectItems(ben, ['cola', 'tea']);
 });
 
 test('a drag into another group changes the category', async ({ page, ana, ben }) => {

@@ -5,7 +5,6 @@ import { DAY_MS, toInstant } from '@kissmile/core';
 import { createEventAddWrite } from '@kissmile/mobile-app/features/calendar/services/index.js';
 import { eventually as waitUntil } from '../support/eventually.js';
 import { phoneOf } from '../support/headless-phone.js';
-import { notificationKinds } from '../support/rides.js';
 import { clock, newCouple, stackForSuite } from '../support/stack.js';
 
 const DINNER = {
@@ -25,8 +24,14 @@ const listDueTimes = (phone) =>
     .sort();
 const countShownReminders = (phone) =>
   phone.state.tray.filter(({ data }) => data.kind === 'event_reminder').length;
-const hasServerReminder = async (user) =>
-  (await notificationKinds(user)).includes('event_reminder');
+
+/** Ignores reminders that the server only listed, which are created as already delivered. */
+async function hasServerReminder(user) {
+  const { items } = await user.get('/notifications');
+  return items.some(
+    ({ kind, createdAt, deliveredAt }) => kind === 'event_reminder' && deliveredAt !== createdAt,
+  );
+}
 
 /** Ana creates an event, and Ben's phone syncs it. */
 async function createSyncedEvent(testContext, fields, phoneOptions) {
@@ -109,6 +114,19 @@ describe("a phone's pending reminders", () => {
     phone.set({ network: 'airplane' });
     await phone.account().outbox.add(createEventAddWrite(phone.me(), DINNER));
     await waitUntil(() => assert.deepEqual(listDueTimes(phone), [DUE_AT]));
+  });
+
+  it('include an event whose time zone the phone does not know', async (t) => {
+    const { event, phone } = await createSyncedEvent(t, { reminders: [] });
+    await stack.store.events.update(event.id, { timeZone: 'Future/Zone', reminders: [60] });
+    await phone.account().sync();
+    assert.deepEqual(listDueTimes(phone), [DUE_AT]);
+  });
+
+  it('are also listed as activity once they are due', async (t) => {
+    const scenario = await createSyncedEvent(t);
+    await advanceTo(DUE_AT, scenario);
+    assert.equal((await scenario.ben.get('/notifications')).items[0].kind, 'event_reminder');
   });
 
   it('are topped up by the background task, even with no signal', async (t) => {

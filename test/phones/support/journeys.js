@@ -55,12 +55,11 @@ export async function acceptAndStart(phone, { isRain } = {}) {
   await phone.tap('Start the ride');
 }
 
-/** Taps an entry of Home's grid. The closed drawer, earlier in the page, has the same labels. */
-export const openHomeEntry = (phone, label) =>
-  phone
-    .find('button', new RegExp(`^${label}(: \\d+)?$`))
-    .last()
-    .click();
+/** Locates an entry of Home's grid. The closed drawer, earlier in the page, has the same labels. */
+export const findHomeEntry = (phone, label) =>
+  phone.find('button', new RegExp(`^${label}(: \\d+)?$`)).last();
+
+export const openHomeEntry = (phone, label) => findHomeEntry(phone, label).click();
 
 export async function openDrawerEntry(phone, label) {
   await phone.tap('Open menu');

@@ -34,17 +34,22 @@ function listDueReminders(event, nowMs, timeZone) {
   return [...latestByOccurrence.values()];
 }
 
-/** Sends each partner the reminders due up to `instant` that none of their phones has scheduled. */
+/**
+ * Sends each partner the reminders due up to `instant`. One that a phone has scheduled itself is
+ * only added to the activity list, because Android discards alarms that pass while it is off.
+ */
 export async function sendDueReminders(db, event, instant) {
   for (const member of await db.people.listMembers(event.coupleId)) {
     for (const reminder of listDueReminders(event, Date.parse(instant), member.timeZone)) {
       const id = getReminderId(reminder, member.id);
-      if (await hasLocalReminder(db, member.id, id)) continue;
+      const isLocal = await hasLocalReminder(db, member.id, id);
       await notifyUser(db, member, {
         id,
         kind: 'event_reminder',
         refId: event.id,
         subject: event.title,
+        createdAt: instant,
+        deliveredAt: isLocal ? instant : null,
       });
     }
   }

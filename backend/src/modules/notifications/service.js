@@ -10,6 +10,7 @@ import { schedulePush } from './push.js';
 /**
  * Call this inside the transaction that makes the change, so that both happen or neither. `fields`
  * has `kind`, and may have `taskId`, `refId`, `subject`, and an `id` that makes the call idempotent.
+ * With `deliveredAt`, the notification is listed but causes no banner or push.
  */
 export async function notifyUser(db, user, fields) {
   const notification = {
@@ -25,6 +26,7 @@ export async function notifyUser(db, user, fields) {
     ...fields,
   };
   if (!(await db.notifications.addIfNew(notification))) return;
+  if (notification.deliveredAt) return announce(db, [user.id], ['notifications']);
   await db.live.publish({ to: [user.id], message: { type: 'notification', notification } });
   await schedulePush(db, notification);
 }

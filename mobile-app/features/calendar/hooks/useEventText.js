@@ -1,4 +1,4 @@
-import { getUtcOffsetMs, getWallClock } from '@kissmile/core';
+import { getUtcOffsetMs, getWallClock, isKnownTimeZone } from '@kissmile/core';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useMe } from '../../profile/index.js';
@@ -24,6 +24,7 @@ export function useEventText() {
 
     /** Returns `instant` on the partner's clock, or null if that shows the same time as this one. */
     formatPartnerTime(instant) {
+      if (!isKnownTimeZone(partner.timeZone)) return null;
       const timeMs = Date.parse(instant);
       if (getUtcOffsetMs(partner.timeZone, timeMs) === getUtcOffsetMs(timeZone, timeMs))
         return null;

@@ -1,4 +1,4 @@
-import { applyEventChanges, EVENT_DEFAULTS } from '@kissmile/core';
+import { applyEventChanges, EVENT_DEFAULTS, isKnownTimeZone } from '@kissmile/core';
 import { v4 as createId } from 'uuid';
 
 const createBaseWrite = ({ user, couple }, eventId) => ({
@@ -24,9 +24,13 @@ export function createEventDeleteWrite(me, eventId) {
   return { ...createBaseWrite(me, eventId), kind: 'event.delete', request };
 }
 
+/** In UTC, the event keeps its start, and its repeats miss only their zone's clock changes. */
+const replaceUnknownZone = (event) =>
+  isKnownTimeZone(event.timeZone) ? event : { ...event, timeZone: 'UTC' };
+
 /** Returns the server's `events` as they will be once `waitingWrites` are saved. */
 export function applyUnsentEventWrites(events, waitingWrites) {
-  const eventsById = new Map(events.map((event) => [event.id, event]));
+  const eventsById = new Map(events.map((event) => [event.id, replaceUnknownZone(event)]));
   for (const { kind, rowId, actorId, queuedAt, request } of waitingWrites) {
     const event = eventsById.get(rowId);
     const changes = { ...request.data, updatedBy: actorId, updatedAt: queuedAt, isUnsent: true };

@@ -8,6 +8,7 @@ import { CardFace } from '../components/CardFace.jsx';
 import { WrapperThumbnail } from '../components/CardThumbnail.jsx';
 import { useCardForm } from '../hooks/useCardForm.js';
 import { useOccasions } from '../hooks/useOccasions.js';
+import { useScrollAboveKeyboard } from '../hooks/useScrollAboveKeyboard.js';
 
 const STICKERS = ['💋', '💖', '😘', '🤗', '🌹', '💐', '🐻', '🍰', '🎉', '🌟'];
 
@@ -18,6 +19,7 @@ export function CardFormScreen({ navigation, route }) {
   const goBack = useGoBack();
   const { user, partnerName: name } = useMe();
   const { openOccasions, nextOccasion, formatOccasionName } = useOccasions();
+  const { scrollViewProps, onTargetLayout } = useScrollAboveKeyboard();
 
   function showSentBox() {
     // Going back first removes the form from the navigation history.
@@ -49,6 +51,7 @@ export function CardFormScreen({ navigation, route }) {
 
   return (
     <FormScreen
+      {...scrollViewProps}
       form={form}
       title={t('cardForm.title')}
       submitLabel={t(values.kind === 'bottle' ? 'cardForm.sendBottle' : 'cardForm.send', { name })}
@@ -72,6 +75,7 @@ export function CardFormScreen({ navigation, route }) {
         />
       )}
       <Field
+        onLayout={onTargetLayout}
         hint={`${deliveryHint} · ${lengthHint}`}
         error={errors.body && `${errors.body} ${lengthHint}`}
       >

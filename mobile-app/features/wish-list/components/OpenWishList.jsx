@@ -12,8 +12,6 @@ import { buildWishRows } from '../services/wishRows.js';
 import { CategoryHeader } from './CategoryHeader.jsx';
 import { WishRow } from './WishRow.jsx';
 
-const getRowKey = ({ id }) => id;
-
 /** Has no pull-to-refresh, because on Android that gesture intercepts a downward drag. */
 export function OpenWishList({ toolbar, query, items, tickedItems, onToggle, onEdit, onMove }) {
   const { t } = useTranslation();
@@ -22,16 +20,22 @@ export function OpenWishList({ toolbar, query, items, tickedItems, onToggle, onE
     const itemsById = new Map([...items, ...tickedItems].map((item) => [item.id, item]));
     return buildWishRows([...itemsById.values()].sort((a, b) => a.order - b.order));
   }, [items, tickedItems]);
-  const dragProps = useRowDrag(rows);
+  const { listProps, isHandleTouched } = useRowDrag(rows);
 
   const renderRow = useCallback(
     ({ item: row }) =>
       row.item ? (
-        <WishRow item={row.item} onToggle={onToggle} onEdit={onEdit} onMove={onMove} />
+        <WishRow
+          item={row.item}
+          onToggle={onToggle}
+          onEdit={onEdit}
+          onMove={onMove}
+          isHandleTouched={isHandleTouched}
+        />
       ) : (
         <CategoryHeader category={row.category} openCount={row.openCount} />
       ),
-    [onToggle, onEdit, onMove],
+    [onToggle, onEdit, onMove, isHandleTouched],
   );
 
   const header = (
@@ -63,12 +67,11 @@ export function OpenWishList({ toolbar, query, items, tickedItems, onToggle, onE
       keyboardDismissMode="on-drag"
       windowSize={5}
       testID="open-wish-list"
-      keyExtractor={getRowKey}
       renderItem={renderRow}
       ListHeaderComponent={listHeader}
       ListEmptyComponent={query.data ? emptyState : null}
       ListFooterComponent={<View style={styles.undoBarSpace} />}
-      {...dragProps}
+      {...listProps}
     />
   );
 }

@@ -1,27 +1,22 @@
 import Check from 'lucide-react-native/icons/check';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { useReorderableDrag } from 'react-native-reorderable-list';
+import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import { Row, Text, Touchable } from '../../../components/index.js';
-import { GUTTER, radii, spacing, TOUCH_TARGET } from '../../../constants/theme.js';
-import { useDevice } from '../../../context/KissmileContext.jsx';
+import { GUTTER, radii, spacing } from '../../../constants/theme.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useIsDelayed } from '../../../hooks/useQueueing.js';
 import { useMe } from '../../profile/index.js';
-
-// A drag that started in `onPressIn` could start after a quick tap has ended, and never finish.
-const DRAG_DELAY_MS = 10;
+import { DragHandle } from './DragHandle.jsx';
 
 // Each refetch creates new item objects, so items are compared by their fields.
 const arePropsEqual = ({ item: previousItem, ...previous }, { item, ...next }) =>
   shallow(previousItem, item) && shallow(previous, next);
 
 /** With `onMove(item, offset)`, the row has a drag handle and screen-reader move actions. */
-export const WishRow = memo(function WishRow({ item, onToggle, onEdit, onMove }) {
+export const WishRow = memo(function WishRow({ item, onToggle, onEdit, onMove, isHandleTouched }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const caption = useCaption(item);
@@ -66,7 +61,7 @@ export const WishRow = memo(function WishRow({ item, onToggle, onEdit, onMove })
           {caption.text}
         </Text>
       </Touchable>
-      {onMove && <DragHandle />}
+      {onMove && <DragHandle isHandleTouched={isHandleTouched} />}
     </Row>
   );
 }, arePropsEqual);
@@ -86,30 +81,6 @@ function useCaption({ addedBy, doneBy, doneAt, isUnsent }) {
   return { tone: 'soft', text: `${bought}\n${added}` };
 }
 
-function DragHandle() {
-  const { colors } = useTheme();
-  const { haptics } = useDevice();
-  const startListDrag = useReorderableDrag();
-
-  function startDrag() {
-    haptics.tap();
-    startListDrag();
-  }
-
-  return (
-    <Pressable
-      aria-hidden
-      tabIndex={-1}
-      testID="drag-handle"
-      delayLongPress={DRAG_DELAY_MS}
-      onLongPress={startDrag}
-      style={styles.handle}
-    >
-      <GripVertical size={18} color={colors.outline} />
-    </Pressable>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch', marginBottom: 6, borderRadius: radii.md, borderWidth: 1 },
   checkbox: { width: 52, alignItems: 'center', justifyContent: 'center' },
@@ -123,5 +94,4 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, paddingVertical: spacing.sm, paddingRight: GUTTER },
   doneText: { textDecorationLine: 'line-through' },
-  handle: { width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useDevice } from '../../../context/KissmileContext.jsx';
 import { useMe } from '../../profile/index.js';
 import { createWishDoneWrite } from '../services/index.js';
@@ -40,6 +41,8 @@ export function useWishTicks() {
       }
 
       haptics.tap();
+      // The keyboard would cover the Undo button.
+      Keyboard.dismiss();
       if (!item.done) showTick({ ...item, done: true, doneBy: userId });
       const isStored = await queueWrite(createWishDoneWrite(item, userId, !item.done));
       const isOpenNow = item.done ? isStored : !isStored;
