@@ -9,13 +9,26 @@ const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,'’ ])(?:(?:\d{3}\1)*|(?:\d{2}\1)+)\d
 // "1,250" is 1250 in London and 1.25 in Berlin.
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
+// "5,-" means five and no cents.
+const NO_CENTS_SUFFIX = /([.,])[-–]+/;
+// Words that are written after an amount, which Intl does not report as symbols.
+const CURRENCY_WORDS = { CNY: '元', JPY: '円', KRW: '원', TWD: '元' };
+
+const formatZero = (currency, currencyDisplay) =>
+  new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay }).format(0);
+
+/** Tells whether `label`, in upper case, is `currency`'s code or one of its symbols. */
 function isCurrencyLabel(label, currency) {
   if (!currency) return false;
-  const formatted = new Intl.NumberFormat('en', { style: 'currency', currency }).format(0);
-  const symbol = formatted.replace(/[\d.\s]/g, '');
-  // `endsWith` accepts "$" for "CA$".
-  return label === currency || label === symbol || (!/[A-Z]/.test(label) && symbol.endsWith(label));
+  const symbols = ['symbol', 'narrowSymbol'].map((currencyDisplay) =>
+    formatZero(currency, currencyDisplay)
+      .replace(/[\d.\s]/g, '')
+      .toUpperCase(),
+  );
+  return [currency, CURRENCY_WORDS[currency], ...symbols].includes(label);
 }
+
+const hasMinorUnit = (currency) => !currency || formatZero(currency, 'code').includes('.');
 
 /** Returns `number` as a decimal string with two places, or null if its separators are invalid. */
 function normalizeDecimal(number) {
@@ -31,7 +44,7 @@ function normalizeDecimal(number) {
  * string such as "12.50" or null for blank text, or `{ problem }`, a message key.
  */
 export function parseBudget(typed, currency) {
-  const text = normalizeDigits(typed);
+  const text = normalizeDigits(typed).replace(NO_CENTS_SUFFIX, '$1');
   if (text === '') return { amount: null };
 
   const match = text.length <= LIMITS.budgetTextLength && NUMBER_WITH_AFFIXES.exec(text);
@@ -40,7 +53,8 @@ export function parseBudget(typed, currency) {
   const label = `${match[1]}${match[3]}`.trim().toUpperCase();
   if (label.startsWith('-')) return { problem: 'budgetRange' };
   if (label !== '' && !isCurrencyLabel(label, currency)) return { problem: 'budgetCurrency' };
-  if (AMBIGUOUS_NUMBER.test(number)) return { problem: 'budgetAmbiguous' };
+  if (AMBIGUOUS_NUMBER.test(number) && hasMinorUnit(currency))
+    return { problem: 'budgetAmbiguous' };
 
   const amount = normalizeDecimal(number);
   if (amount === null) return { problem: 'budgetInvalid' };

@@ -21,6 +21,7 @@ export const NOTIFICATION_KINDS = [
   'card_holiday',
   'event_created',
   'event_updated',
+  'event_skipped',
   'event_deleted',
   'event_reminder',
   ...NUDGE_KINDS,

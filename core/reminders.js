@@ -3,7 +3,7 @@ import { REMINDER_OFFSETS_MINUTES } from './events.js';
 import { listOccurrences } from './occurrences.js';
 import { getInstantAt, getWallClock, MINUTE_MS } from './time.js';
 
-const ALL_DAY_REFERENCE_TIME = '09:00';
+export const ALL_DAY_REFERENCE_TIME = '09:00';
 const MAX_OFFSET_MS = Math.max(...REMINDER_OFFSETS_MINUTES) * MINUTE_MS;
 // Never change this: phones and servers of different releases must derive the same reminder ids.
 const REMINDER_ID_NAMESPACE = '6f0c1d52-8a3e-4b57-9c41-2d7e5b9a60f3';

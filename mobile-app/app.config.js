@@ -54,7 +54,14 @@ export default function appConfig() {
       ['expo-localization', { supportsRTL: false }],
       '@react-native-community/datetimepicker',
       ['expo-secure-store', { faceIDPermission: false }],
-      ['expo-notifications', { icon: './assets/notification-icon.png', color: ROSE }],
+      [
+        'expo-notifications',
+        {
+          icon: './assets/notification-icon.png',
+          color: ROSE,
+          enableBackgroundRemoteNotifications: true,
+        },
+      ],
       [
         'expo-splash-screen',
         { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: ROSE },

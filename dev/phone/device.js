@@ -30,7 +30,11 @@ export function createStandInDevice(phone, { apiUrl, transport, disk, locale }) 
       isActive: () => phone.state.isAppInFront,
       onChange: (listener) => run.on('front', listener),
     },
-    background: { onWake: (work) => run.on('wake', work), schedule: nothing },
+    background: {
+      onWake: (work) => run.on('wake', work),
+      onPush: (handler) => run.on('backgroundPush', handler),
+      registerTasks: nothing,
+    },
     haptics: { tap: nothing, success: nothing },
     snackbar: { show: tell },
     splash: { hide: nothing },

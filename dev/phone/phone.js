@@ -48,6 +48,7 @@ export function createPhone(pushToken) {
     const [shows] = app && state.isAppInFront ? await app.emit('push', notification.data) : [true];
     const kept = state.tray.filter(({ data }) => data.id !== push.collapse_id);
     if (shows) set({ tray: [...kept, notification] });
+    if (push.content_available) await app?.emit('backgroundPush');
   }
 
   /** Shows the scheduled notifications that are due at `nowMs`, whether or not the app runs. */

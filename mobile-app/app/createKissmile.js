@@ -76,6 +76,7 @@ export function createKissmile(device, pushGatewayFor = createPushGateway) {
   );
   device.appState.onChange((isActive) => isActive && start());
   device.background.onWake(async () => (await start())?.syncInBackground());
+  device.background.onPush(async () => (await start())?.syncAfterPush());
   device.notifications.onPushWhileOpen(async ({ id }) => (await start())?.inbox.claim(id) ?? false);
   device.location.onFixes(async (fixes) => {
     await (await start())?.handleFixes(fixes);

@@ -142,6 +142,13 @@ export async function openAccount({
       await outbox.flush();
     },
 
+    /** Shows no notifications, because the system has just shown the push. */
+    async syncAfterPush() {
+      await cache.refreshAll();
+      await reminders.syncReminders();
+      await prefetchForOffline();
+    },
+
     async close() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       live.disconnect();

@@ -1,7 +1,9 @@
 import * as BackgroundTask from 'expo-background-task';
+import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 
 const TASK = 'kissmile.sync';
+const PUSH_TASK = 'kissmile.push';
 const SHORTEST_INTERVAL_MINUTES = 15;
 
 export const background = {
@@ -13,6 +15,16 @@ export const background = {
     });
   },
 
-  schedule: () =>
-    BackgroundTask.registerTaskAsync(TASK, { minimumInterval: SHORTEST_INTERVAL_MINUTES }),
+  /** Like `onWake`, for an incoming push. iOS throttles these, and skips a force-quit app. */
+  onPush(handler) {
+    TaskManager.defineTask(PUSH_TASK, async () => {
+      await handler();
+      return Notifications.BackgroundNotificationTaskResult.NewData;
+    });
+  },
+
+  async registerTasks() {
+    await Notifications.registerTaskAsync(PUSH_TASK);
+    await BackgroundTask.registerTaskAsync(TASK, { minimumInterval: SHORTEST_INTERVAL_MINUTES });
+  },
 };

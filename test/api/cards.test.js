@@ -70,6 +70,12 @@ describe('a drift bottle', () => {
     assert.equal(millisBetween(sentAt, deliverAt), 6 * HOUR_MS);
   });
 
+  it('counts its delay from the tap if it waited offline', async () => {
+    const { ana } = await newCouple(stack);
+    const { deliverAt } = await ana.post('/cards', { ...BOTTLE, at: '2027-03-10T10:00:00Z' });
+    assert.equal(deliverAt, '2027-03-10T16:00:00.000Z');
+  });
+
   it('changes no response to its recipient before it is due', async () => {
     const { ana, ben } = await newCouple(stack);
     const bottle = { ...BOTTLE, id: crypto.randomUUID() };

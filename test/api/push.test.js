@@ -46,6 +46,7 @@ describe('pushes through the relay', () => {
       topic: 'app.kissmile',
       push_type: 'alert',
       collapse_id: id,
+      content_available: false,
       sound: 'default',
       title: 'Kissmile',
       message: 'You have a new request.',

@@ -3,10 +3,15 @@ import { secrets } from '@kissmile/mobile-app/device/secrets.js';
 import { snackbar } from '@kissmile/mobile-app/device/snackbar.js';
 import NetInfo from '@react-native-community/netinfo';
 import * as BackgroundTask from 'expo-background-task';
+import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import * as TaskManager from 'expo-task-manager';
 import { Snackbar } from 'react-native-snackbar';
 
+jest.mock('expo-notifications', () => ({
+  BackgroundNotificationTaskResult: {},
+  registerTaskAsync: jest.fn(),
+}));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),
 );
@@ -40,7 +45,7 @@ test('the network is watched with no reachability check, for real changes only',
 test('the background task is the one registered, and reports after its work', async () => {
   const work = jest.fn();
   background.onWake(work);
-  await background.schedule();
+  await background.registerTasks();
   const [[taskName, task]] = TaskManager.defineTask.mock.calls;
   expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 15 });
   expect(await task()).toBe(1);
@@ -53,4 +58,14 @@ test('a snackbar waits for a closing sheet', () => {
   expect(Snackbar.show).not.toHaveBeenCalled();
   jest.runAllTimers();
   expect(Snackbar.show.mock.calls).toMatchObject([[{ text: 'Already cancelled' }]]);
+});
+
+test('the task that is registered for pushes runs the push handler', async () => {
+  const handler = jest.fn();
+  background.onPush(handler);
+  await background.registerTasks();
+  const [[taskName, runTask]] = TaskManager.defineTask.mock.calls;
+  await runTask();
+  expect(Notifications.registerTaskAsync).toHaveBeenCalledWith(taskName);
+  expect(handler).toHaveBeenCalledTimes(1);
 });

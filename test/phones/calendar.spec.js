@@ -36,6 +36,25 @@ test('a rename from a later occurrence keeps the start and a skip', async ({ ana
   await expectEventDays(ana, ['10', '24']);
 });
 
+test('a draft keeps the day that it was started from', async ({ ana }) => {
+  await ana.tap(/^25 March/);
+  await ana.tap('Nothing yet. Plan something');
+  await ana.type('Title', 'Concert');
+  await ana.tap('Back');
+  await ana.tap('Add');
+  await ana.tap(/^Add an event/);
+  await expect(ana.find('button', 'Day: 25 March 2027')).toBeVisible();
+});
+
+test("a newly chosen day replaces a draft's day", async ({ ana }) => {
+  await ana.tap('New event');
+  await pickDate(ana, 'Day', '2027-03-15');
+  await ana.tap('Back');
+  await ana.tap(/^25 March/);
+  await ana.tap('Nothing yet. Plan something');
+  await expect(ana.find('button', 'Day: 25 March 2027')).toBeVisible();
+});
+
 test('a deleted series leaves both calendars', async ({ ana, ben }) => {
   await ben.tap(/^Call/);
   await ben.tap('Delete');

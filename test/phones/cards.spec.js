@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.js';
-import { openHomeEntry, sendCard } from './support/journeys.js';
+import { openHomeEntry, pickDate, sendCard, setClock } from './support/journeys.js';
 
 test('a draft survives the app being killed', async ({ couple: { ana } }) => {
   await openHomeEntry(ana, 'Mailbox');
@@ -13,6 +13,24 @@ test('a draft survives the app being killed', async ({ couple: { ana } }) => {
   await ana.tap('Write');
   await expect(ana.find('textbox', 'Message')).toHaveValue('Half a thought');
   await expect(ana.find('radio', '🌹')).toBeChecked();
+});
+
+test('a holiday draft is not sent for another occasion once its own has ended', async ({
+  page,
+  couple: { ana, ben },
+}) => {
+  await ben.tap('Profile', 'link');
+  await pickDate(ben, 'Birthday', '1994-02-18');
+  await ben.tap('Save changes');
+  await setClock(page, '2027-02-14T23:00');
+  await openHomeEntry(ana, 'Mailbox');
+  await ana.tap(/Write a holiday card/);
+  await ana.type('Message', 'Be mine');
+
+  await setClock(page, '2027-02-15T00:01');
+  await expect(ana.find('radio', 'Ben’s birthday')).not.toBeChecked();
+  await ana.tap('Send to Ben');
+  await expect(ana.app.getByRole('alert')).toContainText('That occasion is over');
 });
 
 test('a card written offline arrives on reconnecting', async ({ couple: { ana, ben } }) => {

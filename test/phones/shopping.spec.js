@@ -58,6 +58,16 @@ test('a recent item fills the form in one tap', async ({ couple: { ana } }) => {
   await expect(ana.find('textbox', 'Quantity')).toHaveValue('2');
 });
 
+test("a recent item does not inherit a draft's photo", async ({ couple: { ana } }) => {
+  await fillRequest(ana);
+  await ana.tap('Ask Ben');
+  await openHomeEntry(ana, 'Shopping');
+  await ana.tap('Camera');
+  await ana.sees('Remove photo');
+  await ana.tap('Oat milk');
+  await expect(ana.text('Remove photo')).toBeHidden();
+});
+
 test('a file that is not an image is refused at the field', async ({ page, couple: { ana } }) => {
   await fillRequest(ana);
   await chooseFromLibrary(page, ana, Buffer.from('Not an image'));

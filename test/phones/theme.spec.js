@@ -24,6 +24,12 @@ test("a pet name is used in the partner's notifications", async ({ ana, ben }) =
   await expect(ben.banner).toContainText('Bunny is thinking of you');
 });
 
+test('a pet name is saved on leaving the screen', async ({ ana, ben }) => {
+  await ana.type('Ben’s name for me', 'Bunny');
+  await ana.tap('Home', 'link');
+  await ben.sees('Bunny');
+});
+
 test('the start date sets the days together', async ({ ana, ben }) => {
   await ana.tap(/^The day we began/);
   await ana.app.getByLabel('Pick a date').fill('2027-03-01');

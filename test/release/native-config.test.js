@@ -35,6 +35,7 @@ describe('the native config', () => {
     ]);
     for (const key of reasons) assert.match(infoPlist[key], /^Kissmile /);
     assert.ok(infoPlist.UIBackgroundModes.includes('location'));
+    assert.ok(infoPlist.UIBackgroundModes.includes('remote-notification'));
     assert.equal(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
   });
 

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 
 const INPUTS_BY_AMOUNT = {
   '12.50': ['12.50', '12,50', ' 12,5 ', '€12.50', '12,50 €', 'eur 12.5', '１２．５０', '١٢٫٥٠'],
-  '12.00': ['12', '12.', '012'],
+  '12.00': ['12', '12.', '012', '12,-'],
   '0.50': ['.5', ',50', '0,5'],
   '1234.50': ['1,234.50', '1.234,50', '1 234,5', '1\u202f234,50', "1'234.50", '1234.5'],
   '1250.00': ['1250', '1 250'],
@@ -36,8 +36,14 @@ describe('parseBudget', () => {
     assert.deepEqual(parseBudget('  ', 'EUR'), { amount: null });
   });
 
-  it('accepts the short symbol of a dollar currency', () => {
-    assert.deepEqual(parseBudget('$5', 'CAD'), { amount: '5.00' });
+  it("accepts the local symbol of the user's currency", () => {
+    const inputsByCurrency = { CAD: '$5', SEK: '5 kr', PLN: '5 zł', JPY: '5円', TWD: 'NT$5' };
+    for (const [currency, input] of Object.entries(inputsByCurrency))
+      assert.deepEqual(parseBudget(input, currency), { amount: '5.00' }, input);
+  });
+
+  it('parses "1,000" as a thousand in a currency without cents', () => {
+    assert.deepEqual(parseBudget('1,000', 'JPY'), { amount: '1000.00' });
   });
 
   it('parses any amount as any locale formats it', () => {

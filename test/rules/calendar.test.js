@@ -14,9 +14,11 @@ import {
   toInstant,
 } from '@kissmile/core';
 import {
+  createEventValues,
   getEventChanges,
   getEventValues,
 } from '@kissmile/mobile-app/features/calendar/services/eventValues.js';
+import { findHomeOccurrence } from '@kissmile/mobile-app/features/calendar/services/homeOccurrence.js';
 import fc from 'fast-check';
 
 const TIME_ZONES = [
@@ -177,6 +179,49 @@ describe('findNextOccurrence', () => {
       findNextOccurrence([event], Date.parse('2027-03-10T08:01Z'), 'UTC').date,
       '2027-03-11',
     );
+  });
+});
+
+describe("Home's countdown", () => {
+  const findId = (events) =>
+    findHomeOccurrence(events.map(createEvent), Date.parse('2027-03-10T12:00Z'), 'UTC').event.id;
+
+  it("prefers today's timed event to today's all-day event", () => {
+    assert.equal(
+      findId([
+        { id: 'birthday', startAt: '2027-03-10' },
+        { id: 'dinner', startAt: '2027-03-10T19:00:00.000Z' },
+      ]),
+      'dinner',
+    );
+  });
+
+  it('ignores a daily all-day event', () => {
+    assert.equal(
+      findId([
+        { id: 'vitamins', startAt: '2027-03-01', repeat: 'daily' },
+        { id: 'trip', startAt: '2027-03-20' },
+      ]),
+      'trip',
+    );
+  });
+});
+
+describe('the defaults of a new event', () => {
+  const createValues = (choices) =>
+    createEventValues({ date: '2027-03-10', ...choices }, Date.parse('2027-03-10T19:20Z'), 'UTC');
+
+  it('leave time for the 1-hour reminder in the evening', () => {
+    const { time, reminders } = createValues({});
+    assert.deepEqual([time, reminders], ['21:00:00', [60]]);
+  });
+
+  it('use the 5-minute reminder for an event less than an hour away', () => {
+    assert.deepEqual(createValues({ time: '20:00:00' }).reminders, [5]);
+  });
+
+  it('keep a chosen time for an anniversary', () => {
+    assert.equal(createValues({ type: 'anniversary', time: '20:30:00' }).allDay, false);
   });
 });
 

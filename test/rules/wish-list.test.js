@@ -18,7 +18,18 @@ describe('pasted wish items', () => {
   });
 
   it('lose their list markers', () => {
-    const lines = ['- tea', '* tea', '•tea', '1. tea', '2) tea', '- [ ] tea', '[x] tea'];
+    const lines = [
+      '- tea',
+      '* tea',
+      '•tea',
+      '1. tea',
+      '2) tea',
+      '- [ ] tea',
+      '[x] tea',
+      '-tea',
+      '1.tea',
+      '-',
+    ];
     assert.deepEqual(new Set(splitItemLines(lines.join('\n'))), new Set(['tea']));
   });
 

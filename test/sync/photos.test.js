@@ -23,7 +23,7 @@ describe('a shopping request with a photo', () => {
     return { ...couple, phone };
   }
 
-  async function reconnect(phone) {
+  async function restoreNetwork(phone) {
     phone.set({ network: 'online' });
     await phone.allSent();
   }
@@ -32,7 +32,7 @@ describe('a shopping request with a photo', () => {
     const { ben, phone } = await queueOffline(t, SAMPLE_PHOTO);
     await phone.launch();
     stack.faults.set({ kind: 'drop-reply', times: 1, hits: ({ method }) => method === 'POST' });
-    await reconnect(phone);
+    await restoreNetwork(phone);
 
     const { items } = await ben.get('/tasks');
     assert.equal(items.length, 1);
@@ -41,7 +41,7 @@ describe('a shopping request with a photo', () => {
 
   it('is refused as a whole if the file is not an image', async (t) => {
     const { ben, phone } = await queueOffline(t, Buffer.from('Not an image'));
-    await reconnect(phone);
+    await restoreNetwork(phone);
     assert.match(phone.refusals()[0], /not a photo/);
     assert.deepEqual((await ben.get('/tasks')).items, []);
   });
@@ -50,7 +50,7 @@ describe('a shopping request with a photo', () => {
     const { phone } = await queueOffline(t, SAMPLE_PHOTO);
     phone.fileContents.clear();
     await phone.launch();
-    await reconnect(phone);
+    await restoreNetwork(phone);
     assert.match(phone.refusals()[0], /no longer on this phone/);
   });
 

@@ -103,6 +103,15 @@ describe("a phone's pending reminders", () => {
     await waitUntil(() => assert.deepEqual(listPending(phone), []));
   });
 
+  it('are cancelled on a locked phone by the push about a deletion', async (t) => {
+    const { ana, event, phone } = await createSyncedEvent(t);
+    await phone.account().sync();
+    stack.catchers.events.on('push', phone.receivePush);
+    phone.set({ isAppInFront: false });
+    await ana.delete(`/events/${event.id}`);
+    await waitUntil(() => assert.deepEqual(listPending(phone), []));
+  });
+
   it('are cancelled by sign-out', async (t) => {
     const { phone } = await createSyncedEvent(t);
     await phone.app().signOut();

@@ -38,16 +38,16 @@ async function openWishList(testContext, user) {
     };
   }
 
-  const refetch = () =>
+  const refetchLists = () =>
     Promise.all([cache.client.fetchQuery(openQuery), cache.client.fetchInfiniteQuery(doneQuery)]);
 
-  async function reconnect() {
+  async function restoreNetwork() {
     phone.set({ network: 'online' });
     await phone.allSent();
   }
 
-  await refetch();
-  return { ...phone, queueWrite: outbox.add, getItems, getTexts, refetch, reconnect };
+  await refetchLists();
+  return { ...phone, queueWrite: outbox.add, getItems, getTexts, refetchLists, restoreNetwork };
 }
 
 async function createList(testContext) {
@@ -66,10 +66,10 @@ describe('the wish list offline', () => {
     await anaPhone.queueWrite(createWishAddWrite(anaPhone.me(), { text: 'water' }));
     await anaPhone.allSent();
     await benPhone.queueWrite(createWishDoneWrite(cola, ben.id, true));
-    await benPhone.reconnect();
+    await benPhone.restoreNetwork();
 
     for (const phone of [anaPhone, benPhone]) {
-      await phone.refetch();
+      await phone.refetchLists();
       assert.deepEqual(phone.getTexts(), { open: ['juice', 'tea', 'water'], done: ['cola'] });
     }
   });
@@ -83,7 +83,7 @@ describe('the wish list offline', () => {
 
     stack.faults.set({ kind: 'fail' });
     benPhone.set({ network: 'online' });
-    await benPhone.refetch();
+    await benPhone.refetchLists();
     assert.deepEqual(await listWishTexts(ana, { done: true }), []);
     assert.deepEqual(benPhone.getTexts(), { open: ['juice', 'water'], done: ['cola', 'tea'] });
   });
@@ -95,7 +95,7 @@ describe('the wish list offline', () => {
       await benPhone.queueWrite(createWishDoneWrite(item, ben.id, true));
 
     stack.faults.set({ kind: 'drop-reply', times: 1, hits: ({ method }) => method === 'PATCH' });
-    await benPhone.reconnect();
+    await benPhone.restoreNetwork();
     const { items } = await ana.get('/notifications');
     assert.deepEqual(
       items.map(({ subject }) => subject),
@@ -143,11 +143,11 @@ describe('the wish list offline', () => {
     const property = fc.asyncProperty(
       fc.array(anyOperation, { minLength: 5 }),
       async (operations) => {
-        await benPhone.refetch();
+        await benPhone.refetchLists();
         benPhone.set({ network: 'airplane' });
         for (const operation of operations) await benPhone.queueWrite(createWrite(operation));
         const shownOffline = benPhone.getTexts();
-        await benPhone.reconnect();
+        await benPhone.restoreNetwork();
 
         const open = await listWishTexts(ben, { done: false });
         const done = (await listWishTexts(ben, { done: true })).sort();

@@ -11,11 +11,13 @@ const DEAD_TOKEN = /unregistered|not.?registered|BadDeviceToken|entity was not f
 export function createPushRelay(relayUrl, bundleId) {
   const url = `${relayUrl.replace(/(\/api\/push)?\/*$/, '')}/api/push`;
   const shapes = {
-    ios: ({ title, message, data }) => ({
+    ios: ({ title, message, data, shouldWakeApp }) => ({
       platform: 1,
       topic: bundleId,
       push_type: 'alert',
       collapse_id: data.id,
+      // Android needs no such flag, because every data message runs the app's push task.
+      content_available: shouldWakeApp,
       sound: 'default',
       title,
       message,

@@ -32,6 +32,7 @@ export const en = {
     card_bottle: 'A drift bottle has washed ashore.',
     event_created: 'There is a new event on your calendar.',
     event_updated: 'Your calendar has changed.',
+    event_skipped: 'Your calendar has changed.',
     event_deleted: 'Your calendar has changed.',
     event_reminder: 'Reminder: an event is coming up.',
     heading_to_shop: 'Need anything from the shop? Add it now.',

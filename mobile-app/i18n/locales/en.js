@@ -31,6 +31,11 @@ export const en = {
     hours: '{{hours}} h',
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
   },
+  resetForm: {
+    title: 'Start over?',
+    body: 'What you entered here is discarded.',
+    confirm: 'Yes, start over',
+  },
   problems: {
     seeAbove: 'Check the fields marked in red.',
     required: 'Please fill this in.',
@@ -54,6 +59,7 @@ export const en = {
     sending: 'Sending…',
     notStored: 'Your phone could not save that. Free up some space and try again.',
     refusedTitle: 'Not sent: {{reason}}',
+    refusedEditTitle: 'Your change was not saved: {{reason}}',
     editAndResend: 'Edit and resend',
     discard: 'Discard',
     unreadableTitle: 'Kissmile could not open its storage',
@@ -439,7 +445,8 @@ export const en = {
     kinds: { thanks: 'Thank-you', bottle: 'Drift bottle', holiday: 'Holiday' },
     occasion: 'Occasion',
     nextOccasion: 'Holiday cards open on {{date}}: {{occasion}}.',
-    occasionClosed: 'That occasion is over. Choose another kind to send your words.',
+    occasionClosed: 'That occasion is over. Choose another, or another kind of card.',
+    bodyMissing: 'Write a few words on the card first.',
     message: 'Message',
     placeholders: {
       thanks: 'Write what made you smile…',
@@ -513,6 +520,9 @@ export const en = {
     newTitle: 'New event',
     editTitle: 'Edit event',
     seriesHint: 'Changes apply to every repeat.',
+    seriesWithSkipsHint:
+      'Changes apply to every repeat. A skipped date does not move with a new first day.',
+    reminderInPast: 'It is already too late for a reminder {{offset}} before.',
     title: 'Title',
     titlePlaceholders: {
       date: 'Dinner, a film, a long call…',
@@ -615,6 +625,8 @@ export const en = {
     event_created_subject: '{{name}} added “{{subject}}” to the calendar',
     event_updated: '{{name}} changed an event',
     event_updated_subject: '{{name}} changed “{{subject}}”',
+    event_skipped: '{{name}} skipped one repeat of an event',
+    event_skipped_subject: '{{name}} skipped one “{{subject}}”',
     event_deleted: '{{name}} deleted an event',
     event_deleted_subject: '{{name}} deleted “{{subject}}”',
     event_reminder: 'Reminder: an event on your calendar',

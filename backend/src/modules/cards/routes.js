@@ -20,7 +20,7 @@ const newCardSchema = z.object({
     .describe(
       'With holiday: "valentines", "anniversary", "birthday:<user id>" or "event:<event id>". By default, the soonest open one',
     ),
-  at: input.instant.optional().describe('With holiday: when Send was tapped'),
+  at: input.instant.optional().describe('With bottle or holiday: when Send was tapped'),
 });
 
 const cardSchema = z.object({

@@ -1,7 +1,7 @@
-import { getDeliveryTime } from '@kissmile/core';
+import { BOTTLE_DELAY_MS, getDeliveryTime } from '@kissmile/core';
 import { v7 as createId } from 'uuid';
 import { announce, announceToCouple } from '../../support/announce.js';
-import { now } from '../../support/clock.js';
+import { fromNow, now } from '../../support/clock.js';
 import { ownRow, requireRepeatedCreate } from '../../support/membership.js';
 import { cursorBy, toPage } from '../../support/paging.js';
 import { Refusal } from '../../support/refusal.js';
@@ -32,10 +32,18 @@ export async function listCards(db, caller, { box, ...page }) {
   return { ...toPage(items, page.limit, cursorBy('deliverAt')), unreadCount };
 }
 
+/** A bottle's delay counts from the tap `at`, but never ends before the request arrives. */
+function getSentTime({ kind, at }) {
+  const receivedAt = now();
+  if (kind !== 'bottle' || !at || at > receivedAt) return receivedAt;
+  const earliest = fromNow(-BOTTLE_DELAY_MS);
+  return at > earliest ? at : earliest;
+}
+
 export async function sendCard(db, caller, request) {
   const { id = createId(), kind, body, sticker } = request;
   const occasion = kind === 'holiday' ? await requireOpenOccasion(db, caller, request) : null;
-  const sentAt = now();
+  const sentAt = getSentTime(request);
   const card = {
     id,
     coupleId: caller.coupleId,

@@ -76,7 +76,7 @@ export async function updateEvent(db, caller, id, request) {
     remindedUntil: updatedAt,
     version: event.version + 1,
   });
-  await publishEventChange(db, caller, saved, 'event_updated');
+  await publishEventChange(db, caller, saved, request.skipDate ? 'event_skipped' : 'event_updated');
   return saved;
 }
 

@@ -7,6 +7,7 @@ import { forgetPushToken, pushTargetsOf } from '../auth/index.js';
 const HEAD_START_MS = 2 * SECOND_MS;
 // The queue's back-off spreads these over about three and a half hours.
 const MAX_ATTEMPTS = 10;
+const CALENDAR_CHANGE_KINDS = ['event_updated', 'event_skipped', 'event_deleted'];
 
 export const schedulePush = (db, { id }) =>
   db.jobs.add(
@@ -21,7 +22,13 @@ export async function pushNotification({ store, push }, { notificationId }) {
   if (!notification || notification.deliveredAt) return;
 
   const { id, kind, userId } = notification;
-  const content = { title: t('push.title'), message: t(`push.${kind}`), data: { kind, id } };
+  const content = {
+    title: t('push.title'),
+    message: t(`push.${kind}`),
+    data: { kind, id },
+    // So that a closed app can cancel the reminders of an event that was moved or deleted.
+    shouldWakeApp: CALENDAR_CHANGE_KINDS.includes(kind),
+  };
   let isDelivered = false;
   let failure;
   for (const target of await pushTargetsOf(store, userId)) {

@@ -1,3 +1,4 @@
+import { createOccurrence } from '@kissmile/core';
 import Bell from 'lucide-react-native/icons/bell';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
@@ -6,14 +7,14 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { Card, DetailRow, IconBubble, Row, Text } from '../../../components/index.js';
-import { useFormat } from '../../../context/LocaleContext.jsx';
+import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useMe } from '../../profile/index.js';
 import { useEventText } from '../hooks/useEventText.js';
 import { EVENT_TYPE_STYLES } from './eventStyles.js';
 
 export function EventDetails({ occurrence }) {
   const { t } = useTranslation();
-  const format = useFormat();
+  const { format, timeZone } = useLocale();
   const { user, partnerName: name } = useMe();
   const { formatTitle, formatTime, formatPartnerTime } = useEventText();
   const { event, localDate, startAt } = occurrence;
@@ -22,7 +23,8 @@ export function EventDetails({ occurrence }) {
   function formatRepeat() {
     const repeat = t(`event.repeats.${event.repeat}`);
     if (!event.repeatUntil) return repeat;
-    return t('event.repeatUntil', { repeat, date: format.calendarDate(event.repeatUntil) });
+    const lastLocalDate = createOccurrence(event, event.repeatUntil, timeZone).localDate;
+    return t('event.repeatUntil', { repeat, date: format.calendarDate(lastLocalDate) });
   }
 
   function formatOrigin() {

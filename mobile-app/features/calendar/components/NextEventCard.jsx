@@ -1,10 +1,4 @@
-import {
-  countDaysBetween,
-  DAY_MS,
-  findNextOccurrence,
-  getWallClock,
-  MINUTE_MS,
-} from '@kissmile/core';
+import { countDaysBetween, DAY_MS, getWallClock, MINUTE_MS } from '@kissmile/core';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +9,7 @@ import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useNow } from '../../../hooks/useNow.js';
 import { useEvents } from '../hooks/useEvents.js';
 import { useEventText } from '../hooks/useEventText.js';
+import { findHomeOccurrence } from '../services/homeOccurrence.js';
 import { EVENT_TYPE_STYLES } from './eventStyles.js';
 
 export function NextEventCard() {
@@ -25,7 +20,7 @@ export function NextEventCard() {
   const { allEvents } = useEvents();
   const now = useNow(MINUTE_MS);
   const occurrence = useMemo(
-    () => findNextOccurrence(allEvents, now, timeZone),
+    () => findHomeOccurrence(allEvents, now, timeZone),
     [allEvents, now, timeZone],
   );
   if (!occurrence) return null;

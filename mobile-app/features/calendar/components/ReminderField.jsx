@@ -1,4 +1,4 @@
-import { REMINDER_OFFSETS_MINUTES } from '@kissmile/core';
+import { MINUTE_MS, REMINDER_OFFSETS_MINUTES } from '@kissmile/core';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useEffect, useState } from 'react';
@@ -7,11 +7,16 @@ import { StyleSheet } from 'react-native';
 import { Button, Chip, Field, Notice, Row } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
 import { useDevice } from '../../../context/KissmileContext.jsx';
+import { useNow } from '../../../hooks/useNow.js';
+import { listFutureOffsets } from '../services/eventValues.js';
 
 export function ReminderField({ form: { values, change } }) {
   const { t } = useTranslation();
   const { reminders, allDay } = values;
   const hasReminders = reminders.length > 0;
+  const futureOffsets = listFutureOffsets(values, useNow(MINUTE_MS));
+  const pastOffset =
+    values.repeat === 'none' && reminders.find((offset) => !futureOffsets.includes(offset));
 
   function toggleOffset(offset) {
     const offsets = reminders.includes(offset)
@@ -40,6 +45,13 @@ export function ReminderField({ form: { values, change } }) {
           ))}
         </Row>
       </Field>
+      {pastOffset && (
+        <Notice
+          icon={BellOff}
+          tone="warning"
+          text={t('eventForm.reminderInPast', { offset: t(`eventForm.offsets.${pastOffset}`) })}
+        />
+      )}
       {hasReminders && <PermissionHelp />}
     </>
   );

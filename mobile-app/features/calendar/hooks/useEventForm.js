@@ -13,8 +13,6 @@ import {
 } from '../services/eventValues.js';
 import { createEventAddWrite, createEventUpdateWrite } from '../services/index.js';
 
-const ANNIVERSARY_DEFAULTS = { allDay: true, repeat: 'yearly', reminders: [1440] };
-
 /**
  * The form for editing `event`, for resending the `refused` outbox entry, or for a new event on
  * `date`, which defaults to today. `onDone` receives the saved fields.
@@ -24,13 +22,12 @@ export function useEventForm({ event, refused, date, onDone }) {
   const { outbox } = useAccount();
   const { timeZone } = useLocale();
   const [openedAt] = useState(Date.now);
-  const newEventDate = date ?? getWallClock(openedAt, timeZone).date;
+  const today = getWallClock(openedAt, timeZone).date;
 
   function getInitialValues(draft) {
     if (event) return getEventValues(event, timeZone);
     if (refused) return refused.typed.values;
-    const values = createEventValues(newEventDate, openedAt, timeZone);
-    return draft?.type === 'anniversary' ? { ...values, ...ANNIVERSARY_DEFAULTS } : values;
+    return createEventValues({ date: today, ...draft }, openedAt, timeZone);
   }
 
   async function saveValues(values) {
@@ -48,6 +45,7 @@ export function useEventForm({ event, refused, date, onDone }) {
   return useForm({
     name: `event/${(event ?? refused)?.id ?? 'new'}`,
     initial: getInitialValues,
+    preset: date ? { date } : null,
     errorsOf: validateEventValues,
     save: saveValues,
     onDone: (values) => onDone(getEventFields(values)),

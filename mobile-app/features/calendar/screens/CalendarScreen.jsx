@@ -1,7 +1,8 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, Tabs } from '../../../components/index.js';
+import { IconButton, Tabs } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { AgendaView } from '../components/AgendaView.jsx';
 import { MonthView } from '../components/MonthView.jsx';
@@ -13,7 +14,8 @@ export function CalendarScreen({ navigation, route }) {
   const today = useToday();
   const { query, allEvents } = useEvents();
   const [view, setView] = useState('month');
-  const selectedDate = (view === 'month' && route.params?.date) || today;
+  const chosenDate = view === 'month' ? route.params?.date : null;
+  const selectedDate = chosenDate ?? today;
   const selectDate = (date) => navigation.setParams({ date });
 
   const screenProps = {
@@ -21,17 +23,16 @@ export function CalendarScreen({ navigation, route }) {
     actions: (
       <>
         {selectedDate !== today && (
-          <Button
-            small
-            variant="plain"
-            title={t('format.today')}
+          <IconButton
+            icon={CalendarClock}
+            label={t('format.today')}
             onPress={() => selectDate(null)}
           />
         )}
         <IconButton
           icon={CalendarPlus}
           label={t('eventForm.newTitle')}
-          onPress={() => navigation.navigate('EventForm', { date: selectedDate })}
+          onPress={() => navigation.navigate('EventForm', { date: chosenDate })}
         />
       </>
     ),

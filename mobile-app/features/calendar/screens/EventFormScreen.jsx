@@ -79,7 +79,11 @@ function EventForm(options) {
     >
       {options.event && options.event.repeat !== 'none' && (
         <Text variant="small" tone="soft">
-          {t('eventForm.seriesHint')}
+          {t(
+            options.event.skippedDates.length > 0
+              ? 'eventForm.seriesWithSkipsHint'
+              : 'eventForm.seriesHint',
+          )}
         </Text>
       )}
       <TextField

@@ -1,29 +1,56 @@
-import { getInstantAt, getWallClock, HOUR_MS, TEXT_RULES } from '@kissmile/core';
+import {
+  ALL_DAY_REFERENCE_TIME,
+  getInstantAt,
+  getWallClock,
+  HOUR_MS,
+  MINUTE_MS,
+  TEXT_RULES,
+} from '@kissmile/core';
 import { t } from '../../../i18n/index.js';
 import { textError } from '../../../i18n/textError.js';
 import { getChangedFields } from '../../../services/changedFields.js';
 
 const DEFAULT_TIME = '19:00:00';
+const LAST_TIME_OF_DAY = '23:59:00';
 
-/** Returns the form values of a new event on `date`: at 19:00, or later if that has passed. */
-export function createEventValues(date, nowMs, timeZone) {
-  const inOneHour = getWallClock(nowMs + HOUR_MS, timeZone);
-  const today = getWallClock(nowMs, timeZone);
-  const start =
-    date === today.date && today.time >= DEFAULT_TIME
-      ? { date: inOneHour.date, time: `${inOneHour.time.slice(0, 2)}:00:00` }
-      : { date, time: DEFAULT_TIME };
-  return {
+/** Returns 19:00, or the full hour after next if `date` is today and it is 18:00 or later. */
+function getDefaultTime(date, nowMs, timeZone) {
+  const now = getWallClock(nowMs, timeZone);
+  if (date !== now.date || now.hour < 18) return DEFAULT_TIME;
+  const later = getWallClock(nowMs + 2 * HOUR_MS, timeZone);
+  return later.date === date ? `${later.hour}:00:00` : LAST_TIME_OF_DAY;
+}
+
+/** Returns those of `values.reminders` that are still to come for the first occurrence. */
+export function listFutureOffsets({ allDay, date, time, timeZone, reminders }, nowMs) {
+  const referenceMs = Date.parse(
+    getInstantAt(date, allDay ? ALL_DAY_REFERENCE_TIME : time, timeZone),
+  );
+  return reminders.filter((offset) => referenceMs - offset * MINUTE_MS > nowMs);
+}
+
+/** Returns the form values of a new event: `choices`, which include a `date`, and defaults to suit. */
+export function createEventValues(choices, nowMs, timeZone) {
+  const isAnniversary = choices.type === 'anniversary';
+  const values = {
     title: '',
     type: 'date',
-    allDay: false,
-    ...start,
+    allDay: isAnniversary && !choices.time,
+    time: getDefaultTime(choices.date, nowMs, timeZone),
     timeZone,
-    repeat: 'none',
+    repeat: isAnniversary ? 'yearly' : 'none',
     repeatUntil: null,
-    reminders: [60],
+    reminders: isAnniversary ? [1440] : [60],
     note: '',
+    ...choices,
   };
+  if (choices.reminders || values.repeat !== 'none') return values;
+  // The default reminder must still be able to fire.
+  const futureOffsets = listFutureOffsets(
+    { ...values, reminders: [...values.reminders, 5] },
+    nowMs,
+  );
+  return { ...values, reminders: futureOffsets.slice(0, 1) };
 }
 
 /** A timed event is edited in its own zone. An all-day one gets `phoneTimeZone` with its first time. */

@@ -44,7 +44,6 @@ export const CARD_DESIGNS = {
 /** Returns the key in `CARD_DESIGNS` for `card`. */
 export function getDesignName({ kind, occasion }) {
   if (kind !== 'holiday') return kind;
-  // A draft has no occasion once its window has closed.
-  const occasionKind = occasion && parseOccasionId(occasion).kind;
-  return occasionKind in CARD_DESIGNS ? occasionKind : 'anniversary';
+  const occasionKind = parseOccasionId(occasion).kind;
+  return occasionKind === 'event' ? 'anniversary' : occasionKind;
 }

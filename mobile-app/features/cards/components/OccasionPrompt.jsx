@@ -21,7 +21,9 @@ export function OccasionPrompt() {
       title={formatOccasionName(occasion)}
       titleLineCount={2}
       subtitle={t('mailbox.occasionPrompt', { date: format.relativeDate(occasion.date) })}
-      onPress={() => navigation.navigate('CardForm', { presetValues: { kind: 'holiday' } })}
+      onPress={() =>
+        navigation.navigate('CardForm', { preset: { kind: 'holiday', occasionId: occasion.id } })
+      }
     />
   );
 }

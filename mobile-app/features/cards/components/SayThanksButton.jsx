@@ -7,12 +7,12 @@ import { Button } from '../../../components/index.js';
 export function SayThanksButton({ task }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const presetValues = { body: t(`cardForm.thanksFor.${task.kind}`, { item: task.item }) };
+  const initialBody = t(`cardForm.thanksFor.${task.kind}`, { item: task.item });
   return (
     <Button
       icon={Mail}
       title={t('cards.sayThanks')}
-      onPress={() => navigation.navigate('CardForm', { id: task.id, presetValues })}
+      onPress={() => navigation.navigate('CardForm', { id: task.id, initialBody })}
     />
   );
 }

@@ -9,29 +9,29 @@ import { createCardSendWrite } from '../services/index.js';
 const EMPTY_CARD_VALUES = { kind: 'thanks', occasionId: null, body: '', sticker: null };
 
 /**
- * `id` names the draft, so that a card begun from a favour or an occasion with `presetValues` does
- * not overwrite another. The result's `fields` are what a submit would send.
+ * A card about task `id` starts with `initialBody` and has a draft of its own. `preset` is as in
+ * `useForm`. The result's `fields` are what a submit would send.
  */
-export function useCardForm({ id, presetValues, refusedId, openOccasions, onDone }) {
+export function useCardForm({ id, initialBody = '', preset, refusedId, openOccasions, onDone }) {
   const { t } = useTranslation();
   const me = useMe();
   const { outbox } = useAccount();
   const refused = useRefusedWrite(refusedId);
 
   function getCardFields({ kind, occasionId, body, sticker }) {
-    const occasion = openOccasions.find((open) => open.id === occasionId) ?? openOccasions[0];
     return {
       kind,
-      occasion: kind === 'holiday' && occasion ? occasion.id : null,
+      occasion: kind === 'holiday' ? occasionId : null,
       body: body.trim(),
       sticker: kind === 'bottle' ? null : sticker,
     };
   }
 
-  function validateValues({ kind, body }) {
+  function validateValues({ kind, occasionId, body }) {
+    const isOccasionOpen = openOccasions.some((occasion) => occasion.id === occasionId);
     return {
-      kind: kind === 'holiday' && openOccasions.length === 0 && t('cardForm.occasionClosed'),
-      body: textError(body, TEXT_RULES.cardBody),
+      kind: kind === 'holiday' && !isOccasionOpen && t('cardForm.occasionClosed'),
+      body: body.trim() === '' ? t('cardForm.bodyMissing') : textError(body, TEXT_RULES.cardBody),
     };
   }
 
@@ -43,7 +43,8 @@ export function useCardForm({ id, presetValues, refusedId, openOccasions, onDone
 
   const form = useForm({
     name: `card/${refusedId ?? id ?? 'new'}`,
-    initial: refused?.typed.values ?? { ...EMPTY_CARD_VALUES, ...presetValues },
+    initial: refused?.typed.values ?? { ...EMPTY_CARD_VALUES, body: initialBody },
+    preset,
     errorsOf: validateValues,
     save: saveValues,
     onDone,

@@ -12,7 +12,7 @@ import { useScrollAboveKeyboard } from '../hooks/useScrollAboveKeyboard.js';
 
 const STICKERS = ['💋', '💖', '😘', '🤗', '🌹', '💐', '🐻', '🍰', '🎉', '🌟'];
 
-/** Route params: `id`, `presetValues` and `refusedId`, as `useCardForm` takes them. */
+/** Route params: `id`, `initialBody`, `preset` and `refusedId`, as `useCardForm` takes them. */
 export function CardFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -53,6 +53,7 @@ export function CardFormScreen({ navigation, route }) {
     <FormScreen
       {...scrollViewProps}
       form={form}
+      errorSummary={errors.kind || errors.body}
       title={t('cardForm.title')}
       submitLabel={t(values.kind === 'bottle' ? 'cardForm.sendBottle' : 'cardForm.send', { name })}
     >
@@ -63,9 +64,9 @@ export function CardFormScreen({ navigation, route }) {
         value={values.kind}
         hint={isHolidayClosed && nextOccasionHint}
         error={errors.kind}
-        onChange={(kind) => change({ kind })}
+        onChange={(kind) => change({ kind, occasionId: openOccasions[0]?.id })}
       />
-      {fields.occasion && (
+      {fields.occasion && !isHolidayClosed && (
         <Choices
           label={t('cardForm.occasion')}
           options={openOccasions.map(({ id }) => id)}
@@ -81,8 +82,7 @@ export function CardFormScreen({ navigation, route }) {
       >
         <CardFace
           card={{ ...fields, body: values.body, senderId: user.id }}
-          // `kind` may be a preset. It is saved with the text, so that the draft reopens as it was.
-          onChangeBody={(body) => change({ body, kind: values.kind })}
+          onChangeBody={(body) => change({ body })}
         />
       </Field>
       {values.kind !== 'bottle' && (

@@ -19,12 +19,14 @@ export function RefusedWrites() {
   const navigation = useNavigation();
   const kept = useOutbox((state) => state.refused).filter(({ typed }) => typed);
 
-  return kept.map(({ id, typed, refusal }) => (
+  return kept.map(({ id, typed, refusal, request }) => (
     <Notice
       key={id}
       icon={CircleAlert}
       tone="danger"
-      text={t('sync.refusedTitle', { reason: refusal.message })}
+      text={t(request.data?.action === 'edit' ? 'sync.refusedEditTitle' : 'sync.refusedTitle', {
+        reason: refusal.message,
+      })}
     >
       <Text variant="label" selectable>
         {typed.text}

@@ -14,7 +14,7 @@ export function NotificationLink({ navigation }) {
     notifications
       .askPermission(channelNames)
       .then(() => Promise.all([inbox.catchUp(), reminders.syncReminders()]));
-    background.schedule();
+    background.registerTasks();
   }, [notifications, background, inbox, reminders, t]);
 
   useEffect(() => {

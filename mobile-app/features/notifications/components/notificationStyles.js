@@ -40,6 +40,7 @@ export const NOTIFICATION_STYLES = {
   card_holiday: { icon: Gift, tone: 'violet' },
   event_created: { icon: CalendarPlus, tone: 'violet' },
   event_updated: { icon: CalendarDays, tone: 'warning' },
+  event_skipped: { icon: CalendarX, tone: 'warning' },
   event_deleted: { icon: CalendarX, tone: 'neutral' },
   event_reminder: { icon: Bell, tone: 'teal' },
   heading_to_shop: { icon: Store, tone: 'accent' },

@@ -1,4 +1,5 @@
 import { DEFAULT_CATEGORY } from '@kissmile/core';
+import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useForm } from '../../../hooks/useForm.js';
 import { useCategoryLookup } from '../../item-categories/index.js';
@@ -12,7 +13,8 @@ import { useSaveTask } from './useSaveTask.js';
 
 /** Like `usePickupForm`. The result's `category` is the one that a submit would send. */
 export function useShoppingForm({ task, refused, onDone }) {
-  const { currency } = useLocale();
+  const { t } = useTranslation();
+  const { currency, format } = useLocale();
   const findCategory = useCategoryLookup();
   const saveTask = useSaveTask({ kind: 'shopping', task, refused });
 
@@ -21,7 +23,10 @@ export function useShoppingForm({ task, refused, onDone }) {
 
   function saveValues(values) {
     const fields = getShoppingFields({ ...values, category: resolveCategory(values) });
-    return saveTask(fields, { text: fields.item, values });
+    const lines = [t('shopping.itemWithQuantity', { item: fields.item, count: fields.qty })];
+    if (fields.budget)
+      lines.push(t('shopping.budget', { amount: format.money(fields.budget, fields.currency) }));
+    return saveTask(fields, { text: lines.join('\n'), values });
   }
 
   const existingValues = task

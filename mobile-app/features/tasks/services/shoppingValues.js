@@ -28,7 +28,7 @@ export function parseQuantity(text) {
 
 /** Returns the form values that request `task` again. A photo belongs to one task only. */
 export function getRepeatValues({ category, item, qty, budget, currency }) {
-  const values = { category, item, qty: String(qty), budget: budget ?? '' };
+  const values = { category, item, qty: String(qty), budget: budget ?? '', photoId: null };
   return budget ? { ...values, currency } : values;
 }
 

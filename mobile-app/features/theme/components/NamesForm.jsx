@@ -1,5 +1,7 @@
 import { getWallClock } from '@kissmile/core';
+import { useNavigation } from '@react-navigation/native';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, PastDateField, TextField } from '../../../components/index.js';
 import { useLocale } from '../../../context/LocaleContext.jsx';
@@ -12,6 +14,11 @@ export function NamesForm() {
   const { timeZone } = useLocale();
   const { values, errors, isChanged, change, submit } = useNamesForm();
   const name = partner.nickname ?? t('common.yourPartner');
+
+  // The colour and the cars save at once, so a user may leave without tapping Save.
+  const navigation = useNavigation();
+  const submitIfChanged = useEffectEvent(() => isChanged && submit());
+  useEffect(() => navigation.addListener('blur', () => submitIfChanged()), [navigation]);
 
   return (
     <Card>
