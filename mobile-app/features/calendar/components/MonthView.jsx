@@ -1,12 +1,17 @@
 import { getMonthRange, listOccurrences } from '@kissmile/core';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button, ListScreen, MonthGrid, Section } from '../../../components/index.js';
 import { useLocale } from '../../../context/LocaleContext.jsx';
 import { EVENT_TYPE_STYLES } from './eventStyles.js';
 import { OccurrenceRow } from './OccurrenceRow.jsx';
+
+// In a shorter window, the grid leaves no room for the selected day's events.
+const MIN_WINDOW_HEIGHT = 680;
+const DAY_LIST_SCROLL_OFFSET = 140;
 
 function groupByLocalDate(occurrences) {
   const groups = {};
@@ -21,11 +26,19 @@ export function MonthView({ events, today, selectedDate, onSelectDate, ...screen
   const { t } = useTranslation();
   const { format, timeZone } = useLocale();
   const navigation = useNavigation();
+  const listRef = useRef(null);
+  const isShortWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT;
   const month = selectedDate.slice(0, 7);
   const occurrencesByDate = useMemo(
     () => groupByLocalDate(listOccurrences(events, { ...getMonthRange(month), timeZone })),
     [events, month, timeZone],
   );
+
+  function selectDate(date) {
+    onSelectDate(date);
+    if (isShortWindow && occurrencesByDate[date])
+      listRef.current.scrollToOffset({ offset: DAY_LIST_SCROLL_OFFSET });
+  }
 
   function describeDate(date) {
     const occurrences = occurrencesByDate[date] ?? [];
@@ -39,6 +52,7 @@ export function MonthView({ events, today, selectedDate, onSelectDate, ...screen
   return (
     <ListScreen
       {...screenProps}
+      ref={listRef}
       // Few rows fit below the grid, and each month change renders all that are mounted.
       initialNumToRender={4}
       windowSize={3}
@@ -57,7 +71,7 @@ export function MonthView({ events, today, selectedDate, onSelectDate, ...screen
         selectedDate={selectedDate}
         today={today}
         describeDate={describeDate}
-        onSelectDate={onSelectDate}
+        onSelectDate={selectDate}
       />
       <Section title={format.relativeDate(selectedDate)} />
     </ListScreen>

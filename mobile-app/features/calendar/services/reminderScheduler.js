@@ -3,6 +3,7 @@ import { QueryObserver } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createFormat } from '../../../i18n/format.js';
+import { ME_KEY } from '../../profile/services/index.js';
 import { createEventsQuery, EVENTS_KEY } from './eventQueries.js';
 import { applyUnsentEventWrites } from './eventWrites.js';
 import { planReminders } from './reminderPlan.js';
@@ -107,6 +108,7 @@ export async function openReminderScheduler({ device, userId, storage, api, cach
 
   const eventsObserver = new QueryObserver(cache.client, {
     ...createEventsQuery(api),
+    enabled: () => Boolean(cache.client.getQueryData(ME_KEY)?.couple),
     notifyOnChangeProps: ['data'],
   });
   const subscriptions = [

@@ -20,7 +20,7 @@ export function ActivityRow({ notification }) {
       icon={icon}
       iconTone={tone}
       title={formatNotification(kind, partnerName, subject)}
-      titleLineCount={3}
+      titleLineCount={4}
       subtitle={format.dayAndTime(createdAt)}
       onPress={route ? () => navigation.navigate(route.name, route.params) : undefined}
     >
