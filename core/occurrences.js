@@ -23,7 +23,7 @@ const MAX_ZONE_DIFFERENCE_DAYS = 2;
  * Returns the dates from `fromDate` to `toDate`, inclusive, on which `event` occurs in its own
  * time zone. The cost depends on the range only, not on the age of the event.
  */
-export function listOccurrenceDates(event, fromDate, toDate) {
+function listOccurrenceDates(event, fromDate, toDate) {
   const firstDate = getFirstDate(event);
   if (event.repeat === 'none')
     return firstDate >= fromDate && firstDate <= toDate ? [firstDate] : [];

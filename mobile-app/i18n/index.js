@@ -1,7 +1,7 @@
 // Hermes has no Intl.PluralRules, and i18next looks for it as it loads.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import { en } from './locales/en.js';
+import { en } from './locales/en/index.js';
 
 export const i18n = createInstance();
 

@@ -1,0 +1,47 @@
+export const rewardMessages = {
+  rewards: {
+    earnedByMe: 'You earned',
+    earnedByPartner: '{{name}} earned',
+    pending: 'Your kiss coins come once this is sent.',
+    base: 'Pick-up',
+    distance_one: '{{count}} full kilometre',
+    distance_other: '{{count, number}} full kilometres',
+    night: 'Night bonus',
+    rain: 'Rain bonus',
+    capped: 'A ride earns {{count}} at most',
+    medalUnlocked: 'Medal unlocked',
+    medals: {
+      first_ride: 'First Ride',
+      hundred_km: '100 km',
+      night_owl: 'Night Owl',
+      rainmaker: 'Rainmaker',
+    },
+  },
+  achievements: {
+    medalCount: '{{unlockedCount}} of {{total}} medals unlocked',
+    progress: '{{progress, number}} of {{goal, number}}',
+    lockedLabel: '{{name}}, locked. {{description}}: {{status}}. Worth {{coins}} kiss coins',
+    unlockedLabel: '{{name}}, unlocked. {{description}}: {{status}}. Earned {{coins}} kiss coins',
+    goals: {
+      first_ride: 'Complete a pick-up',
+      hundred_km: 'Drive 100 km in all',
+      night_owl: '10 pick-ups at night',
+      rainmaker: '10 pick-ups in the rain',
+    },
+    congratulations: {
+      first_ride: 'The first of many extra miles.',
+      hundred_km: 'A hundred kilometres, all for love.',
+      night_owl: 'Ten times you came when it was dark.',
+      rainmaker: 'Ten times you kept someone dry.',
+    },
+    dismiss: 'Lovely!',
+    history: 'Coin history',
+    entries: {
+      pickup: 'Pick-up from {{from}}',
+      shopping: 'Bought “{{item}}”',
+      medal: '{{name}} medal',
+    },
+    empty: 'No kiss coins yet',
+    emptyBody: 'Give {{name}} a ride or buy something they asked for to earn your first.',
+  },
+};
