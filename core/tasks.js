@@ -1,4 +1,4 @@
-import { millisBetween, SECOND_MS } from './time.js';
+import { clampTapTime, millisBetween, SECOND_MS } from './time.js';
 
 const UNDERWAY_STATES = ['in_progress', 'arrived'];
 const OPEN_STATES = ['requested', 'accepted', ...UNDERWAY_STATES];
@@ -73,15 +73,14 @@ export function getStepRefusal(task, action, actorId) {
 }
 
 /** A step counts from its tap, but never from the future or from before the step it follows. */
-export function stepTime(task, tappedAt, now) {
+export function getStepTime(task, tappedAt, now) {
   const previous = task.arrivedAt ?? task.startedAt ?? task.acceptedAt ?? task.createdAt;
-  const at = tappedAt && tappedAt < now ? tappedAt : now;
-  return at > previous ? at : previous;
+  return clampTapTime(tappedAt, { earliest: previous, now });
 }
 
 /** The fields that an allowed step changes. The night bonus and coins are the server's to add. */
 export function getStepChanges(task, step, now) {
-  const at = stepTime(task, step.at, now);
+  const at = getStepTime(task, step.at, now);
   // Answering an older version is no sign of having seen the edit that came after it.
   const seenAt = task.seenAt ?? (step.version < task.version ? null : at);
   const recorderId = step.recorderId ?? null;

@@ -10,6 +10,12 @@ export const toInstant = (time) => new Date(time).toISOString();
 
 export const millisBetween = (from, to) => new Date(to) - new Date(from);
 
+/** Limits a phone's `tappedAt` to `now` and, if given, to `earliest`. It defaults to `now`. */
+export function clampTapTime(tappedAt, { earliest, now }) {
+  const instant = tappedAt && tappedAt < now ? tappedAt : now;
+  return earliest && earliest > instant ? earliest : instant;
+}
+
 const MAX_CACHED_OFFSETS = 5000;
 const offsetsByZoneAndDay = new Map();
 

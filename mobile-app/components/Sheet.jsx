@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { GUTTER, radii, SHEET_CLOSING_MS, spacing } from '../constants/theme.js';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { IconButton } from './IconButton.jsx';
+import { OverlayModal } from './OverlayModal.jsx';
 import { Rise } from './Rise.jsx';
 import { Row } from './Row.jsx';
 import { Text } from './Text.jsx';
@@ -31,14 +32,7 @@ export function Sheet({ title, onClose, children }) {
   }, []);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <OverlayModal label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
@@ -59,7 +53,7 @@ export function Sheet({ title, onClose, children }) {
           </ScrollView>
         </Rise>
       </KeyboardAvoidingView>
-    </Modal>
+    </OverlayModal>
   );
 }
 

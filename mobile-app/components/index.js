@@ -24,6 +24,8 @@ export { ListRow } from './ListRow.jsx';
 export { ListScreen } from './ListScreen.jsx';
 export { MonthGrid } from './MonthGrid.jsx';
 export { Notice } from './Notice.jsx';
+export { OverlayModal } from './OverlayModal.jsx';
+export { PermissionNotice } from './PermissionNotice.jsx';
 export { QueryStatus } from './QueryStatus.jsx';
 export { Rise } from './Rise.jsx';
 export { Row } from './Row.jsx';

@@ -1,4 +1,4 @@
-import { BOTTLE_DELAY_MS, getDeliveryTime } from '@kissmile/core';
+import { BOTTLE_DELAY_MS, clampTapTime, getDeliveryTime } from '@kissmile/core';
 import { v7 as createId } from 'uuid';
 import { announce, announceToCouple } from '../../support/announce.js';
 import { fromNow, now } from '../../support/clock.js';
@@ -32,18 +32,14 @@ export async function listCards(db, caller, { box, ...page }) {
   return { ...toPage(items, page.limit, cursorBy('deliverAt')), unreadCount };
 }
 
-/** A bottle's delay counts from the tap `at`, but never ends before the request arrives. */
-function getSentTime({ kind, at }) {
-  const receivedAt = now();
-  if (kind !== 'bottle' || !at || at > receivedAt) return receivedAt;
-  const earliest = fromNow(-BOTTLE_DELAY_MS);
-  return at > earliest ? at : earliest;
-}
-
 export async function sendCard(db, caller, request) {
-  const { id = createId(), kind, body, sticker } = request;
+  const { id = createId(), kind, body, sticker, at } = request;
   const occasion = kind === 'holiday' ? await requireOpenOccasion(db, caller, request) : null;
-  const sentAt = getSentTime(request);
+  // A bottle's delay counts from the tap, but never ends before the request arrives.
+  const sentAt =
+    kind === 'bottle'
+      ? clampTapTime(at, { earliest: fromNow(-BOTTLE_DELAY_MS), now: now() })
+      : now();
   const card = {
     id,
     coupleId: caller.coupleId,

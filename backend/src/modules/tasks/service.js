@@ -1,4 +1,4 @@
-import { EDITABLE_FIELDS, getStepChanges, getStepRefusal, stepTime } from '@kissmile/core';
+import { EDITABLE_FIELDS, getStepChanges, getStepRefusal, getStepTime } from '@kissmile/core';
 import { v7 as createId } from 'uuid';
 import { announceToCouple } from '../../support/announce.js';
 import { now } from '../../support/clock.js';
@@ -97,5 +97,5 @@ export async function markSeen(db, caller, id, { version, at }) {
   if (task.helperId !== caller.id) throw new Refusal(403, 'helper_only');
   if (task.seenAt || task.version !== version) return serializeTask(task);
   await announceToCouple(db, caller, ['tasks']);
-  return saveTask(db, task, { seenAt: stepTime(task, at, now()) });
+  return saveTask(db, task, { seenAt: getStepTime(task, at, now()) });
 }

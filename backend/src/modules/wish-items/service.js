@@ -1,4 +1,4 @@
-import { getDoneChanges } from '@kissmile/core';
+import { clampTapTime, getDoneChanges } from '@kissmile/core';
 import { v7 as createId } from 'uuid';
 import { announceToCouple } from '../../support/announce.js';
 import { now } from '../../support/clock.js';
@@ -45,7 +45,7 @@ export async function addWishItem(db, caller, { id = createId(), text, category 
 export async function updateWishItem(db, caller, id, request) {
   const item = await lockWishItem(db, caller, id);
   const { text = item.text, category = item.category, afterId, at } = request;
-  const doneChanges = getDoneChanges(item, request, caller.id, at && at < now() ? at : now());
+  const doneChanges = getDoneChanges(item, request, caller.id, clampTapTime(at, { now: now() }));
   const isEdited = text !== item.text || category !== item.category;
   const isMoved = afterId !== undefined;
   if (!isEdited && !isMoved && doneChanges.done === undefined) return item;

@@ -4,7 +4,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Chip, Field, Notice, Row } from '../../../components/index.js';
+import { Button, Chip, Field, Notice, PermissionNotice, Row } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
 import { useDevice } from '../../../context/KissmileContext.jsx';
 import { useNow } from '../../../hooks/useNow.js';
@@ -73,18 +73,8 @@ function PermissionHelp() {
   const { system } = useDevice();
   const areNotificationsAllowed = useAreNotificationsAllowed();
 
-  if (!areNotificationsAllowed) {
-    return (
-      <Notice icon={BellOff} tone="warning" text={t('eventForm.notificationsOff')}>
-        <Button
-          small
-          variant="raised"
-          title={t('recording.openSettings')}
-          onPress={system.openSettings}
-        />
-      </Notice>
-    );
-  }
+  if (!areNotificationsAllowed)
+    return <PermissionNotice icon={BellOff} text={t('eventForm.notificationsOff')} />;
   // expo-notifications cannot read this permission, so the link shows wherever the setting exists.
   if (!system.hasExactAlarmSetting) return null;
   return (

@@ -3,15 +3,13 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Field, Row } from '../../../components/index.js';
+import { Button, Field, PermissionNotice, Row } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
-import { useDevice } from '../../../context/KissmileContext.jsx';
 import { PhotoThumbnail } from './Photo.jsx';
 
 /** `picker` is the result of `usePhotoPicker`. */
 export function PhotoField({ photoId, picker, onRemove }) {
   const { t } = useTranslation();
-  const { system } = useDevice();
   const sourceButton = {
     small: true,
     variant: 'soft',
@@ -20,7 +18,10 @@ export function PhotoField({ photoId, picker, onRemove }) {
   };
 
   return (
-    <Field label={t('photo.label')} error={picker.problem && t(`photo.${picker.problem}`)}>
+    <Field
+      label={t('photo.label')}
+      error={picker.problem === 'unreadable' && t('photo.unreadable')}
+    >
       {photoId ? (
         <Row>
           <PhotoThumbnail photoId={photoId} size={88} />
@@ -49,12 +50,7 @@ export function PhotoField({ photoId, picker, onRemove }) {
         </Row>
       )}
       {picker.problem === 'cameraDenied' && (
-        <Button
-          small
-          variant="neutral"
-          title={t('recording.openSettings')}
-          onPress={system.openSettings}
-        />
+        <PermissionNotice icon={Camera} text={t('photo.cameraDenied')} />
       )}
     </Field>
   );

@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import {
   Button,
   Card,
   Confetti,
   DoubleTapGuard,
+  OverlayModal,
   Text,
   useIsSheetOpen,
 } from '../../../components/index.js';
@@ -43,18 +44,11 @@ export function MedalCelebration() {
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={t('rewards.medalUnlocked')}
-      onRequestClose={dismissMedal}
-    >
+    <OverlayModal label={t('rewards.medalUnlocked')} onClose={dismissMedal}>
       <ScrollView style={{ backgroundColor: colors.scrim }} contentContainerStyle={styles.scrim}>
         <MedalDialog key={medal.code} medal={medal} onDismiss={dismissMedal} />
       </ScrollView>
-    </Modal>
+    </OverlayModal>
   );
 }
 
