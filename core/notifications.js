@@ -1,31 +1,46 @@
 export const NUDGE_KINDS = ['outside', 'running_late', 'thinking_of_you', 'heading_to_shop'];
 
-export const NOTIFICATION_KINDS = [
-  'pickup_requested',
-  'pickup_edited',
-  'pickup_accepted',
-  'pickup_declined',
-  'pickup_started',
-  'pickup_arrived',
-  'pickup_completed',
-  'pickup_cancelled',
-  'shopping_requested',
-  'shopping_edited',
-  'shopping_accepted',
-  'shopping_declined',
-  'shopping_bought',
-  'shopping_cancelled',
-  'wish_done',
-  'card_thanks',
-  'card_bottle',
-  'card_holiday',
-  'event_created',
-  'event_updated',
-  'event_skipped',
-  'event_deleted',
-  'event_reminder',
-  ...NUDGE_KINDS,
-];
+/** Each key is one of a user's `notificationSwitches`, and lists the kinds that it controls. */
+const KINDS_BY_SWITCH = {
+  pickups: [
+    'pickup_requested',
+    'pickup_edited',
+    'pickup_accepted',
+    'pickup_declined',
+    'pickup_started',
+    'pickup_arrived',
+    'pickup_completed',
+    'pickup_cancelled',
+  ],
+  shopping: [
+    'shopping_requested',
+    'shopping_edited',
+    'shopping_accepted',
+    'shopping_declined',
+    'shopping_bought',
+    'shopping_cancelled',
+  ],
+  wishList: ['wish_done'],
+  cards: ['card_thanks', 'card_bottle', 'card_holiday'],
+  nudges: NUDGE_KINDS,
+  calendar: ['event_created', 'event_updated', 'event_skipped', 'event_deleted'],
+  eventReminders: ['event_reminder'],
+  cycleReminders: ['cycle_reminder'],
+};
+
+export const NOTIFICATION_SWITCHES = Object.keys(KINDS_BY_SWITCH);
+export const NOTIFICATION_KINDS = Object.values(KINDS_BY_SWITCH).flat();
+
+/** Returns the state of every switch. One that `user` has never set is on. */
+export const getNotificationSwitches = (user) =>
+  Object.fromEntries(
+    NOTIFICATION_SWITCHES.map((name) => [name, user.notificationSwitches?.[name] ?? true]),
+  );
+
+export function isNotificationEnabled(user, kind) {
+  const switchName = NOTIFICATION_SWITCHES.find((name) => KINDS_BY_SWITCH[name].includes(kind));
+  return getNotificationSwitches(user)[switchName];
+}
 
 /** The WebSocket close code with which the server says that the token is no longer good. */
 export const LIVE_SIGNED_OUT = 4401;

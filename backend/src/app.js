@@ -5,15 +5,18 @@ import { LIMITS } from '@kissmile/core';
 import Fastify from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { runJobs } from './jobs.js';
-import { authRoutes, guardRoutes } from './modules/auth/index.js';
+import { registerAccountDeletionRoutes } from './modules/account-deletion/index.js';
+import { guardRoutes, registerAuthRoutes } from './modules/auth/index.js';
 import { registerCardRoutes } from './modules/cards/index.js';
+import { registerCycleRoutes } from './modules/cycles/index.js';
 import { registerEventRoutes } from './modules/events/index.js';
+import { registerExportRoutes } from './modules/export/index.js';
 import { registerItemCategoryRoutes } from './modules/item-categories/index.js';
 import { liveRoutes } from './modules/live/index.js';
-import { notificationRoutes } from './modules/notifications/index.js';
-import { pairingRoutes } from './modules/pairing/index.js';
-import { peopleRoutes } from './modules/people/index.js';
+import { registerNotificationRoutes } from './modules/notifications/index.js';
+import { registerPairingRoutes } from './modules/pairing/index.js';
 import { registerPhotoRoutes } from './modules/photos/index.js';
+import { registerProfileRoutes } from './modules/profile/index.js';
 import { registerRewardRoutes } from './modules/rewards/index.js';
 import { routePointRoutes } from './modules/route-points/index.js';
 import { describeRoutes, statusRoutes } from './modules/status/index.js';
@@ -26,9 +29,9 @@ import { Refusal } from './support/refusal.js';
 
 const ROUTES = [
   statusRoutes,
-  authRoutes,
-  peopleRoutes,
-  pairingRoutes,
+  registerAuthRoutes,
+  registerProfileRoutes,
+  registerPairingRoutes,
   registerThemeRoutes,
   taskRoutes,
   routePointRoutes,
@@ -37,8 +40,11 @@ const ROUTES = [
   registerItemCategoryRoutes,
   registerCardRoutes,
   registerEventRoutes,
+  registerCycleRoutes,
   registerRewardRoutes,
-  notificationRoutes,
+  registerNotificationRoutes,
+  registerExportRoutes,
+  registerAccountDeletionRoutes,
   liveRoutes,
 ];
 

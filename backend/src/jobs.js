@@ -1,9 +1,10 @@
 import { HOUR_MS } from '@kissmile/core';
 import { sweepSignIns } from './modules/auth/index.js';
 import { deliverCard } from './modules/cards/index.js';
+import { sendCycleReminder } from './modules/cycles/index.js';
 import { processAllDayReminders, processEventReminders } from './modules/events/index.js';
 import { pushNotification } from './modules/notifications/index.js';
-import { sweepInvites } from './modules/pairing/index.js';
+import { deleteCouple, sweepInvites } from './modules/pairing/index.js';
 import { deleteExpiredPhotos } from './modules/photos/index.js';
 import { sweepReceipts } from './modules/writes/index.js';
 import { fromNow } from './support/clock.js';
@@ -20,6 +21,8 @@ export async function runJobs({ store, push, log }) {
         store.transaction((db) => processEventReminders(db, eventId)),
       processAllDayReminders: ({ coupleId }) =>
         store.transaction((db) => processAllDayReminders(db, coupleId)),
+      sendCycleReminder: (payload) => store.transaction((db) => sendCycleReminder(db, payload)),
+      deleteCouple: ({ coupleId }) => store.transaction((db) => deleteCouple(db, coupleId)),
       async sweep() {
         await sweepSignIns(store);
         await sweepInvites(store);

@@ -1,4 +1,4 @@
-export function createCardRepository({ cards }) {
+export function createCardRepository({ cards, events }) {
   const createDeliveredFilter = (coupleId, recipientId, instant) => (card) =>
     card.coupleId === coupleId && card.recipientId === recipientId && card.deliverAt <= instant;
 
@@ -7,6 +7,17 @@ export function createCardRepository({ cards }) {
     find: (id) => cards.find({ id }),
     update: (id, changes) => cards.update({ id }, changes),
     markNotified: (id) => cards.update({ id, isNotified: false }, { isNotified: true }),
+    async clearUndeliveredRecipients(coupleId, instant) {
+      const isUndelivered = (card) => card.coupleId === coupleId && card.deliverAt > instant;
+      await cards.update(isUndelivered, { recipientId: null });
+      return cards.all(isUndelivered);
+    },
+    async clearOccasionsOf(coupleId, userId) {
+      await cards.update({ coupleId, occasion: `birthday:${userId}` }, { occasion: 'birthday' });
+      const changes = { occasion: 'event', occasionTitle: null };
+      for (const { id } of await events.all({ createdBy: userId }))
+        await cards.update({ coupleId, occasion: `event:${id}` }, changes);
+    },
     listDelivered: (coupleId, recipientId, instant, page) =>
       cards.newestFirst(createDeliveredFilter(coupleId, recipientId, instant), 'deliverAt', page),
     async countUnread(coupleId, recipientId, instant) {

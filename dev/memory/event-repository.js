@@ -5,6 +5,7 @@ export const createEventRepository = ({ events }) => ({
   update: (id, changes) => events.update({ id }, changes),
   delete: (id) => events.remove({ id }),
   list: (coupleId, page) => events.newestFirst({ coupleId }, 'createdAt', page),
+  listIds: (coupleId) => events.all({ coupleId }),
   listAnniversaries: (coupleId) => events.all({ coupleId, type: 'anniversary' }),
   listAllDayWithReminders: (coupleId) =>
     events.all(

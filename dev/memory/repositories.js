@@ -1,5 +1,7 @@
 import { createCardRepository } from './card-repository.js';
+import { createCycleDayRepository } from './cycle-day-repository.js';
 import { createEventRepository } from './event-repository.js';
+import { createPeopleRepository } from './people-repository.js';
 import {
   createItemCategoryRepository,
   createPhotoRepository,
@@ -11,7 +13,9 @@ export const TABLE_KEYS = {
   cards: ['id'],
   coinEntries: ['userId', 'reason', 'refId'],
   couples: ['id'],
+  cycleDays: ['id'],
   events: ['id'],
+  formerMembers: ['userId', 'coupleId'],
   invites: ['code'],
   itemCategories: ['id'],
   jobs: ['key'],
@@ -24,7 +28,7 @@ export const TABLE_KEYS = {
   sessions: ['id'],
   signInCodes: ['authId'],
   tasks: ['id'],
-  users: ['authId'],
+  users: ['id'],
   wishItems: ['id'],
 };
 
@@ -32,11 +36,12 @@ export const TABLE_KEYS = {
 export const repositoriesOver = (tables) => ({
   auth: auth(tables),
   cards: createCardRepository(tables),
+  cycleDays: createCycleDayRepository(tables),
   events: createEventRepository(tables),
   invites: invites(tables),
   itemCategories: createItemCategoryRepository(tables),
   notifications: notifications(tables),
-  people: people(tables),
+  people: createPeopleRepository(tables),
   photos: createPhotoRepository(tables),
   receipts: receipts(tables),
   rewards: rewards(tables),
@@ -49,6 +54,7 @@ const auth = ({ signInCodes, sessions, users }) => ({
   replaceCode: (code) => signInCodes.put({ ...code, tries: 0 }),
   countTry: (authId) => signInCodes.update({ authId }, ({ tries }) => ({ tries: tries + 1 })),
   takeCode: (authId, codeHash) => signInCodes.remove({ authId, codeHash }),
+  deleteCode: (authId) => signInCodes.remove({ authId }),
   deleteCodesBefore: (instant) => signInCodes.remove(({ expiresAt }) => expiresAt < instant),
   addSession: sessions.insert,
   async findSessionUser(tokenHash, usedSince) {
@@ -67,6 +73,7 @@ const auth = ({ signInCodes, sessions, users }) => ({
     sessions.find((row) => row.userId === userId && row.localReminderIds?.includes(reminderId)),
   updateSession: (id, changes) => sessions.update({ id }, changes),
   deleteSession: (id) => sessions.remove({ id }),
+  deleteSessionsOf: (userId) => sessions.remove({ userId }),
   deleteSessionsBefore: (instant) => sessions.remove(({ lastUsedAt }) => lastUsedAt < instant),
   clearPushToken: (pushToken) =>
     sessions.update({ pushToken }, { pushToken: null, pushPlatform: null }),
@@ -89,7 +96,17 @@ const invites = ({ invites: table }) => ({
 const notifications = ({ notifications: table }) => ({
   addIfNew: table.insertIfNew,
   find: (id) => table.find({ id }),
-  list: (userId, coupleId, page) => table.newestFirst({ userId, coupleId }, 'createdAt', page),
+  list: (userId, coupleId, page) =>
+    table.newestFirst(
+      (row) => row.userId === userId && [null, coupleId].includes(row.coupleId),
+      'createdAt',
+      page,
+    ),
+  async deleteByCouple(coupleId) {
+    const undelivered = await table.all({ coupleId, deliveredAt: null });
+    await table.remove({ coupleId });
+    return undelivered;
+  },
   deleteByRefId: (coupleId, refId) => table.remove({ coupleId, refId }),
   stamp: (userId, ids, { deliveredAt, readAt }) =>
     table.update(
@@ -98,23 +115,12 @@ const notifications = ({ notifications: table }) => ({
     ),
 });
 
-const people = ({ users, couples }) => ({
-  addUserIfNew: users.insertIfNew,
-  findUser: (id) => users.find({ id }),
-  findUserByAuthId: (authId) => users.find({ authId }),
-  listMembers: (coupleId) => users.all({ coupleId }),
-  lockUsers: (ids) => users.all(({ id }) => ids.includes(id)),
-  updateUser: (id, changes) => users.update({ id }, changes),
-  addCouple: couples.insert,
-  findCouple: (id) => couples.find({ id }),
-  lockCouple: (id) => couples.find({ id }),
-  updateCouple: (id, changes) => couples.update({ id }, changes),
-});
-
 const receipts = ({ receipts: table }) => ({
   claim: table.insertIfNew,
   find: (userId, key) => table.find({ userId, key }),
   saveAnswer: (userId, key, answer) => table.update({ userId, key }, { answer }),
+  deleteByCouple: (coupleId) =>
+    table.remove((row) => (row.coupleId ?? row.answer?.couple?.id) === coupleId),
   deleteBefore: (instant) => table.remove(({ createdAt }) => createdAt < instant),
 });
 
@@ -134,10 +140,13 @@ const rewards = ({ coinEntries, medals, rideTotals }) => ({
   saveTotals: (userId, totals) => rideTotals.put({ ...totals, userId }),
 });
 
-function routePoints({ routePoints: table }) {
+function routePoints({ routePoints: table, tasks: taskTable }) {
   const inOrder = async (taskId) => (await table.all({ taskId })).sort((a, b) => a.seq - b.seq);
   return {
     add: (taskId, points) => Promise.all(points.map((point) => table.insert({ ...point, taskId }))),
+    async deleteRecordedBy(helperId) {
+      for (const { id } of await taskTable.all({ helperId })) await table.remove({ taskId: id });
+    },
     listAfter: async (taskId, after, limit) =>
       (await inOrder(taskId)).filter(({ seq }) => seq > after).slice(0, limit + 1),
     async listAround(taskId, firstSeq, lastSeq) {
@@ -154,6 +163,16 @@ const tasks = ({ tasks: table }) => ({
   find: (id) => table.find({ id }),
   lock: (id) => table.find({ id }),
   update: (id, changes) => table.update({ id }, changes),
+  cancelOpen: (coupleId, cancelledBy, endedAt) =>
+    table.update({ coupleId, endedAt: null }, ({ version }) => ({
+      state: 'cancelled',
+      cancelledBy,
+      endedAt,
+      version: version + 1,
+    })),
+  clearCancelReasonsBy: (cancelledBy) => table.update({ cancelledBy }, { cancelReason: '' }),
+  listWithRoute: (coupleId) =>
+    table.listAscending((row) => row.coupleId === coupleId && row.pointCount > 0, 'createdAt'),
   findUnderway: (helperId) =>
     table.find((row) => row.helperId === helperId && row.startedAt && !row.endedAt),
   listByIds: (coupleId, ids) =>

@@ -1,6 +1,7 @@
 export const createPhotoRepository = ({ photos }) => ({
   addIfNew: photos.insertIfNew,
   find: (id) => photos.find({ id }),
+  listAttachedIds: (coupleId) => photos.all({ coupleId, expiresAt: null }),
   async markAttached(id, coupleId, uploaderId) {
     const photo = await photos.find({ id, coupleId, uploaderId });
     return photo?.expiresAt ? photos.update({ id }, { expiresAt: null }) : null;
@@ -15,6 +16,7 @@ export const createPhotoRepository = ({ photos }) => ({
 export const createItemCategoryRepository = ({ itemCategories }) => ({
   upsert: itemCategories.put,
   find: (id) => itemCategories.find({ id }),
+  deleteByCouple: (coupleId) => itemCategories.remove({ coupleId }),
   list: (coupleId, page) => itemCategories.newestFirst({ coupleId }, 'chosenAt', page),
 });
 
@@ -40,6 +42,8 @@ export function createWishItemRepository({ wishItems }) {
         (item) => item.coupleId === coupleId && isAfterCursor(item, cursor),
         ({ order, version }) => ({ order: order + distance, version: version + 1 }),
       ),
+    listIds: (coupleId) => wishItems.listAscending({ coupleId }, 'order'),
+    listByIds: (ids) => wishItems.listAscending(({ id }) => ids.includes(id), 'order'),
     listAll: (coupleId, page) => listPage({ coupleId }, page),
     listOpen: (coupleId, page) => listPage({ coupleId, done: false }, page),
     listDone: (coupleId, page) => wishItems.newestFirst({ coupleId, done: true }, 'doneAt', page),

@@ -21,7 +21,9 @@ export function createMemoryStore() {
     );
     const add = (name, payload, { runAt, key = randomUUID(), maxAttempts = 25 }) =>
       tables.jobs.put({ name, payload, runAt, key, maxAttempts, attempts: 0 });
-    return { tables, db: { ...repositoriesOver(tables), jobs: { add }, live: { publish } } };
+    const remove = (keys) => tables.jobs.remove(({ key }) => keys.includes(key));
+    const db = { ...repositoriesOver(tables), jobs: { add, remove }, live: { publish } };
+    return { tables, db };
   }
 
   const { tables, db } = open({ onChange: () => {}, publish: broadcast });

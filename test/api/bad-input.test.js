@@ -27,6 +27,8 @@ const BAD_VALUES = [
   ],
 ];
 
+const QUERY_PARAMETERS = ['cursor', 'limit', 'after', 'status', 'done', 'box', 'changedAfter'];
+
 /** Every copy of `value` in which one part, at any depth, is replaced by a bad value. */
 function* corruptions(value) {
   yield* BAD_VALUES;
@@ -63,9 +65,9 @@ describe('bad input', () => {
         '2027-02-30T00:00:00Z_x',
         'x'.repeat(500),
       ]) {
-        await assertHandled(method, url.replace(/[\da-f-]{36}/, text), body);
-        for (const name of ['cursor', 'limit', 'after', 'status', 'done', 'box'])
-          await assertHandled('GET', `${url}?${name}=${text}`);
+        await assertHandled(method, url.replace(/[\da-f-]{36}|\d{4}-\d\d-\d\d/, text), body);
+        for (const name of QUERY_PARAMETERS)
+          await assertHandled('GET', `${url.split('?')[0]}?${name}=${text}`);
       }
     }
   });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { completedRide, PICKUP } from '../support/rides.js';
-import { sampleCalls } from '../support/sample-calls.js';
+import { DESTRUCTIVE_ROUTES, sampleCalls } from '../support/sample-calls.js';
 import { newCouple, stackForSuite } from '../support/stack.js';
 
 /** Numbers ids by first appearance and blanks instants, since those differ from run to run. */
@@ -22,7 +22,7 @@ async function walk(stack) {
   await completedRide(couple);
   await couple.ana.post('/tasks', PICKUP);
   const calls = await sampleCalls(stack, couple);
-  const signOut = calls.pop();
+  const destructiveCalls = calls.splice(-DESTRUCTIVE_ROUTES.length);
   const pages = [
     '/tasks?status=open&',
     '/tasks?status=ended&',
@@ -32,6 +32,7 @@ async function walk(stack) {
     '/item-categories?',
     '/cards?box=sent&',
     '/events?',
+    `/cycle-days?ownerId=${couple.ana.id}&`,
     '/notifications?',
   ].map((list) => ({
     method: 'GET',
@@ -44,8 +45,7 @@ async function walk(stack) {
     ...calls,
     ...calls,
     ...pages,
-    signOut,
-    signOut,
+    ...destructiveCalls,
   ]) {
     const answer = await couple.ben.send(method, url, body, {
       'idempotency-key': `${route} ${calls.findIndex((call) => call.body === body)}`,

@@ -58,7 +58,9 @@ describe('a drift bottle', () => {
     for (const path of [...listPaths, '/cards?box=sent', `/cards/${card.id}`])
       responses[path] = (await user.send('GET', path)).body;
     responses.markRead = (await user.send('PATCH', `/cards/${card.id}`, { read: true })).body;
-    return responses;
+    // These fields of the export repeat GET /me or the clock.
+    const { partner, couple, exportedAt, ...exportedRows } = responses['/export'];
+    return { ...responses, '/export': exportedRows };
   }
 
   const waitForDelivery = (user) =>

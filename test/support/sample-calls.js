@@ -15,6 +15,14 @@ const SAMPLE_EVENT = {
   note: 'Popcorn',
 };
 
+/** Each of these spoils the calls after it, so they come last and in this order. */
+export const DESTRUCTIVE_ROUTES = [
+  'DELETE /pair',
+  'POST /auth/sign-out',
+  'POST /auth/sign-out-everywhere',
+  'DELETE /account',
+];
+
 /**
  * One well-formed call by Ben for each route in the server's own reference. A new route that
  * takes a body fails here until it has a sample, so no walk over the routes can miss it.
@@ -24,7 +32,10 @@ export async function sampleCalls(stack, couple) {
   const task = await startedRide(couple);
   const [notification] = (await couple.ben.get('/notifications')).items;
   const [wishItem, anchorItem] = await addWishItems(couple.ana, ['tea', 'cola']);
+  await couple.ben.patch('/me', { gender: 'male', proxyMode: true });
   const rowIdsByResource = {
+    'cycle-days': (await couple.ana.post('/cycle-days', { date: '2027-03-01', flow: 'light' }))
+      .date,
     tasks: task.id,
     routes: task.id,
     notifications: notification.id,
@@ -42,7 +53,14 @@ export async function sampleCalls(stack, couple) {
       birthday: '1994-10-02',
       timeZone: 'Asia/Tokyo',
       locale: 'en-GB',
+      proxyMode: true,
+      partnerCanViewCycle: false,
+      notificationSwitches: { nudges: false },
     },
+    'PUT /auth/address': { email: 'sample@example.com', code: 'ABCDEF' },
+    'POST /cycle-days': { date: '2027-03-02', flow: 'heavy', symptoms: ['cramps'], note: 'Rest' },
+    'PATCH /cycle-days/{date}': { ownerId: couple.ana.id, flow: 'medium' },
+    'PATCH /cycle-days/{date}/review': { isCycleExcluded: true, isFlowConfirmed: true },
     'POST /pair': { code: 'ABCDEF' },
     'PATCH /couple': {
       startDate: '2024-09-14',
@@ -89,10 +107,13 @@ export async function sampleCalls(stack, couple) {
       const method = verb.toUpperCase();
       const route = `${method} ${path}`;
       assert.equal(route in bodies, Boolean(requestBody), `${route} needs a sample body`);
-      const url = path.replace(/\{\w+\}/, rowIdsByResource[path.split('/')[1]]);
+      const resource = path.split('/')[1];
+      const query = resource === 'cycle-days' ? `?ownerId=${couple.ana.id}` : '';
+      const url = path.replace(/\{\w+\}/, rowIdsByResource[resource]) + query;
       return [bodies[route]].flat().map((body) => ({ route, method, url, body }));
     }),
   );
-  const isSignOut = ({ route }) => route === 'POST /auth/sign-out';
-  return calls.sort((a, b) => isSignOut(a) - isSignOut(b));
+  return calls.sort(
+    (a, b) => DESTRUCTIVE_ROUTES.indexOf(a.route) - DESTRUCTIVE_ROUTES.indexOf(b.route),
+  );
 }

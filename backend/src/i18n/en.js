@@ -34,7 +34,7 @@ export const en = {
     event_updated: 'Your calendar has changed.',
     event_skipped: 'Your calendar has changed.',
     event_deleted: 'Your calendar has changed.',
-    event_reminder: 'Reminder: an event is coming up.',
+    event_reminder: 'You have a reminder.',
     heading_to_shop: 'Need anything from the shop? Add it now.',
     outside: NUDGE,
     running_late: NUDGE,
@@ -87,6 +87,9 @@ export const en = {
     too_many_codes_today: `One address gets {{limit}} codes a day. ${TRY_LATER}`,
     too_many_codes_here: `One network gets {{limit}} codes an hour. ${TRY_LATER}`,
 
+    address_taken: 'That address or number already has another Kissmile account.',
+    proxy_mode_unavailable: 'Proxy mode is for male accounts.',
+    pairing_changed: 'Your pairing has just changed. Please try again.',
     future_birthday: 'A birthday cannot be in the future.',
     future_start_date: 'The day you began cannot be in the future.',
     members_only: 'The keys of petNames and carEmoji must be the ids of the two partners.',
@@ -131,6 +134,12 @@ export const en = {
     ends_before_start: 'A repeat cannot end before the event starts.',
     not_repeating: 'This event does not repeat, so there is nothing to skip.',
     too_many_skips: 'An event can have {{max, number}} skipped dates at most.',
+
+    cycle_log_private: 'Your partner keeps their period log private.',
+    proxy_mode_off: 'Turn on proxy mode in Settings to log for your partner.',
+    cycle_owner_only: 'Only the person whose log this is can do that.',
+    future_cycle_day: 'That day has not begun yet for the person whose log this is.',
+    no_such_cycle_day: 'Nothing is logged on that day.',
 
     partner_only: 'Nudges go to your partner only.',
     no_such_notification: 'This notification does not exist.',

@@ -2,5 +2,6 @@
 export const announce = (db, userIds, resources) =>
   db.live.publish({ to: userIds, message: { type: 'changed', resources } });
 
+/** Announces to `member` and, if they are paired, to their partner. */
 export const announceToCouple = (db, member, resources) =>
-  announce(db, [member.id, member.partnerId], resources);
+  announce(db, [member.id, member.partnerId].filter(Boolean), resources);

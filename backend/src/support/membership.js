@@ -1,5 +1,14 @@
 import { Refusal } from './refusal.js';
 
+/** Refuses a request whose X-Couple-Id is not the caller's, or whose route needs a missing couple. */
+export function assertCoupleAccess({ caller, headers, routeOptions }) {
+  const intendedCoupleId = headers['x-couple-id']?.toLowerCase();
+  if (intendedCoupleId && intendedCoupleId !== caller.coupleId)
+    throw new Refusal(403, 'other_couple');
+  if (!caller.coupleId && routeOptions.config.access !== 'person')
+    throw new Refusal(403, 'not_paired');
+}
+
 /** The one check that a row fetched by its id is the caller's couple's. */
 export function ownRow(caller, row, missingCode) {
   if (!row) throw new Refusal(404, missingCode);

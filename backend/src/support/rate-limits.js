@@ -4,12 +4,15 @@ import { Refusal } from './refusal.js';
 import { digest } from './secrets.js';
 
 export function createRateLimits(store, settings) {
-  function rateLimit(code, limit, periodMs) {
+  const limiters = [];
+
+  function createRateLimit(code, limit, periodMs) {
     const limiter = store.createLimiter({
       keyPrefix: code,
       points: limit,
       duration: periodMs / SECOND_MS,
     });
+    limiters.push(limiter);
     // Subjects are addresses, so only their hashes are stored.
     return (subject) => ({
       refund: () => limiter.reward(digest(subject)),
@@ -27,25 +30,34 @@ export function createRateLimits(store, settings) {
   }
 
   return {
-    codesPerAddress: rateLimit(
+    codesPerAddress: createRateLimit(
       'too_many_codes',
       settings.CODES_PER_ADDRESS_15_MINUTES,
       15 * MINUTE_MS,
     ),
-    dailyCodesPerAddress: rateLimit('too_many_codes_today', settings.CODES_PER_ADDRESS_DAY, DAY_MS),
-    codesPerIp: rateLimit('too_many_codes_here', settings.CODES_PER_IP_HOUR, HOUR_MS),
-    invitesPerAccount: rateLimit(
+    dailyCodesPerAddress: createRateLimit(
+      'too_many_codes_today',
+      settings.CODES_PER_ADDRESS_DAY,
+      DAY_MS,
+    ),
+    codesPerIp: createRateLimit('too_many_codes_here', settings.CODES_PER_IP_HOUR, HOUR_MS),
+    invitesPerAccount: createRateLimit(
       'too_many_wrong_invites',
       settings.WRONG_INVITES_PER_ACCOUNT_HOUR,
       HOUR_MS,
     ),
-    invitesPerIp: rateLimit(
+    invitesPerIp: createRateLimit(
       'too_many_wrong_invites_here',
       settings.WRONG_INVITES_PER_IP_HOUR,
       HOUR_MS,
     ),
-    nudgesPerPerson: rateLimit('too_many_nudges', settings.NUDGES_PER_PERSON_HOUR, HOUR_MS),
-    photosPerPerson: rateLimit('too_many_photos', settings.PHOTOS_PER_PERSON_HOUR, HOUR_MS),
+    nudgesPerPerson: createRateLimit('too_many_nudges', settings.NUDGES_PER_PERSON_HOUR, HOUR_MS),
+    photosPerPerson: createRateLimit('too_many_photos', settings.PHOTOS_PER_PERSON_HOUR, HOUR_MS),
+
+    async deleteCounters(subjects) {
+      for (const limiter of limiters)
+        await Promise.all(subjects.map((subject) => limiter.delete(digest(subject))));
+    },
   };
 }
 

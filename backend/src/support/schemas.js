@@ -15,6 +15,16 @@ function succeeds(attempt) {
   }
 }
 
+/** One of `options`, in any case and with spaces or dashes for its underscores. */
+const createKeywordSchema = (options) =>
+  z
+    .string()
+    .trim()
+    .toLowerCase()
+    .overwrite((text) => text.replace(/[\s-]+/g, '_'))
+    .pipe(z.enum(options))
+    .meta({ enum: options });
+
 /** What requests may hold. */
 export const input = {
   id: z.guid().toLowerCase(),
@@ -36,7 +46,8 @@ export const input = {
     .trim()
     .max(64)
     .refine((locale) => succeeds(() => Intl.getCanonicalLocales(locale)), t('problems.locale')),
-  category: z.string().trim().toLowerCase().pipe(z.enum(CATEGORIES)).meta({ enum: CATEGORIES }),
+  keyword: createKeywordSchema,
+  category: createKeywordSchema(CATEGORIES),
   emoji: z
     .string()
     .trim()

@@ -4,6 +4,9 @@ export const createJobQueue = (sql) => ({
   add: (name, payload, { runAt, key = null, maxAttempts = null }) => sql.rows`
     SELECT 1 FROM graphile_worker.add_job(
       ${name}, ${payload}, run_at => ${runAt}, job_key => ${key}, max_attempts => ${maxAttempts})`,
+
+  remove: (keys) => sql.rows`
+    SELECT count(*) FROM unnest(${keys}::text[]) AS job_key, graphile_worker.remove_job(job_key)`,
 });
 
 export function startWorker(pgPool, taskList, log) {

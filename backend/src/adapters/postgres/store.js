@@ -1,6 +1,7 @@
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { createAuthRepository } from '../../modules/auth/index.js';
 import { createCardRepository } from '../../modules/cards/index.js';
+import { createCycleDayRepository } from '../../modules/cycles/index.js';
 import { createEventRepository } from '../../modules/events/index.js';
 import { createItemCategoryRepository } from '../../modules/item-categories/index.js';
 import { createNotificationRepository } from '../../modules/notifications/index.js';
@@ -21,6 +22,7 @@ import { createSql, rethrowStoreError } from './sql.js';
 const repositoriesOver = (sql) => ({
   auth: createAuthRepository(sql),
   cards: createCardRepository(sql),
+  cycleDays: createCycleDayRepository(sql),
   events: createEventRepository(sql),
   invites: createInviteRepository(sql),
   itemCategories: createItemCategoryRepository(sql),

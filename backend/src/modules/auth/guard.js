@@ -1,3 +1,4 @@
+import { assertCoupleAccess } from '../../support/membership.js';
 import { Refusal } from '../../support/refusal.js';
 import { findCaller } from './sessions.js';
 
@@ -10,17 +11,12 @@ export function guardRoutes(app, { store }) {
 
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    const { access } = request.routeOptions.config;
-    if (access === 'public') return;
+    if (request.routeOptions.config.access === 'public') return;
 
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const caller = token && (await findCaller(store, token));
     if (!caller) throw new Refusal(401, 'signed_out');
     request.caller = caller;
-    if (access === 'person') return;
-
-    if (!caller.coupleId) throw new Refusal(403, 'not_paired');
-    const meantFor = request.headers['x-couple-id']?.toLowerCase();
-    if (meantFor && meantFor !== caller.coupleId) throw new Refusal(403, 'other_couple');
+    assertCoupleAccess(request);
   });
 }

@@ -1,8 +1,9 @@
 export { guardRoutes } from './guard.js';
 export { createAuthRepository } from './repository.js';
-export { authRoutes } from './routes.js';
+export { registerAuthRoutes } from './routes.js';
 export { sweepSignIns } from './service.js';
 export {
+  closeAllSessions,
   findCaller,
   forgetPushToken,
   hasLocalReminder,

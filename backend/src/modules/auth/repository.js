@@ -11,6 +11,8 @@ export const createAuthRepository = (sql) => ({
   takeCode: (authId, codeHash) => sql.row`
     DELETE FROM sign_in_codes WHERE auth_id = ${authId} AND code_hash = ${codeHash} RETURNING *`,
 
+  deleteCode: (authId) => sql.rows`DELETE FROM sign_in_codes WHERE auth_id = ${authId}`,
+
   deleteCodesBefore: (instant) => sql.rows`DELETE FROM sign_in_codes WHERE expires_at < ${instant}`,
 
   addSession: (session) => sql.insert('sessions', session),
@@ -26,6 +28,8 @@ export const createAuthRepository = (sql) => ({
   updateSession: (id, changes) => sql.update('sessions', id, changes),
 
   deleteSession: (id) => sql.rows`DELETE FROM sessions WHERE id = ${id}`,
+
+  deleteSessionsOf: (userId) => sql.rows`DELETE FROM sessions WHERE user_id = ${userId}`,
 
   deleteSessionsBefore: (instant) => sql.rows`DELETE FROM sessions WHERE last_used_at < ${instant}`,
 

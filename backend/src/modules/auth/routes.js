@@ -3,8 +3,8 @@ import { t } from '../../i18n/index.js';
 import { output } from '../../support/schemas.js';
 import { accountSchema } from '../people/index.js';
 import { write } from '../writes/index.js';
-import { sendCode, verifyCode } from './service.js';
-import { closeSession } from './sessions.js';
+import { changeAddress, sendCode, verifyCode } from './service.js';
+import { closeAllSessions, closeSession } from './sessions.js';
 
 const address = z
   .object({
@@ -17,7 +17,9 @@ const address = z
     t('problems.oneAddress'),
   );
 
-export async function authRoutes(app, tools) {
+const addressWithCode = address.safeExtend({ code: z.string().max(64) });
+
+export async function registerAuthRoutes(app, tools) {
   app.get('/auth/channels', {
     config: { access: 'public' },
     schema: {
@@ -40,10 +42,27 @@ export async function authRoutes(app, tools) {
     config: { access: 'public' },
     schema: {
       summary: 'Trade a sign-in code for a token',
-      body: address.safeExtend({ code: z.string().max(64) }),
+      body: addressWithCode,
       response: { 200: accountSchema.extend({ token: z.string() }) },
     },
     handler: ({ body }) => verifyCode(tools.store, body),
+  });
+
+  app.put('/auth/address', {
+    config: { access: 'person' },
+    schema: {
+      summary:
+        "Change the caller's sign-in address, with a code that /auth/code sent to the new one",
+      body: addressWithCode,
+      response: { 200: accountSchema },
+    },
+    handler: ({ caller, body }) => changeAddress(tools.store, caller, body),
+  });
+
+  app.post('/auth/sign-out-everywhere', {
+    config: { access: 'person' },
+    schema: { summary: "Revoke all of the caller's tokens", response: { 204: output.nothing } },
+    handler: write(204, (db, { caller }) => closeAllSessions(db, caller.id)),
   });
 
   app.post('/auth/sign-out', {

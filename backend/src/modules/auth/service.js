@@ -2,6 +2,7 @@ import { randomBytes, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import { DAY_MS, MINUTE_MS, readCode } from '@kissmile/core';
 import { t } from '../../i18n/index.js';
+import { announce } from '../../support/announce.js';
 import { fromNow, now } from '../../support/clock.js';
 import { spend } from '../../support/rate-limits.js';
 import { Refusal } from '../../support/refusal.js';
@@ -46,20 +47,40 @@ export async function sendCode({ store, mail, sms, limits }, { body, ip, log }) 
   });
 }
 
-export async function verifyCode(store, body) {
-  const { authId } = readAddress(body);
+/** Checks `code`, then runs `action(db)` in the transaction that consumes it. */
+async function redeemCode(store, authId, code, action) {
   // Counted outside the transaction, which a wrong code rolls back.
   const pending = await store.auth.countTry(authId);
   if (!pending) throw new Refusal(422, 'wrong_code');
   if (pending.expiresAt <= now()) throw new Refusal(410, 'code_expired');
   if (pending.tries > CODE_TRIES)
     throw new Refusal(422, 'code_out_of_tries', { limit: CODE_TRIES });
-  const codeHash = await hashCode(readCode(body.code), pending.salt);
+  const codeHash = await hashCode(readCode(code), pending.salt);
 
   return store.transaction(async (db) => {
     if (!(await db.auth.takeCode(authId, codeHash))) throw new Refusal(422, 'wrong_code');
+    return action(db);
+  });
+}
+
+export async function verifyCode(store, body) {
+  const { authId } = readAddress(body);
+  return redeemCode(store, authId, body.code, async (db) => {
     const user = await findOrAddUser(db, authId);
     return { token: await openSession(db, user.id), ...(await describeAccount(db, user)) };
+  });
+}
+
+export async function changeAddress(store, caller, body) {
+  const { authId } = readAddress(body);
+  // A repeat after a lost response succeeds, although its code has been consumed.
+  if (authId === caller.authId) return describeAccount(store, caller);
+  return redeemCode(store, authId, body.code, async (db) => {
+    // Only whoever received the code learns that the address has an account.
+    if (await db.people.findUserByAuthId(authId)) throw new Refusal(409, 'address_taken');
+    await db.auth.deleteCode(caller.authId);
+    await announce(db, [caller.id], ['me']);
+    return describeAccount(db, await db.people.updateUser(caller.id, { authId }));
   });
 }
 

@@ -27,6 +27,11 @@ export async function closeSession(db, caller) {
   await db.live.publish({ to: [caller.id], endedSessionId: caller.sessionId });
 }
 
+export async function closeAllSessions(db, userId) {
+  await db.auth.deleteSessionsOf(userId);
+  await db.live.publish({ to: [userId], endsAllSessions: true });
+}
+
 /** A phone's push token belongs to whoever signed in on it last. */
 export async function setPushToken(db, caller, { token, platform }) {
   await forgetPushToken(db, token);

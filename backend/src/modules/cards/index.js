@@ -1,3 +1,3 @@
 export { createCardRepository } from './repository.js';
-export { registerCardRoutes } from './routes.js';
-export { deliverCard } from './service.js';
+export { cardSchema, registerCardRoutes } from './routes.js';
+export { cancelUndeliveredCards, deliverCard, listCards } from './service.js';

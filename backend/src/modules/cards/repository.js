@@ -9,6 +9,17 @@ export const createCardRepository = (sql) => ({
   markNotified: (id) => sql.row`
     UPDATE cards SET is_notified = true WHERE id = ${id} AND NOT is_notified RETURNING *`,
 
+  clearUndeliveredRecipients: (coupleId, instant) => sql.rows`
+    UPDATE cards SET recipient_id = NULL
+    WHERE couple_id = ${coupleId} AND deliver_at > ${instant} RETURNING id`,
+
+  /** Reduces occasions that name `userId`'s birthday, or an event of theirs, to their kind. */
+  clearOccasionsOf: (coupleId, userId) => sql.rows`
+    UPDATE cards SET occasion = split_part(occasion, ':', 1), occasion_title = NULL
+    WHERE couple_id = ${coupleId} AND (
+      occasion = ${`birthday:${userId}`}
+      OR occasion IN (SELECT 'event:' || id FROM events WHERE created_by = ${userId}))`,
+
   listDelivered: (coupleId, recipientId, instant, { cursor, limit }) => sql.rows`
     SELECT * FROM cards
     WHERE couple_id = ${coupleId} AND recipient_id = ${recipientId} AND deliver_at <= ${instant}

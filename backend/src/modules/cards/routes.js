@@ -23,7 +23,7 @@ const newCardSchema = z.object({
   at: input.instant.optional().describe('With bottle or holiday: when Send was tapped'),
 });
 
-const cardSchema = z.object({
+export const cardSchema = z.object({
   id: output.id,
   coupleId: output.id,
   senderId: output.id.nullable().describe("Null for a bottle's recipient"),

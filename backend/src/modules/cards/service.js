@@ -8,6 +8,8 @@ import { Refusal } from '../../support/refusal.js';
 import { notifyUser } from '../notifications/index.js';
 import { requireOpenOccasion } from './occasion.js';
 
+const getDeliveryJobKey = (card) => `card-delivery/${card.id}`;
+
 function hideBottleSender(card, viewer) {
   const isAnonymous = card.kind === 'bottle' && card.senderId !== viewer.id;
   return isAnonymous ? { ...card, senderId: null } : card;
@@ -60,8 +62,19 @@ export async function sendCard(db, caller, request) {
 
   await announce(db, [caller.id], ['cards']);
   if (card.deliverAt === sentAt) await deliverCard(db, id);
-  else await db.jobs.add('deliverCard', { cardId: id }, { runAt: card.deliverAt });
+  else await scheduleDelivery(db, card);
   return card;
+}
+
+function scheduleDelivery(db, card) {
+  const options = { runAt: card.deliverAt, key: getDeliveryJobKey(card) };
+  return db.jobs.add('deliverCard', { cardId: card.id }, options);
+}
+
+/** The cards lose their recipient but are kept, so that the sender's export still holds them. */
+export async function cancelUndeliveredCards(db, coupleId) {
+  const cards = await db.cards.clearUndeliveredRecipients(coupleId, now());
+  await db.jobs.remove(cards.map(getDeliveryJobKey));
 }
 
 /** Notifies the recipient of card `cardId`. A retried job notifies no second time. */

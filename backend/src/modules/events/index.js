@@ -1,3 +1,9 @@
-export { processAllDayReminders, processEventReminders } from './reminders.js';
+export {
+  cancelEventReminders,
+  processAllDayReminders,
+  processEventReminders,
+} from './reminders.js';
 export { createEventRepository } from './repository.js';
 export { registerEventRoutes } from './routes.js';
+export { eventSchema } from './schemas.js';
+export { listEvents } from './service.js';

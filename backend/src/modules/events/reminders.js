@@ -17,6 +17,8 @@ const MAX_REMINDER_AGE_MS = 2 * DAY_MS;
 // If no reminder is due within this interval, the job runs at its end and searches again.
 const LOOKAHEAD_MS = 35 * DAY_MS;
 
+const getJobKey = (event) => `reminders/${event.id}`;
+
 function isOccurrenceOver({ event, date, startAt }, nowMs, timeZone) {
   if (event.allDay) return date < getWallClock(nowMs, timeZone).date;
   return Date.parse(startAt) + GRACE_PERIOD_MS < nowMs;
@@ -74,8 +76,14 @@ export async function scheduleReminderJob(db, event) {
   await db.jobs.add(
     'processEventReminders',
     { eventId: event.id },
-    { runAt: toInstant(Math.min(untilMs, ...dueTimes)), key: `reminders/${event.id}` },
+    { runAt: toInstant(Math.min(untilMs, ...dueTimes)), key: getJobKey(event) },
   );
+}
+
+export const removeReminderJobs = (db, events) => db.jobs.remove(events.map(getJobKey));
+
+export async function cancelEventReminders(db, coupleId) {
+  await removeReminderJobs(db, await db.events.listIds(coupleId));
 }
 
 export async function processEventReminders(db, eventId) {

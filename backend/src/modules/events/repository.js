@@ -14,6 +14,8 @@ export const createEventRepository = (sql) => ({
     WHERE couple_id = ${coupleId} AND (created_at, id) < (${cursor.at}, ${cursor.id})
     ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`,
 
+  listIds: (coupleId) => sql.rows`SELECT id FROM events WHERE couple_id = ${coupleId}`,
+
   listAnniversaries: (coupleId) =>
     sql.rows`SELECT * FROM events WHERE couple_id = ${coupleId} AND type = 'anniversary'`,
 

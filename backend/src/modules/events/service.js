@@ -7,7 +7,7 @@ import { ownRow, requireRepeatedCreate } from '../../support/membership.js';
 import { cursorBy, toPage } from '../../support/paging.js';
 import { Refusal } from '../../support/refusal.js';
 import { deleteNotificationsAbout, notifyPartner } from '../notifications/index.js';
-import { scheduleReminderJob, sendDueReminders } from './reminders.js';
+import { removeReminderJobs, scheduleReminderJob, sendDueReminders } from './reminders.js';
 
 const lockEvent = async (db, caller, id) =>
   ownRow(caller, await db.events.lock(id), 'no_such_event');
@@ -83,6 +83,7 @@ export async function updateEvent(db, caller, id, request) {
 export async function deleteEvent(db, caller, id) {
   const event = await lockEvent(db, caller, id);
   await db.events.delete(id);
+  await removeReminderJobs(db, [event]);
   await deleteNotificationsAbout(db, caller, id);
   await announceToCouple(db, caller, ['events']);
   await notifyPartner(db, caller, { kind: 'event_deleted', subject: event.title });

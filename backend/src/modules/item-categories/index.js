@@ -1,3 +1,3 @@
 export { createItemCategoryRepository } from './repository.js';
-export { registerItemCategoryRoutes } from './routes.js';
-export { findItemCategory, saveItemCategory } from './service.js';
+export { itemCategorySchema, registerItemCategoryRoutes } from './routes.js';
+export { findItemCategory, listItemCategories, saveItemCategory } from './service.js';

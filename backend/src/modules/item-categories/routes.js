@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { pageOf, pageQuery } from '../../support/paging.js';
 import { listItemCategories } from './service.js';
 
-const itemCategorySchema = z.object({
+export const itemCategorySchema = z.object({
   itemKey: z.string().describe("The item's text in NFKC and lower case, with single spaces"),
   category: z.enum(CATEGORIES),
 });

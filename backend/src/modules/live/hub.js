@@ -17,12 +17,12 @@ export function createHub() {
       });
     },
 
-    onEvent({ to, message, endedSessionId }) {
+    onEvent({ to, message, endedSessionId, endsAllSessions }) {
       for (const { sessionId, socket } of to.flatMap((userId) => [
         ...(connectionsOf.get(userId) ?? []),
       ])) {
         if (message) socket.send(JSON.stringify(message));
-        if (sessionId === endedSessionId) socket.close(LIVE_SIGNED_OUT);
+        if (endsAllSessions || sessionId === endedSessionId) socket.close(LIVE_SIGNED_OUT);
       }
     },
 

@@ -1,4 +1,10 @@
 export { pushNotification } from './push.js';
 export { createNotificationRepository } from './repository.js';
-export { notificationRoutes } from './routes.js';
-export { deleteNotificationsAbout, notifyPartner, notifyUser } from './service.js';
+export { notificationSchema, registerNotificationRoutes } from './routes.js';
+export {
+  deleteCoupleNotifications,
+  deleteNotificationsAbout,
+  listNotifications,
+  notifyPartner,
+  notifyUser,
+} from './service.js';

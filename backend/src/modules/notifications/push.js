@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@kissmile/core';
+import { isNotificationEnabled, SECOND_MS } from '@kissmile/core';
 import { t } from '../../i18n/index.js';
 import { fromNow, now } from '../../support/clock.js';
 import { forgetPushToken, pushTargetsOf } from '../auth/index.js';
@@ -9,19 +9,30 @@ const HEAD_START_MS = 2 * SECOND_MS;
 const MAX_ATTEMPTS = 10;
 const CALENDAR_CHANGE_KINDS = ['event_updated', 'event_skipped', 'event_deleted'];
 
-export const schedulePush = (db, { id }) =>
+const getJobKey = (notification) => `push/${notification.id}`;
+
+export const schedulePush = (db, notification) =>
   db.jobs.add(
     'push',
-    { notificationId: id },
-    { runAt: fromNow(HEAD_START_MS), maxAttempts: MAX_ATTEMPTS },
+    { notificationId: notification.id },
+    { runAt: fromNow(HEAD_START_MS), key: getJobKey(notification), maxAttempts: MAX_ATTEMPTS },
   );
+
+export const cancelPushes = (db, notifications) => db.jobs.remove(notifications.map(getJobKey));
+
+// The relay, Apple and Google can read a push, so a cycle reminder looks like any other reminder.
+const getPushKind = (kind) => (kind === 'cycle_reminder' ? 'event_reminder' : kind);
 
 /** The 'push' job. It throws, and so is retried, only while no phone has been reached. */
 export async function pushNotification({ store, push }, { notificationId }) {
   const notification = push && (await store.notifications.find(notificationId));
   if (!notification || notification.deliveredAt) return;
 
-  const { id, kind, userId } = notification;
+  const { id, userId } = notification;
+  // The switch may have been turned off while the push waited for a retry.
+  if (!isNotificationEnabled(await store.people.findUser(userId), notification.kind)) return;
+
+  const kind = getPushKind(notification.kind);
   const content = {
     title: t('push.title'),
     message: t(`push.${kind}`),

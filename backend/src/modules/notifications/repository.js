@@ -5,12 +5,17 @@ export const createNotificationRepository = (sql) => ({
 
   list: (userId, coupleId, { cursor, limit }) => sql.rows`
     SELECT * FROM notifications
-    WHERE couple_id = ${coupleId} AND user_id = ${userId}
+    WHERE user_id = ${userId} AND (couple_id IS NULL OR couple_id = ${coupleId})
       AND (created_at, id) < (${cursor.at}, ${cursor.id})
     ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`,
 
   deleteByRefId: (coupleId, refId) =>
     sql.rows`DELETE FROM notifications WHERE ref_id = ${refId} AND couple_id = ${coupleId}`,
+
+  /** Returns the ids of those that were not delivered yet. */
+  deleteByCouple: (coupleId) => sql.rows`
+    WITH deleted AS (DELETE FROM notifications WHERE couple_id = ${coupleId} RETURNING *)
+    SELECT id FROM deleted WHERE delivered_at IS NULL`,
 
   /** Sets each time only where it is still empty. */
   stamp: (userId, ids, { deliveredAt, readAt }) => sql.rows`

@@ -6,18 +6,21 @@ import { setPushToken } from '../auth/index.js';
 import { write } from '../writes/index.js';
 import { findNotification, listNotifications, markNotifications, sendNudge } from './service.js';
 
-const notificationSchema = z.object({
+export const notificationSchema = z.object({
   id: output.id,
   kind: z.enum(NOTIFICATION_KINDS),
   taskId: output.id.nullable(),
   refId: output.id.nullable().describe('The row, other than a task, that it is about'),
-  subject: z.string().nullable().describe("That row's or the task's text at the time"),
+  subject: z
+    .string()
+    .nullable()
+    .describe("That row's or the task's text at the time, or a cycle's predicted start"),
   createdAt: output.instant,
   deliveredAt: output.instant.nullable(),
   readAt: output.instant.nullable(),
 });
 
-export async function notificationRoutes(app, { store, limits }) {
+export async function registerNotificationRoutes(app, { store, limits }) {
   app.get('/notifications', {
     config: { access: 'person' },
     schema: {
@@ -29,6 +32,7 @@ export async function notificationRoutes(app, { store, limits }) {
   });
 
   app.get('/notifications/:id', {
+    config: { access: 'person' },
     schema: {
       summary: 'What a push with this id is about',
       params: z.object({ id: input.id }),

@@ -1,3 +1,4 @@
+import { isNotificationEnabled } from '@kissmile/core';
 import { v7 as newId } from 'uuid';
 import { announce, announceToCouple } from '../../support/announce.js';
 import { now } from '../../support/clock.js';
@@ -5,14 +6,17 @@ import { ownRow } from '../../support/membership.js';
 import { cursorBy, toPage } from '../../support/paging.js';
 import { spend } from '../../support/rate-limits.js';
 import { Refusal } from '../../support/refusal.js';
-import { schedulePush } from './push.js';
+import { cancelPushes, schedulePush } from './push.js';
 
 /**
  * Call this inside the transaction that makes the change, so that both happen or neither. `fields`
  * has `kind`, and may have `taskId`, `refId`, `subject`, and an `id` that makes the call idempotent.
- * With `deliveredAt`, the notification is listed but causes no banner or push.
+ * With `deliveredAt`, or if the user has switched `kind` off, it is listed without a banner or push.
  */
 export async function notifyUser(db, user, fields) {
+  const recipient = await db.people.findUser(user.id);
+  // A job may run just after the couple has ended.
+  if (user.coupleId && user.coupleId !== recipient?.coupleId) return;
   const notification = {
     id: newId(),
     userId: user.id,
@@ -25,6 +29,8 @@ export async function notifyUser(db, user, fields) {
     readAt: null,
     ...fields,
   };
+  if (!isNotificationEnabled(recipient, fields.kind))
+    notification.deliveredAt = notification.createdAt;
   if (!(await db.notifications.addIfNew(notification))) return;
   if (notification.deliveredAt) return announce(db, [user.id], ['notifications']);
   await db.live.publish({ to: [user.id], message: { type: 'notification', notification } });
@@ -38,6 +44,10 @@ export const notifyPartner = (db, author, fields) =>
 export async function deleteNotificationsAbout(db, member, refId) {
   await db.notifications.deleteByRefId(member.coupleId, refId);
   await announceToCouple(db, member, ['notifications']);
+}
+
+export async function deleteCoupleNotifications(db, coupleId) {
+  await cancelPushes(db, await db.notifications.deleteByCouple(coupleId));
 }
 
 export async function sendNudge(db, limits, caller, { userId, payload }) {
@@ -54,7 +64,8 @@ export async function listNotifications(db, caller, page) {
 }
 
 export async function findNotification(db, caller, id) {
-  const notification = ownRow(caller, await db.notifications.find(id), 'no_such_notification');
+  const notification = await db.notifications.find(id);
+  if (!notification) throw new Refusal(404, 'no_such_notification');
   if (notification.userId !== caller.id) throw new Refusal(403, 'not_yours');
   return notification;
 }

@@ -1,3 +1,4 @@
 export { createInviteRepository } from './repository.js';
-export { pairingRoutes } from './routes.js';
+export { registerPairingRoutes } from './routes.js';
 export { sweepInvites } from './service.js';
+export { deleteCouple, deleteCoupleEarly, endCouple } from './unpairing.js';

@@ -3,8 +3,9 @@ import { output } from '../../support/schemas.js';
 import { accountSchema } from '../people/index.js';
 import { write } from '../writes/index.js';
 import { currentInvite, pair } from './service.js';
+import { unpairUser } from './unpairing.js';
 
-export async function pairingRoutes(app, { limits }) {
+export async function registerPairingRoutes(app, { limits }) {
   const config = { access: 'person' };
 
   app.post('/pair/invite', {
@@ -24,5 +25,15 @@ export async function pairingRoutes(app, { limits }) {
       response: { 200: accountSchema },
     },
     handler: write(200, (db, request) => pair(db, limits, request)),
+  });
+
+  app.delete('/pair', {
+    // Open to an unpaired caller, so that a replay reaches its receipt.
+    config: { ...config, endsCouple: true },
+    schema: {
+      summary: 'End the pairing. Both can export its rows for 30 days, and then they are deleted',
+      response: { 200: accountSchema },
+    },
+    handler: write(200, (db, { caller }) => unpairUser(db, caller)),
   });
 }

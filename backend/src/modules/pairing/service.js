@@ -40,6 +40,8 @@ async function joinByCode(db, caller, code) {
   if (invite.userId === caller.id) throw new Refusal(422, 'own_code');
 
   const [joiner, inviter] = await lockUsers(db, [caller.id, invite.userId]);
+  if (!joiner) throw new Refusal(401, 'signed_out');
+  if (!inviter) throw new Refusal(404, 'no_such_invite');
   // Both entered each other's code, and the other was first.
   if (joiner.partnerId === inviter.id) return joiner;
   if (joiner.coupleId) throw new Refusal(409, 'already_paired');

@@ -1,3 +1,9 @@
 export { createPeopleRepository } from './repository.js';
-export { accountSchema, coupleSchema, peopleRoutes } from './routes.js';
-export { describeAccount, findOrAddUser, formCouple, lockUsers } from './service.js';
+export { accountSchema, coupleSchema } from './schemas.js';
+export {
+  describeAccount,
+  findOrAddUser,
+  formCouple,
+  getCoupleDeletionTime,
+  lockUsers,
+} from './service.js';

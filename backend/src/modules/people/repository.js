@@ -13,11 +13,30 @@ export const createPeopleRepository = (sql) => ({
 
   updateUser: (id, changes) => sql.update('users', id, changes),
 
+  deleteUser: (id) => sql.rows`DELETE FROM users WHERE id = ${id}`,
+
   addCouple: (couple) => sql.insert('couples', couple),
 
   findCouple: (id) => sql.row`SELECT * FROM couples WHERE id = ${id}`,
 
   lockCouple: (id) => sql.row`SELECT * FROM couples WHERE id = ${id} FOR NO KEY UPDATE`,
 
+  lockActiveCoupleShared: (id) =>
+    sql.row`SELECT id FROM couples WHERE id = ${id} AND ended_at IS NULL FOR KEY SHARE`,
+
+  lockActiveCoupleExclusive: (id) =>
+    sql.row`SELECT id FROM couples WHERE id = ${id} AND ended_at IS NULL FOR UPDATE`,
+
   updateCouple: (id, changes) => sql.update('couples', id, changes),
+
+  deleteCouple: (id) => sql.rows`DELETE FROM couples WHERE id = ${id}`,
+
+  addFormerMember: (member) => sql.insert('former_members', member),
+
+  findFormerMember: (coupleId) =>
+    sql.row`SELECT * FROM former_members WHERE couple_id = ${coupleId} LIMIT 1`,
+
+  listFormerCouples: (userId) => sql.rows`
+    SELECT couples.* FROM former_members JOIN couples ON couples.id = couple_id
+    WHERE user_id = ${userId} ORDER BY ended_at DESC, id DESC`,
 });

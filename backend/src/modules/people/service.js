@@ -1,8 +1,14 @@
-import { DEFAULT_CAR_EMOJIS, DEFAULT_THEME_COLOR, getWallClock } from '@kissmile/core';
+import {
+  DAY_MS,
+  DEFAULT_CAR_EMOJIS,
+  DEFAULT_THEME_COLOR,
+  getNotificationSwitches,
+  SHARED_ROW_RETENTION_DAYS,
+  toInstant,
+} from '@kissmile/core';
 import { v7 as newId } from 'uuid';
-import { announce, announceToCouple } from '../../support/announce.js';
+import { announceToCouple } from '../../support/announce.js';
 import { now } from '../../support/clock.js';
-import { Refusal } from '../../support/refusal.js';
 import { balanceOf } from '../rewards/index.js';
 
 export async function findOrAddUser(db, authId) {
@@ -16,6 +22,10 @@ export async function findOrAddUser(db, authId) {
     locale: 'en',
     coupleId: null,
     partnerId: null,
+    proxyMode: false,
+    partnerCanViewCycle: true,
+    notificationSwitches: {},
+    cycleLogVersion: 0,
     createdAt: now(),
   });
   return db.people.findUserByAuthId(authId);
@@ -27,28 +37,35 @@ export async function lockUsers(db, ids) {
   return ids.map((id) => users.find((user) => user.id === id));
 }
 
+export const getCoupleDeletionTime = ({ endedAt }) =>
+  toInstant(Date.parse(endedAt) + SHARED_ROW_RETENTION_DAYS * DAY_MS);
+
+async function listExportableCouples(db, userId) {
+  const couples = await db.people.listFormerCouples(userId);
+  return couples
+    .map((couple) => ({ ...couple, exportableUntil: getCoupleDeletionTime(couple) }))
+    .filter(({ exportableUntil }) => exportableUntil > now());
+}
+
 export async function describeAccount(db, person) {
-  const withBalance = async (user) => ({ ...user, coinBalance: await balanceOf(db, user.id) });
-  const user = await withBalance(person);
-  if (!user.coupleId) return { user, partner: null, couple: null };
+  const addBalance = async (user) => ({ ...user, coinBalance: await balanceOf(db, user.id) });
+  const user = {
+    ...(await addBalance(person)),
+    notificationSwitches: getNotificationSwitches(person),
+  };
+  const formerCouples = await listExportableCouples(db, user.id);
+  // The partner may have deleted their account since `person` was read.
+  const partner = user.partnerId && (await db.people.findUser(user.partnerId));
+  if (!partner) return { user, partner: null, couple: null, formerCouples };
   return {
     user,
-    partner: await withBalance(await db.people.findUser(user.partnerId)),
+    partner: await addBalance(partner),
     couple: {
       ...(await db.people.findCouple(user.coupleId)),
       memberIds: [user.id, user.partnerId].sort(),
     },
+    formerCouples,
   };
-}
-
-export async function updateProfile(db, caller, changes) {
-  const today = getWallClock(now(), changes.timeZone ?? caller.timeZone).date;
-  if (changes.birthday && changes.birthday > today) throw new Refusal(422, 'future_birthday');
-  const user = await db.people.updateUser(caller.id, changes);
-  if (user.coupleId && user.timeZone !== caller.timeZone)
-    await db.jobs.add('processAllDayReminders', { coupleId: user.coupleId }, { runAt: now() });
-  await (user.coupleId ? announceToCouple(db, user, ['me']) : announce(db, [user.id], ['me']));
-  return describeAccount(db, user);
 }
 
 /** Makes a new couple of two locked, unpaired people, and returns the joiner as they now are. */
@@ -57,6 +74,7 @@ export async function formCouple(db, joiner, inviter) {
   await db.people.addCouple({
     id: coupleId,
     pairedAt: now(),
+    endedAt: null,
     startDate: null,
     themeColor: DEFAULT_THEME_COLOR,
     petNames: {},

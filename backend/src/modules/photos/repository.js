@@ -3,6 +3,9 @@ export const createPhotoRepository = (sql) => ({
 
   find: (id) => sql.row`SELECT * FROM photos WHERE id = ${id}`,
 
+  listAttachedIds: (coupleId) =>
+    sql.rows`SELECT id FROM photos WHERE couple_id = ${coupleId} AND expires_at IS NULL`,
+
   /** Returns null unless `uploaderId` uploaded the photo and no task references it yet. */
   markAttached: (id, coupleId, uploaderId) => sql.row`
     UPDATE photos SET expires_at = NULL

@@ -1,3 +1,3 @@
 export { createRewardRepository } from './repository.js';
-export { registerRewardRoutes } from './routes.js';
-export { balanceOf, rewardPurchase, rewardRide } from './service.js';
+export { coinEntrySchema, registerRewardRoutes } from './routes.js';
+export { balanceOf, listCoins, listMedals, rewardPurchase, rewardRide } from './service.js';

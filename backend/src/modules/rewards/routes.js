@@ -10,7 +10,7 @@ const taskSummarySchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('shopping'), item: z.string(), category: z.string() }),
 ]);
 
-const entrySchema = z.object({
+export const coinEntrySchema = z.object({
   id: output.id,
   userId: output.id,
   amount: z.number(),
@@ -37,7 +37,7 @@ export async function registerRewardRoutes(app, { store }) {
     schema: {
       summary: "The caller's coin entries and balance",
       querystring: pageQuery,
-      response: { 200: pageOf(entrySchema).extend({ balance: z.number() }) },
+      response: { 200: pageOf(coinEntrySchema).extend({ balance: z.number() }) },
     },
     handler: ({ caller, query }) => listCoins(store, caller, query),
   });

@@ -1,4 +1,4 @@
 export { createTaskRepository } from './repository.js';
 export { taskRoutes } from './routes.js';
-export { coordinates, pickupTaskSchema } from './schemas.js';
-export { findTask, lockTask, saveTask } from './service.js';
+export { coordinates, pickupTaskSchema, taskSchema } from './schemas.js';
+export { cancelOpenTasks, findTask, listTasks, lockTask, saveTask } from './service.js';

@@ -7,6 +7,18 @@ export const createTaskRepository = (sql) => ({
 
   update: (id, changes) => sql.update('tasks', id, changes),
 
+  cancelOpen: (coupleId, cancelledBy, endedAt) => sql.rows`
+    UPDATE tasks
+    SET state = 'cancelled', cancelled_by = ${cancelledBy}, ended_at = ${endedAt},
+      version = version + 1
+    WHERE couple_id = ${coupleId} AND ended_at IS NULL`,
+
+  clearCancelReasonsBy: (userId) =>
+    sql.rows`UPDATE tasks SET cancel_reason = '' WHERE cancelled_by = ${userId}`,
+
+  listWithRoute: (coupleId) => sql.rows`
+    SELECT id FROM tasks WHERE couple_id = ${coupleId} AND point_count > 0 ORDER BY created_at, id`,
+
   findUnderway: (helperId) => sql.row`
     SELECT * FROM tasks WHERE helper_id = ${helperId} AND state IN ('in_progress', 'arrived')`,
 

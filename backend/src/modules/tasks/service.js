@@ -91,6 +91,9 @@ export async function takeStep(db, caller, id, step) {
   return saved;
 }
 
+export const cancelOpenTasks = (db, member) =>
+  db.tasks.cancelOpen(member.coupleId, member.id, now());
+
 /** Counts only for the version that was on screen: an edit made since then is still unseen. */
 export async function markSeen(db, caller, id, { version, at }) {
   const task = await lockTask(db, caller, id);

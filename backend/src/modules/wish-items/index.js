@@ -1,2 +1,3 @@
 export { createWishItemRepository } from './repository.js';
 export { registerWishItemRoutes } from './routes.js';
+export { wishItemSchema } from './schemas.js';

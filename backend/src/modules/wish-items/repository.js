@@ -16,6 +16,12 @@ export const createWishItemRepository = (sql) => ({
     UPDATE wish_items SET "order" = "order" + ${distance}, version = version + 1
     WHERE couple_id = ${coupleId} AND ("order", id) > (${order}, ${id})`,
 
+  listIds: (coupleId) =>
+    sql.rows`SELECT id FROM wish_items WHERE couple_id = ${coupleId} ORDER BY "order", id`,
+
+  listByIds: (ids) =>
+    sql.rows`SELECT * FROM wish_items WHERE id = ANY(${ids}) ORDER BY "order", id`,
+
   listAll: (coupleId, { cursor, limit }) => sql.rows`
     SELECT * FROM wish_items
     WHERE couple_id = ${coupleId} AND ("order", id) > (${cursor.order}, ${cursor.id})

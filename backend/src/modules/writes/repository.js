@@ -6,5 +6,10 @@ export const createReceiptRepository = (sql) => ({
   saveAnswer: (userId, key, answer) => sql.rows`
     UPDATE receipts SET answer = ${answer} WHERE user_id = ${userId} AND key = ${key}`,
 
+  // The receipt for POST /pair predates the couple that its answer describes.
+  deleteByCouple: (coupleId) => sql.rows`
+    DELETE FROM receipts
+    WHERE couple_id = ${coupleId} OR (couple_id IS NULL AND answer #>> '{couple,id}' = ${coupleId})`,
+
   deleteBefore: (instant) => sql.rows`DELETE FROM receipts WHERE created_at < ${instant}`,
 });

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@kissmile/core';
 import { fromNow, now } from '../../support/clock.js';
+import { assertCoupleAccess } from '../../support/membership.js';
 import { Refusal } from '../../support/refusal.js';
 import { digest } from '../../support/secrets.js';
 
@@ -12,11 +13,29 @@ const RECEIPT_LIFE_MS = 120 * DAY_MS;
  */
 export function write(status, change) {
   return async (request, reply) => {
-    const answer = await request.server.store.transaction((db) =>
-      once(db, request, async () => (await change(db, request)) ?? null),
-    );
-    return reply.code(status).send(answer);
+    const response = await request.server.store.transaction(async (db) => {
+      await lockCallersCouple(db, request);
+      return once(db, request, async () => (await change(db, request)) ?? null);
+    });
+    return reply.code(status).send(response);
   };
+}
+
+/**
+ * Keeps the caller's couple from ending during the transaction. A route with `config.endsCouple`
+ * takes the lock exclusively, and so waits for the couple's other writes.
+ */
+async function lockCallersCouple(db, request) {
+  const { caller, routeOptions } = request;
+  const lockCouple = routeOptions.config.endsCouple
+    ? db.people.lockActiveCoupleExclusive
+    : db.people.lockActiveCoupleShared;
+  if (!caller.coupleId || (await lockCouple(caller.coupleId))) return;
+
+  const user = await db.people.findUser(caller.id);
+  if (!user) throw new Refusal(401, 'signed_out');
+  request.caller = { ...caller, coupleId: null, partnerId: null };
+  assertCoupleAccess(request);
 }
 
 async function once(db, { caller, headers, method, url, body }, run) {

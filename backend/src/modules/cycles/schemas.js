@@ -1,0 +1,61 @@
+import { FLOWS, SYMPTOMS, TEXT_RULES } from '@kissmile/core';
+import { z } from 'zod';
+import { pageOf, pageQuery } from '../../support/paging.js';
+import { input, output } from '../../support/schemas.js';
+
+export const ownerSchema = z.object({
+  ownerId: input.id.optional().describe("Whose log. By default, the caller's"),
+});
+
+export const cycleLogQuery = ownerSchema.extend({
+  limit: pageQuery.shape.limit,
+  cursor: input.date.optional(),
+  changedAfter: z.coerce
+    .number()
+    .pipe(z.int32())
+    .optional()
+    .describe('Lists only the days changed since the log had this `version`'),
+});
+
+export const cycleDayChangesSchema = ownerSchema.extend({
+  flow: input.keyword(FLOWS).optional(),
+  symptoms: z
+    .array(input.keyword(SYMPTOMS))
+    .transform((symptoms) => SYMPTOMS.filter((symptom) => symptoms.includes(symptom)))
+    .optional(),
+  note: input.text(TEXT_RULES.note).optional(),
+});
+
+export const cycleReviewSchema = z
+  .object({
+    isCycleExcluded: z.boolean().describe('Leaves the cycle that starts here out of the mean'),
+    isFlowConfirmed: z.boolean().describe('Says that this flow was not spotting'),
+  })
+  .partial();
+
+export const cycleDaySchema = z.object({
+  id: output.id,
+  coupleId: output.id.nullable().describe("The owner's current couple"),
+  ownerId: output.id,
+  date: output.date,
+  flow: z.enum(FLOWS),
+  symptoms: z.array(z.enum(SYMPTOMS)),
+  note: z.string(),
+  loggedBy: output.id.nullable().describe('Who last saved it'),
+  isCycleExcluded: z.boolean().nullable(),
+  isFlowConfirmed: z.boolean(),
+  version: z.number().describe("The log's version after the last change to this day"),
+});
+
+export const cycleLogSchema = pageOf(cycleDaySchema).extend({
+  version: z.number(),
+  dayCount: z.number().describe('In the whole log'),
+  forecast: z.object({
+    nextStart: output.date.nullable(),
+    ovulation: output.date.nullable(),
+    cycleLength: z.number(),
+    cycleCount: z.number().describe('How many cycles the mean uses. 0 means the default length'),
+    periodLength: z.number(),
+    marginDays: z.number().describe('The likely range on either side of nextStart'),
+  }),
+});
