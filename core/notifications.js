@@ -44,3 +44,5 @@ export function isNotificationEnabled(user, kind) {
 
 /** The WebSocket close code with which the server says that the token is no longer good. */
 export const LIVE_SIGNED_OUT = 4401;
+/** Like `LIVE_SIGNED_OUT`, when there is no account left to keep unsent writes for. */
+export const LIVE_ACCOUNT_DELETED = 4410;

@@ -1,6 +1,7 @@
 const ROSE = '#D6336C';
 const LOCATION_REASON =
   'Kissmile uses your location to pin a pick-up point, and to show your partner the route while you drive a ride.';
+const FACE_ID_REASON = 'Kissmile uses Face ID to unlock the app, if you turn its lock on.';
 
 function required(name, what) {
   const value = process.env[name]?.trim();
@@ -45,7 +46,7 @@ export default function appConfig() {
       },
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera before Android 10.
-      blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE'].map(
+      blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'READ_MEDIA_IMAGES'].map(
         (name) => `android.permission.${name}`,
       ),
     },
@@ -53,7 +54,9 @@ export default function appConfig() {
       'expo-background-task',
       ['expo-localization', { supportsRTL: false }],
       '@react-native-community/datetimepicker',
-      ['expo-secure-store', { faceIDPermission: false }],
+      // Both plugins write the same Info.plist key.
+      ['expo-secure-store', { faceIDPermission: FACE_ID_REASON }],
+      ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
       [
         'expo-notifications',
         {

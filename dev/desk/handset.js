@@ -12,6 +12,11 @@ function showBriefly(place, node) {
   setTimeout(() => node.remove(), SHOWN_FOR_MS);
 }
 
+function downloadFile(file) {
+  const attributes = { href: URL.createObjectURL(file), download: file.name };
+  Object.assign(document.createElement('a'), attributes).click();
+}
+
 /** Draws a phone: the app in a frame, under a status bar, lock screen, banners and snackbars. */
 export function mountHandset(name) {
   const phone = createPhone((localStorage[`push token of ${name}`] ??= crypto.randomUUID()));
@@ -64,7 +69,10 @@ export function mountHandset(name) {
     part('iframe')?.toggleAttribute('inert', !state.isAppInFront);
   }
 
-  phone.onChange(({ tray, snackbars, isAppInFront }) => {
+  phone.onChange(({ tray, snackbars, isAppInFront, colorScheme, sharedFile }) => {
+    if (colorScheme)
+      part('.handset').style.colorScheme = colorScheme === 'system' ? '' : colorScheme;
+    if (sharedFile) downloadFile(sharedFile);
     if (isAppInFront) runApp();
     if (tray) drawTray();
     if (snackbars) showBriefly(part('.snackbar'), new Text(snackbars.at(-1)));

@@ -85,6 +85,14 @@
               <option value="Asia/Tokyo ja-JP">Tokyo</option>
             </select>
           </label>
+          <label>
+            Face unlock
+            <select name="screenLock">
+              <option value="accepts">Knows you</option>
+              <option value="rejects">Rejects you</option>
+              <option value="absent">Not set up</option>
+            </select>
+          </label>
           <fieldset>
             <legend>Phone</legend>
             <label
@@ -107,6 +115,7 @@
             <button type="button" name="lock">Lock the phone</button>
             <button type="button" name="kill">Kill the app</button>
             <button type="button" name="wake">Background task</button>
+            <button type="button" name="openLink">Open a link</button>
           </fieldset>
         </form>
       </section>

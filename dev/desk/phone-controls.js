@@ -25,6 +25,7 @@ export function connectPhoneControls({ phone, controls, runApp, killApp }) {
   controls.city.onchange = changeCity;
   controls.network.onchange = ({ target }) => phone.set({ network: target.value });
   controls.locationAccess.onchange = ({ target }) => phone.set({ locationAccess: target.value });
+  controls.screenLock.onchange = ({ target }) => phone.set({ screenLock: target.value });
   controls.allowsNotifications.onchange = ({ target }) =>
     phone.set({ allowsNotifications: target.checked });
   controls.allowsCamera.onchange = ({ target }) => phone.set({ allowsCamera: target.checked });
@@ -32,5 +33,6 @@ export function connectPhoneControls({ phone, controls, runApp, killApp }) {
   controls.recording.onchange = ({ target }) => drive(() => fixesInFile(target.files[0]));
   controls.lock.onclick = () => phone.set({ isAppInFront: false });
   controls.kill.onclick = killApp;
+  controls.openLink.onclick = () => phone.openLink(prompt('Link', 'kissmile://settings') ?? '');
   controls.wake.onclick = () => whileDisabled(controls.wake, () => runApp().then(phone.wakeApp));
 }

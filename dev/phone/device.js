@@ -1,9 +1,11 @@
+import { createStandInExportFiles } from './export-files.js';
 import { createStandInNetwork } from './network.js';
 import { createStandInFiles, createStandInStorage } from './storage.js';
 
 const ROUGH_ACCURACY_M = 2000;
 
 const nothing = async () => {};
+const convertToStatus = (isAllowed) => (isAllowed ? 'granted' : 'denied');
 
 /**
  * Starts a run of the app on a pretend phone, and returns all of its device but the views.
@@ -17,6 +19,13 @@ export function createStandInDevice(phone, { apiUrl, transport, disk, locale }) 
     apiUrl,
     ...createStandInStorage(disk, run),
     files: createStandInFiles(phone.fileContents),
+    exportFiles: createStandInExportFiles(phone),
+    screenLock: createScreenLock(phone),
+    readPermissions: async () => ({
+      notifications: convertToStatus(phone.state.allowsNotifications),
+      location: convertToStatus(phone.state.locationAccess !== 'denied'),
+      camera: convertToStatus(phone.state.allowsCamera),
+    }),
     photoPicker: {
       requestCameraPermission: async () => phone.state.allowsCamera,
       takePhoto: async () => phone.state.nextPhoto,
@@ -43,10 +52,22 @@ export function createStandInDevice(phone, { apiUrl, transport, disk, locale }) 
       shareText: (text) => tell(`Shared: ${text}`),
       openSettings: leaveApp,
       openLocationSwitch: leaveApp,
+      setColorScheme: (colorScheme) => phone.set({ colorScheme }),
+      onLinkOpened: (listener) => run.on('link', listener),
       onBackButton: (listener) => run.on('back', listener),
     },
   };
 }
+
+const createScreenLock = ({ state, set }) => ({
+  isSetUp: async () => state.screenLock !== 'absent',
+  async authenticateOwner() {
+    set({ authenticationCount: state.authenticationCount + 1 });
+    return state.screenLock === 'accepts';
+  },
+  hideAppPreview: async () => set({ isAppPreviewHidden: true }),
+  showAppPreview: async () => set({ isAppPreviewHidden: false }),
+});
 
 function createLocation({ state, set }, run) {
   const access = async () => state.locationAccess;

@@ -13,6 +13,13 @@ export function createPhone(pushToken) {
     locationAccess: 'precise',
     allowsNotifications: true,
     allowsCamera: true,
+    /** 'accepts' or 'rejects' the face in front of it, or is 'absent': no passcode is set. */
+    screenLock: 'accepts',
+    authenticationCount: 0,
+    isAppPreviewHidden: false,
+    colorScheme: 'system',
+    /** The File that the app last passed to the share sheet. */
+    sharedFile: null,
     /** `{ timeZone, languageTag }`, or null for the browser's own. */
     city: null,
     /** The JPEG bytes that the photo picker returns, or null if the user cancels it. */
@@ -71,6 +78,7 @@ export function createPhone(pushToken) {
     pushToken,
     state,
     fileContents: new Map(),
+    exportFileContents: new Map(),
     scheduledNotifications,
     fireDueNotifications,
     set,
@@ -78,6 +86,7 @@ export function createPhone(pushToken) {
     killApp,
     onChange: (handler) => events.on('change', handler),
     wakeApp: () => app?.emit('wake'),
+    openLink: (url) => app?.emit('link', url),
 
     startApp() {
       killApp();

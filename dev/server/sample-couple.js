@@ -11,6 +11,7 @@ import {
 import { driveThroughTown } from '../town.js';
 import { pairUp, signIn } from './api-user.js';
 import { addSampleCards, addSampleEvents } from './sample-cards-and-events.js';
+import { addSampleCycleLog } from './sample-cycle-log.js';
 import { addSamplePhotoRequest, addSampleShopping } from './sample-shopping.js';
 
 const HOME = { label: 'Home', lat: 45.002, lng: 9.993 };
@@ -81,6 +82,7 @@ export async function addSampleCouple(stack, clock, timeZone) {
 
   clock.offsetMs = offsetMs;
   await addSampleEvents({ maya, theo }, timeZone);
+  await addSampleCycleLog({ maya, theo }, timeZone);
   for (const person of [maya, theo]) {
     await person.patch('/medals', { celebratedCodes: ['first_ride'] });
     const { items } = await person.get('/notifications');

@@ -19,7 +19,7 @@ import { createQueryClient } from '../services/queryCache.js';
 import { SignedIn } from './SignedIn.jsx';
 
 export function App({ kissmile }) {
-  const { SafeAreaProvider, splash } = kissmile.device;
+  const { SafeAreaProvider, splash, system } = kissmile.device;
   const { status, account } = useStore(kissmile.session);
   const [hasFonts, fontError] = useFonts({
     Caveat_500Medium,
@@ -28,6 +28,11 @@ export function App({ kissmile }) {
     Inter_700Bold,
   });
   const isReady = (hasFonts || Boolean(fontError)) && status !== 'starting';
+
+  const colorScheme = useStore(kissmile.preferences.store, (state) => state.colorScheme);
+  useEffect(() => {
+    system.setColorScheme(colorScheme);
+  }, [colorScheme, system]);
 
   useEffect(() => {
     if (isReady) splash.hide();

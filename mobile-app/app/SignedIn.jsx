@@ -1,14 +1,23 @@
 import { QueryStatus, Screen } from '../components/index.js';
 import { ThemeProvider } from '../context/ThemeContext.jsx';
+import { AppLockBoundary } from '../features/app-lock/index.js';
 import { SignOutButton } from '../features/auth/index.js';
-import { PairingScreen } from '../features/pairing/index.js';
 import { MeProvider, ProfileSetupScreen, useLoadMe } from '../features/profile/index.js';
 import { Navigator } from './navigation/Navigator.jsx';
 import { useTellRefusals } from './useTellRefusals.js';
 
-/** Leads through profile and pairing. The rest of the app exists only once both are done. */
 export function SignedIn() {
   const { query, me } = useLoadMe();
+  return (
+    <ThemeProvider themeColor={me?.couple?.themeColor}>
+      <AppLockBoundary>
+        <AccountScreens query={query} me={me} />
+      </AppLockBoundary>
+    </ThemeProvider>
+  );
+}
+
+function AccountScreens({ query, me }) {
   useTellRefusals();
 
   if (!me) {
@@ -18,14 +27,11 @@ export function SignedIn() {
       </Screen>
     );
   }
+  const hasProfile = me.user.nickname && me.user.gender;
   return (
     <MeProvider me={me}>
-      <ThemeProvider themeColor={me.couple?.themeColor}>{stageOf(me)}</ThemeProvider>
+      {/* The key discards every screen's state when the couple changes. */}
+      {hasProfile ? <Navigator key={me.couple?.id ?? 'unpaired'} /> : <ProfileSetupScreen />}
     </MeProvider>
   );
-}
-
-function stageOf({ user, couple }) {
-  if (!user.nickname || !user.gender) return <ProfileSetupScreen />;
-  return couple ? <Navigator /> : <PairingScreen />;
 }

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { ME_KEY } from '../features/profile/services/index.js';
 import { createApiClient } from '../services/apiClient.js';
 import { createCredentials } from '../services/credentials.js';
+import { createPreferences } from '../services/preferences.js';
 import { createPushGateway } from '../services/pushGateway.js';
 import { createStorage } from '../services/storage.js';
 import { openAccount } from './openAccount.js';
@@ -14,6 +15,7 @@ import { openAccount } from './openAccount.js';
 export function createKissmile(device, pushGatewayFor = createPushGateway) {
   const storage = createStorage(device.storage);
   const credentials = createCredentials({ secrets: device.secrets, storage });
+  const preferences = createPreferences(storage);
   const connection = createStore(() => ({ isOnline: true }));
   const session = createStore(() => ({ status: 'starting', account: null, hasExpired: false }));
   const publicApi = createApiClient({ device, connection });
@@ -27,7 +29,8 @@ export function createKissmile(device, pushGatewayFor = createPushGateway) {
       token,
       userId,
       storage: storage.within(userId),
-      onSignedOut: () => inTurn(() => leave(account, { hasExpired: true })),
+      onSignedOut: ({ isAccountDeleted } = {}) =>
+        inTurn(() => leave(account, { hasExpired: !isAccountDeleted })),
     });
     if (me) await account.cache.put(ME_KEY, me);
     session.setState({ status: 'signedIn', account, hasExpired: false });
@@ -40,8 +43,20 @@ export function createKissmile(device, pushGatewayFor = createPushGateway) {
     await account.erase({ keepsUnsent: hasExpired });
     await credentials.retire();
     revokeRetiredTokens();
-    await Promise.all([device.location.stopUpdates(), device.notifications.clear()]);
+    await Promise.all([
+      device.location.stopUpdates(),
+      device.notifications.clear(),
+      device.exportFiles.deleteAll(),
+    ]);
   }
+
+  /** Holds the queue during `request`, so that the revocation it causes is not taken for an expiry. */
+  const signOutAfter = (request) =>
+    inTurn(async () => {
+      const { account } = session.getState();
+      await account.api.request(request);
+      await leave(account, { hasExpired: false });
+    });
 
   function revokeRetiredTokens() {
     const revoke = (token) =>
@@ -59,6 +74,7 @@ export function createKissmile(device, pushGatewayFor = createPushGateway) {
     inTurn(async () => {
       if (['starting', 'unreadable'].includes(session.getState().status)) {
         try {
+          await preferences.loadValues();
           const saved = await credentials.load();
           if (saved) await enter(saved);
           else session.setState({ status: 'signedOut' });
@@ -71,6 +87,8 @@ export function createKissmile(device, pushGatewayFor = createPushGateway) {
       return session.getState().account;
     });
 
+  // A failure here is retried at the next launch or sign-out.
+  device.exportFiles.deleteAll().catch(() => {});
   device.network.onChange((isConnected) =>
     isConnected ? revokeRetiredTokens() : connection.setState({ isOnline: false }),
   );
@@ -87,6 +105,7 @@ export function createKissmile(device, pushGatewayFor = createPushGateway) {
     device,
     connection,
     session,
+    preferences,
     publicApi,
     start,
 
@@ -100,5 +119,8 @@ export function createKissmile(device, pushGatewayFor = createPushGateway) {
     },
 
     signOut: () => inTurn(() => leave(session.getState().account, { hasExpired: false })),
+    signOutEverywhere: () =>
+      signOutAfter({ method: 'POST', url: '/auth/sign-out-everywhere', data: {} }),
+    deleteAccount: () => signOutAfter({ method: 'DELETE', url: '/account' }),
   };
 }

@@ -1,9 +1,11 @@
 import { SECOND_MS } from '@kissmile/core';
 import pTimeout from 'p-timeout';
+import { openAppLock } from '../features/app-lock/services/index.js';
 import { eventOutcomes, openReminderScheduler } from '../features/calendar/services/index.js';
 import { cardOutcomes, createCardListQuery } from '../features/cards/services/index.js';
+import { cycleOutcomes } from '../features/cycles/services/index.js';
 import { notificationOutcomes, openInbox } from '../features/notifications/services/index.js';
-import { profileOutcomes } from '../features/profile/services/index.js';
+import { ME_KEY, profileOutcomes } from '../features/profile/services/index.js';
 import { rewardOutcomes } from '../features/rewards/services/index.js';
 import {
   getOpenTaskPhotoIds,
@@ -18,10 +20,12 @@ import { createLiveConnection } from '../services/liveConnection.js';
 import { openOutbox } from '../services/outbox.js';
 import { createPhotoStore } from '../services/photoStore.js';
 import { openQueryCache } from '../services/queryCache.js';
+import { openAccessWatcher } from './accessWatcher.js';
 
 /** For each kind of write, how the server's answer goes into the cache. */
 const OUTCOMES = {
   ...cardOutcomes,
+  ...cycleOutcomes,
   ...eventOutcomes,
   ...notificationOutcomes,
   ...profileOutcomes,
@@ -58,15 +62,12 @@ export async function openAccount({
     onSent: (entry, answer) => OUTCOMES[entry.kind]?.(cache, answer, entry),
     onRefused: cache.refreshAll,
   });
-  const reminders = await openReminderScheduler({ device, userId, storage, api, cache, outbox });
-  const inbox = await openInbox({ device, storage, api, cache, outbox, pushGateway, reminders });
-  const recorder = await openRideRecorder({
-    location: device.location,
-    storage,
-    api,
-    cache,
-    outbox,
-  });
+  const services = { device, userId, storage, api, cache, drafts, outbox, photos };
+  const reminders = await openReminderScheduler(services);
+  const appLock = await openAppLock({ device, storage });
+  const inbox = await openInbox({ ...services, pushGateway, reminders, appLock });
+  const recorder = await openRideRecorder({ ...services, location: device.location });
+  const accessWatcher = await openAccessWatcher({ ...services, recorder });
 
   const fetchChanges = () =>
     Promise.all([cache.refreshAll().then(reminders.syncReminders), inbox.catchUp()]);
@@ -92,6 +93,7 @@ export async function openAccount({
 
   /** Caches what the user may need later with no signal: open requests, the wish list and cards. */
   async function prefetchForOffline() {
+    if (!cache.client.getQueryData(ME_KEY)?.couple) return;
     await cache.client.prefetchQuery(openTasksQuery(api));
     await cache.client.prefetchQuery(createOpenWishQuery(api));
     await cache.client.prefetchInfiniteQuery(createCardListQuery(api, 'inbox'));
@@ -121,6 +123,7 @@ export async function openAccount({
 
   return {
     api,
+    appLock,
     cache,
     drafts,
     inbox,
@@ -152,9 +155,8 @@ export async function openAccount({
     async close() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       live.disconnect();
-      await Promise.all(
-        [recorder, reminders, inbox, outbox, cache, photos].map((part) => part.close()),
-      );
+      const parts = [accessWatcher, appLock, recorder, reminders, inbox, outbox, cache, photos];
+      await Promise.all(parts.map((part) => part.close()));
     },
 
     async erase({ keepsUnsent }) {

@@ -30,18 +30,26 @@ function listWeeks(date, firstWeekday) {
 }
 
 /**
- * The month of `selectedDate`. `describeDate(date)` returns `{ dotTones, summary }`: the tones of
- * the dots under the day's number, and what a screen reader says after the date.
+ * The month of `monthDate`, above `children`. `describeDate(date)` returns a day's appearance:
+ * `{ style, textTone, dotTones, isSelected, isDisabled }`, and the `summary` that a screen reader
+ * says after the date. `onChangeMonth` receives the new month's first date, or `today` if it is in it.
  */
-export function MonthGrid({ selectedDate, today, describeDate, onSelectDate }) {
+export function MonthGrid({
+  monthDate,
+  today,
+  describeDate,
+  onChangeMonth,
+  onPressDate,
+  children,
+}) {
   const { t } = useTranslation();
   const { format, firstWeekday } = useLocale();
-  const weeks = listWeeks(selectedDate, firstWeekday);
-  const month = selectedDate.slice(0, 7);
+  const weeks = listWeeks(monthDate, firstWeekday);
+  const month = monthDate.slice(0, 7);
 
   function changeMonth(monthCount) {
     const firstDate = addCalendarMonths(`${month}-01`, monthCount);
-    onSelectDate(today.startsWith(firstDate.slice(0, 7)) ? today : firstDate);
+    onChangeMonth(today.startsWith(firstDate.slice(0, 7)) ? today : firstDate);
   }
 
   const renderDay = (date, dayIndex) =>
@@ -50,8 +58,7 @@ export function MonthGrid({ selectedDate, today, describeDate, onSelectDate }) {
         key={dayIndex}
         date={date}
         isToday={date === today}
-        isSelected={date === selectedDate}
-        onPress={() => onSelectDate(date)}
+        onPress={() => onPressDate(date)}
         {...describeDate(date)}
       />
     ) : (
@@ -67,7 +74,7 @@ export function MonthGrid({ selectedDate, today, describeDate, onSelectDate }) {
           onPress={() => changeMonth(-1)}
         />
         <Text variant="heading" role="heading" aria-live="polite" centred fills>
-          {format.month(selectedDate)}
+          {format.month(monthDate)}
         </Text>
         <IconButton icon={ChevronRight} label={t('month.next')} onPress={() => changeMonth(1)} />
       </Row>
@@ -83,48 +90,53 @@ export function MonthGrid({ selectedDate, today, describeDate, onSelectDate }) {
           {week.map(renderDay)}
         </Row>
       ))}
+      {children}
     </Card>
   );
 }
 
-function DayButton({ date, isToday, isSelected, dotTones, summary, onPress }) {
+function DayButton({
+  date,
+  isToday,
+  isSelected,
+  isDisabled,
+  style,
+  textTone,
+  dotTones,
+  summary,
+  onPress,
+}) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const { format } = useLocale();
   const labelParts = [isToday && t('format.today'), format.calendarDate(date), summary];
-  const unselectedTone = isToday ? 'accent' : 'text';
 
   return (
     <Pressable
       role="button"
       aria-label={labelParts.filter(Boolean).join(', ')}
       accessibilityState={{ selected: isSelected }}
+      disabled={isDisabled}
       onPress={onPress}
-      style={({ pressed }) => [
-        styles.cell,
-        isToday && { borderColor: tones.accent.ink },
-        pressed && { backgroundColor: tones.accent.tint },
-        isSelected && { backgroundColor: colors.accent, borderColor: colors.accent },
-      ]}
+      style={({ pressed }) => [styles.cell, pressed && { backgroundColor: tones.accent.edge }]}
     >
-      <Text
-        variant={isToday || isSelected ? 'strong' : 'body'}
-        tone={isSelected ? 'onAccent' : unselectedTone}
-        maxFontSizeMultiplier={1.4}
-      >
-        {Number(date.slice(8))}
-      </Text>
-      <Row gap={2} style={styles.dots}>
-        {dotTones.map((tone) => (
-          <View
-            key={tone}
-            style={[
-              styles.dot,
-              { backgroundColor: isSelected ? colors.onAccent : tones[tone].ink },
-            ]}
-          />
-        ))}
-      </Row>
+      <View style={[styles.day, style]}>
+        <Text
+          variant={isToday || isSelected ? 'strong' : 'body'}
+          tone={textTone}
+          maxFontSizeMultiplier={1.4}
+        >
+          {Number(date.slice(8))}
+        </Text>
+        <Row gap={2} style={styles.dots}>
+          {dotTones.map((tone, index) => (
+            <View
+              key={index}
+              style={[styles.dot, { backgroundColor: tones[tone]?.ink ?? colors[tone] }]}
+            />
+          ))}
+        </Row>
+      </View>
     </Pressable>
   );
 }
@@ -133,16 +145,15 @@ const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.sm },
   header: { padding: spacing.xs },
   weekdays: { paddingVertical: 6 },
-  cell: {
-    flex: 1,
-    minHeight: TOUCH_TARGET,
+  cell: { flex: 1, minHeight: TOUCH_TARGET, padding: 1.5, borderRadius: radii.md },
+  day: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingTop: 3,
     borderRadius: 14,
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
-  dots: { height: 7 },
+  dots: { position: 'absolute', bottom: 3 },
   dot: { width: 5, height: 5, borderRadius: radii.full },
 });

@@ -10,11 +10,12 @@ import { Text } from './Text.jsx';
 const STEPS = [1, 2];
 
 /** One of the screens between signing in and Home. */
-export function SetupStep({ step, icon, title, intro, footer, children }) {
+export function SetupStep({ step, icon, title, intro, notice, footer, children }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   return (
     <Screen footer={footer}>
+      {notice}
       <View style={styles.head}>
         <Row
           accessible

@@ -23,5 +23,11 @@ export const useWaitingWrites = () => useOutbox((state) => state.waiting);
 export const useWaitingWritesOfKind = (prefix) =>
   useOutbox(useShallow(({ waiting }) => waiting.filter(({ kind }) => kind.startsWith(prefix))));
 
+/** How many of the user's changes exist only on this phone. */
+export const useUnsentCount = () =>
+  useOutbox(
+    ({ waiting, refused }) => [...waiting, ...refused].filter(({ isQuiet }) => !isQuiet).length,
+  );
+
 export const useRefusedWrite = (entryId) =>
   useOutbox(({ refused }) => refused.find(({ id }) => id === entryId));

@@ -7,4 +7,7 @@ export const useKissmile = () => useContext(KissmileContext);
 
 export const useDevice = () => useKissmile().device;
 
+export const usePreference = (name) =>
+  useStore(useKissmile().preferences.store, (preferences) => preferences[name]);
+
 export const useIsOnline = () => useStore(useKissmile().connection, (state) => state.isOnline);

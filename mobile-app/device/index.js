@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { appState } from './appState.js';
 import { background } from './background.js';
 import { DatePicker } from './DatePicker.jsx';
+import { exportFiles } from './exportFiles.js';
 import { files } from './files.js';
 import { haptics } from './haptics.js';
 import { readLocale } from './locale.js';
@@ -11,7 +12,9 @@ import { location } from './location.js';
 import { MapView } from './MapView.jsx';
 import { network } from './network.js';
 import { notifications } from './notifications.js';
+import { readPermissions } from './permissions.js';
 import { photoPicker } from './photoPicker.js';
+import { screenLock } from './screenLock.js';
 import { secrets } from './secrets.js';
 import { snackbar } from './snackbar.js';
 import { splash } from './splash.js';
@@ -22,6 +25,7 @@ export const device = {
   apiUrl: Constants.expoConfig.extra.apiUrl,
   appState,
   background,
+  exportFiles,
   files,
   haptics,
   location,
@@ -29,6 +33,8 @@ export const device = {
   notifications,
   photoPicker,
   readLocale,
+  readPermissions,
+  screenLock,
   secrets,
   snackbar,
   splash,

@@ -1,4 +1,6 @@
-import { BackHandler, Linking, Platform, Share } from 'react-native';
+import { Appearance, BackHandler, Linking, Platform, Share } from 'react-native';
+
+let isLaunchLinkReported = false;
 
 export const system = {
   shareText: (message) => Share.share({ message }),
@@ -15,6 +17,18 @@ export const system = {
   hasExactAlarmSetting: Platform.OS === 'android' && Platform.Version >= 31,
 
   openExactAlarmSettings: () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
+
+  /** Makes the status bar, keyboard and native pickers 'light', 'dark' or follow the 'system'. */
+  setColorScheme: (scheme) =>
+    Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
+
+  /** The first listener also gets the link that launched the app. */
+  onLinkOpened(listener) {
+    if (!isLaunchLinkReported) Linking.getInitialURL().then((url) => url && listener(url));
+    isLaunchLinkReported = true;
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
 
   /** Takes over Android's Back button until the returned function is called. */
   onBackButton(listener) {

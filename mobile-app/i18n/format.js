@@ -42,6 +42,15 @@ export function createFormat({ region, timeZone, uses24hourClock }) {
     return isThisYear ? formatShortDate(date) : formatShortDateWithYear(date);
   }
 
+  /** Returns a formatter that adds the year to a date outside the current one. */
+  function createDayAndMonthFormatter(month) {
+    const formatWithoutYear = createFormatter({ day: 'numeric', month });
+    const formatWithYear = createFormatter({ day: 'numeric', month, year: 'numeric' });
+    const getCurrentYear = () => getWallClock(Date.now(), timeZone).date.slice(0, 4);
+    return (date) =>
+      date.startsWith(getCurrentYear()) ? formatWithoutYear(date) : formatWithYear(date);
+  }
+
   const formatTime = (instant) => formatTimeInZone(instant, timeZone);
   const formatDay = (instant, now) => formatRelativeDate(getWallClock(instant, timeZone).date, now);
 
@@ -53,6 +62,8 @@ export function createFormat({ region, timeZone, uses24hourClock }) {
     dayAndTime: (instant, now) =>
       t('format.dayAndTime', { day: formatDay(instant, now), time: formatTime(instant) }),
     calendarDate: createFormatter({ day: 'numeric', month: 'long', year: 'numeric' }),
+    dayAndMonth: createDayAndMonthFormatter('long'),
+    shortDayAndMonth: createFormatter({ day: 'numeric', month: 'short' }),
     month: createFormatter({ month: 'long', year: 'numeric' }),
     weekday: createFormatter({ weekday: 'short' }),
     coordinates,
@@ -71,6 +82,11 @@ export function createFormat({ region, timeZone, uses24hourClock }) {
       metres < 1000
         ? t('format.metres', { metres })
         : t('format.kilometres', { kilometres: Math.floor(metres / 100) / 10 }),
+
+    fileSize: (byteCount) =>
+      byteCount < 1e6
+        ? t('format.kilobytes', { size: Math.ceil(byteCount / 1e3) })
+        : t('format.megabytes', { size: Math.round(byteCount / 1e5) / 10 }),
 
     duration: (seconds) => formatMinutes(Math.max(1, Math.round(seconds / 60))),
     timeUntil: (instant, now) => formatMinutes(Math.ceil(millisBetween(now, instant) / MINUTE_MS)),

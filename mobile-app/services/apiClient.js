@@ -34,10 +34,11 @@ function decodeUnlessJpeg(data, headers) {
 
 /** A client is bound to one token for life, so nothing can be sent as anyone else. */
 export function createApiClient({ device, connection, token, onSignedOut }) {
+  const headers = token ? { Authorization: `Bearer ${token}` } : {};
   const http = axios.create({
     baseURL: device.apiUrl,
     adapter: device.network.httpAdapter,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers,
     validateStatus: null,
   });
 
@@ -77,6 +78,8 @@ export function createApiClient({ device, connection, token, onSignedOut }) {
         transformResponse: decodeUnlessJpeg,
         timeout: PHOTO_TIMEOUT_MS,
       }),
+    /** Returns the `{ url, headers }` with which a native downloader can fetch `path`. */
+    describeDownload: (path) => ({ url: device.apiUrl + path, headers }),
     isServerUp: () =>
       request({ url: '/health', timeout: PROBE_TIMEOUT_MS }).then(Boolean, () => false),
   };

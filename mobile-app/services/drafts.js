@@ -19,5 +19,9 @@ export async function openDrafts(storage) {
     storage.write(KEY, drafts).catch(() => {});
   }
 
-  return { store, set };
+  function discardWhere(isDiscarded) {
+    for (const name of Object.keys(store.getState()).filter(isDiscarded)) set(name, null);
+  }
+
+  return { store, set, discardWhere };
 }

@@ -1,4 +1,4 @@
-import { LIVE_SIGNED_OUT, SECOND_MS } from '@kissmile/core';
+import { LIVE_ACCOUNT_DELETED, LIVE_SIGNED_OUT, SECOND_MS } from '@kissmile/core';
 
 const QUIET_BEFORE_PING_MS = 20 * SECOND_MS;
 const ANSWER_DEADLINE_MS = 10 * SECOND_MS;
@@ -46,7 +46,11 @@ export function createLiveConnection({ device, token, onSignedOut }) {
     after(ANSWER_DEADLINE_MS, reconnectSoon);
     socket = device.network.openSocket(`${device.apiUrl.replace(/^http/, 'ws')}/live`);
     socket.onopen = () => ask({ token });
-    socket.onclose = ({ code }) => (code === LIVE_SIGNED_OUT ? onSignedOut() : reconnectSoon());
+    socket.onclose = ({ code }) => {
+      const isAccountDeleted = code === LIVE_ACCOUNT_DELETED;
+      if (isAccountDeleted || code === LIVE_SIGNED_OUT) onSignedOut({ isAccountDeleted });
+      else reconnectSoon();
+    };
     socket.onmessage = ({ data }) => {
       failures = 0;
       after(QUIET_BEFORE_PING_MS, () => ask({ type: 'ping' }));

@@ -113,6 +113,7 @@ export async function openOutbox({ storage, api, photos, onSent, onRefused }) {
     flush,
     markTold: entries.markTold,
     discard: entries.discard,
+    discardWhere: entries.discardWhere,
 
     /** Resolves once the write is stored. */
     async add(write) {

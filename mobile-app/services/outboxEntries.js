@@ -53,9 +53,11 @@ export async function openOutboxEntries(storage) {
     markSent: (entry) => inTurn(() => entries.get(entry.id) === entry && remove(entry.id)),
 
     markRefused: (entry, { code, message }) =>
-      inTurn(() =>
-        entry.isQuiet ? remove(entry.id) : save({ ...entry, refusal: { code, message } }),
-      ),
+      inTurn(() => {
+        const wasDiscarded = !entries.has(entry.id);
+        if (entry.isQuiet || wasDiscarded) return remove(entry.id);
+        return save({ ...entry, refusal: { code, message } });
+      }),
 
     /** Once the person has been told, a refused entry stays only for the sake of what they typed. */
     markTold: (id) =>
@@ -65,5 +67,10 @@ export async function openOutboxEntries(storage) {
       }),
 
     discard: (id) => inTurn(() => remove(id)),
+
+    discardWhere: (isDiscarded) =>
+      inTurn(async () => {
+        for (const { id } of [...entries.values()].filter(isDiscarded)) await remove(id);
+      }),
   };
 }

@@ -86,6 +86,18 @@ export async function openQueryCache(storage) {
       await stored.settled();
     },
 
+    /** Erases the queries whose key matches from memory at once, and then from storage. */
+    async removeWhere(matchesKey) {
+      const queryCache = client.getQueryCache();
+      const queries = queryCache.findAll({ predicate: ({ queryKey }) => matchesKey(queryKey) });
+      for (const query of queries) {
+        // Removing an observed query would detach its observers from later data.
+        if (query.getObserversCount() > 0) query.reset();
+        else queryCache.remove(query);
+      }
+      await Promise.all(queries.map(stored.removeQuery));
+    },
+
     dropLaterPages(queryKey) {
       client.setQueryData(queryKey, keepFirstPage);
     },

@@ -49,5 +49,10 @@ export async function openStoredQueries(storage) {
     lastWrite = Promise.all(changes).catch(() => index.delete(hash));
   }
 
-  return { queries, save, settled: () => lastWrite };
+  function removeQuery({ queryHash }) {
+    index.delete(queryHash);
+    return storage.remove(queryHash);
+  }
+
+  return { queries, save, removeQuery, settled: () => lastWrite };
 }

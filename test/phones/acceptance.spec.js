@@ -4,9 +4,14 @@ import {
   acceptAndStart,
   addWishItem,
   askForRide,
+  codeSentTo,
+  downloadExport,
   enterInviteCode,
+  fillProfile,
   inviteCodeOf,
+  logFlowOn,
   openHomeEntry,
+  openSetting,
   pickDate,
   sendCard,
   setClock,
@@ -134,6 +139,38 @@ test('8. Wish-list item', async ({ couple: { ana, ben } }) => {
   await ana.sees(/^Bought by Ben · Today\sAdded by you$/);
 });
 
+test('9. Cycle prediction', async ({ page, couple: { ana } }) => {
+  await setClock(page, '2027-04-28T12:00');
+  await openHomeEntry(ana, 'Period');
+  await ana.tap('Previous month');
+  await logFlowOn(ana, '1 March');
+  await logFlowOn(ana, '30 March');
+  await ana.tap('Started today');
+
+  await ana.sees('27 May');
+  await ana.sees('The forecast uses 29 days, the average of 2 cycles.');
+  await ana.tap('Next month');
+  await ana.tap('Next month');
+  await expect(ana.find('button', '27 May 2027, Predicted period')).toBeVisible();
+  await expect(ana.find('button', '13 May 2027, Likely ovulation')).toBeVisible();
+});
+
+test('10. Proxy logging', async ({ couple: { ana, ben } }) => {
+  await openHomeEntry(ana, 'Period');
+  await ben.tap('Settings', 'link');
+  await ben.tap('Proxy mode', 'switch');
+  await ben.tap('Home', 'link');
+  await openHomeEntry(ben, 'Period');
+  await ben.tap('9 March 2027');
+  await ben.tap('Heavy', 'radio');
+  await ben.tap('Cramps', 'checkbox');
+  await ben.tap('Save');
+
+  await ana.tap('9 March 2027, Heavy flow · Cramps, Logged by Ben');
+  await ana.sees('Logged by Ben');
+  await expect(ana.find('checkbox', 'Cramps')).toBeChecked();
+});
+
 test('11. Shared calendar', async ({ page, couple: { ana, ben } }) => {
   await openHomeEntry(ana, 'Calendar');
   await ana.tap('New event');
@@ -148,6 +185,46 @@ test('11. Shared calendar', async ({ page, couple: { ana, ben } }) => {
 
   await ana.press('Kill the app');
   await setClock(page, '2027-03-19T09:00');
-  await expect(ben.lockScreen).toHaveText([/Reminder: an event is coming up/, /new event/]);
+  await expect(ben.lockScreen).toHaveText([/You have a reminder/, /new event/]);
   await expect(ana.lockScreen).toHaveText([/First kiss.*Tomorrow/]);
+});
+
+test('12. Export and delete', async ({ page, couple: { ana, ben } }) => {
+  await sendCard(ana, 'Thank-you', 'For everything');
+  await ana.tap('Home', 'link');
+  await openHomeEntry(ana, 'Period');
+  await ana.tap('Started today');
+  await ana.tap('Ask for Pads');
+  await openHomeEntry(ben, 'Calendar');
+  await ben.tap('New event');
+  await ben.type('Title', 'Dinner');
+  await ben.tap('Add to our calendar');
+  await expect(ana.banner).toContainText('Dinner');
+
+  await openSetting(ana, 'Export data');
+  const archive = await downloadExport(page, ana);
+  expect(archive).toMatchObject({
+    tasks: [{ item: 'Pads' }],
+    cards: [{ body: 'For everything' }],
+    cycleDays: [{ date: '2027-03-10', flow: 'medium' }],
+    events: [{ title: 'Dinner' }],
+  });
+
+  await ana.tap('Back');
+  await ana.tap('Delete account');
+  await ana.tap('Delete my account');
+  await ana.tap('Delete it for good');
+  await ana.sees('Type the word DELETE first.');
+  await ana.type('Type DELETE to confirm', 'delete ');
+  await ana.tap('Delete it for good');
+  await ben.sees('Pair with your partner');
+
+  const email = archive.user.authId;
+  await ana.type('E-mail address', email);
+  await ana.tap('Send my code');
+  await expect(page.getByRole('listitem').filter({ hasText: email })).toHaveCount(2);
+  await ana.type('Sign-in code', await codeSentTo(page, email));
+  await expect(ana.find('textbox', 'Nickname')).toBeEmpty();
+  await fillProfile(ana, 'Ana');
+  await ana.sees('Your invite code');
 });

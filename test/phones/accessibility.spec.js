@@ -10,6 +10,7 @@ import {
   inviteCodeOf,
   openDrawerEntry,
   openHomeEntry,
+  openSetting,
   signUp,
 } from './support/journeys.js';
 
@@ -80,6 +81,31 @@ for (const scheme of ['light', 'dark']) {
     await checkBothPhones('Kind of card', 'Save changes');
   });
 
+  test(`the period log and settings meet WCAG AA in ${scheme} mode`, async ({ page, ana, ben }) => {
+    const checkBothPhones = await prepareAudit({ page, ana, ben }, scheme);
+    await page.getByRole('button', { name: 'Sign in a sample couple' }).click();
+
+    for (const phone of [ana, ben]) await openHomeEntry(phone, 'Period');
+    await ben.tap('Log today');
+    await checkBothPhones('Past cycles', 'Symptoms');
+
+    await ben.tap('Close');
+    await ana.tap('Settings', 'link');
+    await openSetting(ben, 'Notifications');
+    await checkBothPhones('App lock', 'Period reminders');
+
+    await ben.tap('Back');
+    await ana.tap('Permissions');
+    await ben.tap('Export data');
+    await checkBothPhones('Camera', 'A copy of everything');
+
+    for (const phone of [ana, ben]) await phone.tap('Back');
+    await ana.tap(/^Privacy/);
+    await ben.tap('Delete account');
+    await ben.tap('Delete my account');
+    await checkBothPhones('Just the two of you', 'Type DELETE to confirm');
+  });
+
   test(`sign-in and pick-ups meet WCAG AA in ${scheme} mode`, async ({ page, ana, ben }) => {
     const checkBothPhones = await prepareAudit({ page, ana, ben }, scheme);
 
@@ -111,7 +137,7 @@ for (const scheme of ['light', 'dark']) {
     await ben.tap('Lovely!');
     await checkBothPhones('+10', '10 kiss coins');
 
-    await ana.tap('Profile', 'link');
+    await openSetting(ana, /^Profile/);
     await ben.tap('Back');
     await ben.tap('Open menu');
     await checkBothPhones('Save changes', 'Together');

@@ -5,6 +5,7 @@ import {
   enterInviteCode,
   fillPickup,
   inviteCodeOf,
+  openSetting,
   signUp,
 } from './support/journeys.js';
 
@@ -32,7 +33,7 @@ test('says when an invite code has expired', async ({ page, ana, ben }) => {
 
 test('shows a new nickname on both phones, as text', async ({ couple: { ana, ben } }) => {
   const nickname = '<b>{{name}} $t(common.back)';
-  await ana.tap('Profile', 'link');
+  await openSetting(ana, /^Profile/);
   await ana.type('Nickname', nickname);
   await ana.tap('Save changes');
   await ben.sees(nickname);

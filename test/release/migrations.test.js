@@ -49,6 +49,14 @@ describe('a database of release 0.1.0, after migration', () => {
     assert.equal((await ben.get('/notifications')).items[0].kind, 'pickup_requested');
   });
 
+  it('starts with partner viewing and every notification on', async () => {
+    const { partnerCanViewCycle, notificationSwitches } = (await ben.get('/me')).user;
+    assert.deepEqual(
+      new Set([partnerCanViewCycle, ...Object.values(notificationSwitches)]),
+      new Set([true]),
+    );
+  });
+
   it('does not celebrate its medals again', async () => {
     assert.equal((await ben.get('/medals')).items[0].isCelebrated, true);
   });

@@ -28,6 +28,7 @@ describe('the native config', () => {
     );
     assert.deepEqual(reasons.sort(), [
       'NSCameraUsageDescription',
+      'NSFaceIDUsageDescription',
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMotionUsageDescription',
@@ -52,6 +53,8 @@ describe('the native config', () => {
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
       'SCHEDULE_EXACT_ALARM',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);

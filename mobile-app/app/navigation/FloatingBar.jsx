@@ -48,7 +48,7 @@ export function FloatingBar({ current }) {
             <Plus size={24} color={colors.onAccent} />
           </Touchable>
           {link('Activity')}
-          {link('Profile')}
+          {link('Settings')}
         </Row>
         {isAdding && <AddSheet onClose={() => setIsAdding(false)} />}
       </View>

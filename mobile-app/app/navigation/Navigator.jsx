@@ -5,37 +5,25 @@ import {
   useIsFocused,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { usePrefetchInfiniteQuery, usePrefetchQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAccount } from '../../context/AccountContext.jsx';
 import { useTheme } from '../../context/ThemeContext.jsx';
-import { EventFormScreen, EventScreen } from '../../features/calendar/index.js';
-import { CardFormScreen, CardScreen } from '../../features/cards/index.js';
-import { createCardListQuery } from '../../features/cards/services/index.js';
-import { createItemCategoriesQuery } from '../../features/item-categories/services/index.js';
 import { NotificationLink } from '../../features/notifications/index.js';
-import { createCoinsQuery } from '../../features/rewards/services/index.js';
-import { PickupFormScreen, ShoppingFormScreen, TaskScreen } from '../../features/tasks/index.js';
-import { createDoneWishQuery } from '../../features/wish-list/services/index.js';
+import { PairingScreen } from '../../features/pairing/index.js';
+import { useMe } from '../../features/profile/index.js';
+import { DeepLinkListener } from './DeepLinkListener.jsx';
+import { COUPLE_DETAIL_SCREENS, SETTINGS_DETAIL_SCREENS } from './detailScreens.js';
 import { DrawerMenu } from './DrawerMenu.jsx';
 import { FloatingBar } from './FloatingBar.jsx';
 import { MAIN_ROUTES } from './mainRoutes.js';
+import { OfflinePrefetch } from './OfflinePrefetch.jsx';
 
 const Drawer = createDrawerNavigator();
 
-/** Loads the lists that Home does not show, so that their first visit works with no signal. */
-function useOfflinePrefetch() {
-  const { api } = useAccount();
-  usePrefetchQuery(createItemCategoriesQuery(api));
-  usePrefetchInfiniteQuery(createDoneWishQuery(api));
-  usePrefetchInfiniteQuery(createCoinsQuery(api));
-  usePrefetchInfiniteQuery(createCardListQuery(api, 'sent'));
-}
-
+/** An unpaired user's navigator has no couple's screens, so no link or notification can open one. */
 export function Navigator() {
-  useOfflinePrefetch();
   const { colors, isDark } = useTheme();
+  const { couple } = useMe();
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const theme = {
@@ -43,12 +31,13 @@ export function Navigator() {
     dark: isDark,
     colors: { ...DefaultTheme.colors, background: colors.background, card: colors.surface },
   };
+  const detailScreens = { ...SETTINGS_DETAIL_SCREENS, ...(couple && COUPLE_DETAIL_SCREENS) };
 
   return (
     <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>
       <Drawer.Navigator
         backBehavior="fullHistory"
-        drawerContent={(drawer) => <DrawerMenu {...drawer} />}
+        drawerContent={(drawer) => couple && <DrawerMenu {...drawer} />}
         screenOptions={{
           headerShown: false,
           drawerType: 'front',
@@ -56,22 +45,27 @@ export function Navigator() {
           overlayColor: colors.scrim,
         }}
       >
-        <Drawer.Group screenLayout={underFloatingBar}>
-          {Object.entries(MAIN_ROUTES).map(([name, { component }]) => (
+        {couple ? (
+          <Drawer.Group screenLayout={underFloatingBar}>
+            {Object.entries(MAIN_ROUTES).map(([name, { component }]) => (
+              <Drawer.Screen key={name} name={name} component={component} />
+            ))}
+          </Drawer.Group>
+        ) : (
+          <Drawer.Group screenOptions={{ swipeEnabled: false }}>
+            <Drawer.Screen name="Pairing" component={PairingScreen} />
+            <Drawer.Screen name="Settings" component={MAIN_ROUTES.Settings.component} />
+          </Drawer.Group>
+        )}
+        <Drawer.Group screenLayout={freshEachVisit} screenOptions={{ swipeEnabled: false }}>
+          {Object.entries(detailScreens).map(([name, component]) => (
             <Drawer.Screen key={name} name={name} component={component} />
           ))}
         </Drawer.Group>
-        <Drawer.Group screenLayout={freshEachVisit} screenOptions={{ swipeEnabled: false }}>
-          <Drawer.Screen name="Task" component={TaskScreen} />
-          <Drawer.Screen name="PickupForm" component={PickupFormScreen} />
-          <Drawer.Screen name="ShoppingForm" component={ShoppingFormScreen} />
-          <Drawer.Screen name="Card" component={CardScreen} />
-          <Drawer.Screen name="CardForm" component={CardFormScreen} />
-          <Drawer.Screen name="Event" component={EventScreen} />
-          <Drawer.Screen name="EventForm" component={EventFormScreen} />
-        </Drawer.Group>
       </Drawer.Navigator>
+      {couple && <OfflinePrefetch />}
       {isReady && <NotificationLink navigation={navigation} />}
+      {isReady && <DeepLinkListener navigation={navigation} />}
     </NavigationContainer>
   );
 }

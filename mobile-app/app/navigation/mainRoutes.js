@@ -1,18 +1,20 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Droplet from 'lucide-react-native/icons/droplet';
 import History from 'lucide-react-native/icons/history';
 import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mail from 'lucide-react-native/icons/mail';
 import Palette from 'lucide-react-native/icons/palette';
+import Settings from 'lucide-react-native/icons/settings';
 import Trophy from 'lucide-react-native/icons/trophy';
-import UserRound from 'lucide-react-native/icons/user-round';
 import { CalendarScreen } from '../../features/calendar/index.js';
 import { MailboxScreen } from '../../features/cards/index.js';
+import { PeriodScreen } from '../../features/cycles/index.js';
 import { HomeScreen } from '../../features/home/index.js';
 import { ActivityScreen } from '../../features/notifications/index.js';
-import { ProfileScreen } from '../../features/profile/index.js';
 import { AchievementsScreen } from '../../features/rewards/index.js';
+import { SettingsScreen } from '../../features/settings/index.js';
 import { HistoryScreen } from '../../features/tasks/index.js';
 import { ThemeScreen } from '../../features/theme/index.js';
 import { WishListScreen } from '../../features/wish-list/index.js';
@@ -23,9 +25,10 @@ export const MAIN_ROUTES = {
   WishList: { component: WishListScreen, icon: ListChecks, group: 'together' },
   Mailbox: { component: MailboxScreen, icon: Mail, group: 'together' },
   Calendar: { component: CalendarScreen, icon: CalendarDays, group: 'together' },
+  Period: { component: PeriodScreen, icon: Droplet, group: 'together' },
   History: { component: HistoryScreen, icon: History, group: 'together' },
   Theme: { component: ThemeScreen, icon: Palette, group: 'together' },
   Activity: { component: ActivityScreen, icon: Bell, group: 'you' },
   Achievements: { component: AchievementsScreen, icon: Trophy, group: 'you' },
-  Profile: { component: ProfileScreen, icon: UserRound, group: 'you' },
+  Settings: { component: SettingsScreen, icon: Settings, group: 'you' },
 };

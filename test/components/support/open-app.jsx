@@ -22,6 +22,7 @@ const ME = {
     nickname: 'Ben',
     gender: 'male',
     coinBalance: 1234,
+    partnerCanViewCycle: true,
     timeZone: 'UTC',
     locale: 'en-GB',
   },

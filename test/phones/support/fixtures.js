@@ -36,8 +36,8 @@ export const test = base.extend({
   ben: ({ page }, provide) => provide(handsetOn(page, 'Right phone')),
 
   async couple({ page, ana, ben }, provide) {
-    await signUp(page, ana, 'Ana');
-    await signUp(page, ben, 'Ben');
+    await signUp(page, ana, 'Ana', 'Female');
+    await signUp(page, ben, 'Ben', 'Male');
     await enterInviteCode(ana, await inviteCodeOf(ben));
     for (const phone of [ana, ben]) await phone.sees('No tasks yet — ask for something');
     await provide({ ana, ben });

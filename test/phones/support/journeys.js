@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { json as readJson } from 'node:stream/consumers';
 
 export async function codeSentTo(page, address) {
   const message = page.getByRole('listitem').filter({ hasText: address }).first();
@@ -12,15 +13,15 @@ export async function askForCode(phone) {
   return email;
 }
 
-export async function fillProfile(phone, nickname) {
+export async function fillProfile(phone, nickname, gender = 'Other') {
   await phone.type('Nickname', nickname);
-  await phone.tap('Other', 'radio');
+  await phone.tap(gender, 'radio');
   await phone.tap('Continue');
 }
 
-export async function signUp(page, phone, nickname) {
+export async function signUp(page, phone, nickname, gender) {
   await phone.type('Sign-in code', await codeSentTo(page, await askForCode(phone)));
-  await fillProfile(phone, nickname);
+  await fillProfile(phone, nickname, gender);
 }
 
 export const inviteCodeOf = (phone) => phone.text(/^[A-Z\d]{6}$/).innerText();
@@ -64,6 +65,27 @@ export const openHomeEntry = (phone, label) => findHomeEntry(phone, label).click
 export async function openDrawerEntry(phone, label) {
   await phone.tap('Open menu');
   await phone.app.getByRole('navigation').getByRole('button', { name: label }).click();
+}
+
+export async function openSetting(phone, label) {
+  await phone.tap('Settings', 'link');
+  await phone.tap(label);
+}
+
+/** `dayAndMonth` is like "1 March", and must be in the month that Period shows. */
+export async function logFlowOn(phone, dayAndMonth, flow = 'Medium') {
+  await phone.tap(new RegExp(`^${dayAndMonth} 2027`));
+  await phone.tap(flow, 'radio');
+  await phone.tap('Save');
+}
+
+/** Returns the archive that the open Export screen produces. */
+export async function downloadExport(page, phone) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    phone.tap('Create my file'),
+  ]);
+  return readJson(await download.createReadStream());
 }
 
 export async function addWishItem(phone, text, category) {

@@ -1,3 +1,4 @@
+import { LIVE_ACCOUNT_DELETED } from '@kissmile/core';
 import { Refusal } from '../../support/refusal.js';
 import { closeAllSessions } from '../auth/index.js';
 import { cancelCycleReminder } from '../cycles/index.js';
@@ -30,7 +31,7 @@ export async function deleteAccount(db, limits, caller) {
   await db.tasks.clearCancelReasonsBy(user.id);
   await db.auth.deleteCode(user.authId);
   await cancelCycleReminder(db, user.id);
-  await closeAllSessions(db, user.id);
+  await closeAllSessions(db, user.id, LIVE_ACCOUNT_DELETED);
   // Foreign keys delete the rows that the user created, and set other references to null.
   await db.people.deleteUser(user.id);
 

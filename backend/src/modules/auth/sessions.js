@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { DAY_MS, HOUR_MS } from '@kissmile/core';
+import { DAY_MS, HOUR_MS, LIVE_SIGNED_OUT } from '@kissmile/core';
 import { v7 as newId } from 'uuid';
 import { fromNow, now } from '../../support/clock.js';
 import { digest } from '../../support/secrets.js';
@@ -27,9 +27,9 @@ export async function closeSession(db, caller) {
   await db.live.publish({ to: [caller.id], endedSessionId: caller.sessionId });
 }
 
-export async function closeAllSessions(db, userId) {
+export async function closeAllSessions(db, userId, closeCode = LIVE_SIGNED_OUT) {
   await db.auth.deleteSessionsOf(userId);
-  await db.live.publish({ to: [userId], endsAllSessions: true });
+  await db.live.publish({ to: [userId], closeCode });
 }
 
 /** A phone's push token belongs to whoever signed in on it last. */

@@ -17,12 +17,13 @@ export function createHub() {
       });
     },
 
-    onEvent({ to, message, endedSessionId, endsAllSessions }) {
+    onEvent({ to, message, endedSessionId, closeCode }) {
       for (const { sessionId, socket } of to.flatMap((userId) => [
         ...(connectionsOf.get(userId) ?? []),
       ])) {
         if (message) socket.send(JSON.stringify(message));
-        if (endsAllSessions || sessionId === endedSessionId) socket.close(LIVE_SIGNED_OUT);
+        if (sessionId === endedSessionId) socket.close(LIVE_SIGNED_OUT);
+        if (closeCode) socket.close(closeCode);
       }
     },
 

@@ -1,9 +1,7 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Button, Choices, TextField } from '../../../components/index.js';
-import { useKissmile } from '../../../context/KissmileContext.jsx';
 import { useChannels, useSendCode } from '../hooks/useSignIn.js';
 import { FormHead } from './FormHead.jsx';
 
@@ -12,9 +10,8 @@ const INPUTS = {
   phone: { icon: Smartphone, inputMode: 'tel', autoComplete: 'tel' },
 };
 
-export function AddressForm({ typed, address, onChange, onSent }) {
+export function AddressForm({ title, intro, typed, address, onChange, onSent }) {
   const { t } = useTranslation();
-  const hasExpired = useStore(useKissmile().session, (session) => session.hasExpired);
   const channels = useChannels();
   const sending = useSendCode();
   const { channel } = typed;
@@ -30,10 +27,7 @@ export function AddressForm({ typed, address, onChange, onSent }) {
 
   return (
     <>
-      <FormHead
-        title={t('signIn.title')}
-        intro={t(hasExpired ? 'signIn.expired' : 'signIn.intro')}
-      />
+      <FormHead title={title} intro={intro} />
       {channels.length > 1 && (
         <Choices
           hidesLabel

@@ -1,18 +1,19 @@
 import { CODE_LENGTH, readCode } from '@kissmile/core';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Row, TextField } from '../../../components/index.js';
 import { useDevice } from '../../../context/KissmileContext.jsx';
-import { useSendCode, useVerifyCode } from '../hooks/useSignIn.js';
+import { useSendCode } from '../hooks/useSignIn.js';
 import { FormHead } from './FormHead.jsx';
 
 const isComplete = (code) => readCode(code).length === CODE_LENGTH;
 
-export function CodeForm({ address, onBack }) {
+export function CodeForm({ address, submitLabel, verifyCode, onBack }) {
   const { t } = useTranslation();
   const { system } = useDevice();
-  const verifying = useVerifyCode(address);
+  const verifying = useMutation({ mutationFn: (typedCode) => verifyCode(address, typedCode) });
   const resending = useSendCode();
   const [code, setCode] = useState('');
   const [error, setError] = useState(null);
@@ -54,7 +55,7 @@ export function CodeForm({ address, onBack }) {
         onChangeText={change}
         onSubmitEditing={() => submit(code)}
       />
-      <Button title={t('signIn.submit')} busy={verifying.isPending} onPress={() => submit(code)} />
+      <Button title={submitLabel} busy={verifying.isPending} onPress={() => submit(code)} />
       <Row wraps style={styles.links}>
         <Button small variant="plain" title={t('signIn.changeAddress')} onPress={onBack} />
         <Button

@@ -15,8 +15,3 @@ export function useSendCode() {
   const { publicApi } = useKissmile();
   return useMutation({ mutationFn: (address) => publicApi.post('/auth/code', address) });
 }
-
-export function useVerifyCode(address) {
-  const { signIn } = useKissmile();
-  return useMutation({ mutationFn: (code) => signIn(address, code) });
-}

@@ -1,5 +1,4 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -9,22 +8,20 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Card, Logo, Text } from '../../../components/index.js';
-import { radii, spacing } from '../../../constants/theme.js';
-import { useLocale } from '../../../context/LocaleContext.jsx';
+import { useStore } from 'zustand';
+import { Logo, Text } from '../../../components/index.js';
+import { spacing } from '../../../constants/theme.js';
+import { useKissmile } from '../../../context/KissmileContext.jsx';
 import { useTheme } from '../../../context/ThemeContext.jsx';
-import { AddressForm } from '../components/AddressForm.jsx';
-import { CodeForm } from '../components/CodeForm.jsx';
+import { AddressVerification } from '../components/AddressVerification.jsx';
 
 export function SignInScreen() {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { region } = useLocale();
+  const { session, signIn } = useKissmile();
+  const hasExpired = useStore(session, (state) => state.hasExpired);
   const insets = useSafeAreaInsets();
   const logoSize = useWindowDimensions().height < 640 ? 56 : 112;
-  const [typed, setTyped] = useState({ channel: 'email', email: '', phone: '' });
-  const [sentTo, setSentTo] = useState(null);
-  const address = { [typed.channel]: typed[typed.channel].trim(), region };
 
   return (
     <LinearGradient colors={[colors.accent, colors.accentDeep]} style={styles.fill}>
@@ -42,18 +39,13 @@ export function SignInScreen() {
               {t('common.tagline')}
             </Text>
           </View>
-          <Card style={styles.card}>
-            {sentTo ? (
-              <CodeForm address={sentTo} onBack={() => setSentTo(null)} />
-            ) : (
-              <AddressForm
-                typed={typed}
-                address={address}
-                onChange={(changes) => setTyped({ ...typed, ...changes })}
-                onSent={setSentTo}
-              />
-            )}
-          </Card>
+          <AddressVerification
+            title={t('signIn.title')}
+            intro={t(hasExpired ? 'signIn.expired' : 'signIn.intro')}
+            submitLabel={t('signIn.submit')}
+            verifyCode={signIn}
+            style={styles.card}
+          />
         </ScrollView>
       </KeyboardAvoidingView>
     </LinearGradient>
@@ -64,5 +56,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   page: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.md },
   brand: { alignItems: 'center', gap: spacing.xs },
-  card: { gap: spacing.md, padding: spacing.lg, borderRadius: radii.xl, borderWidth: 0 },
+  card: { borderWidth: 0 },
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Button, ListScreen, MonthGrid, Section } from '../../../components/index.js';
 import { useLocale } from '../../../context/LocaleContext.jsx';
+import { useTheme } from '../../../context/ThemeContext.jsx';
 import { EVENT_TYPE_STYLES } from './eventStyles.js';
 import { OccurrenceRow } from './OccurrenceRow.jsx';
 
@@ -25,6 +26,7 @@ function groupByLocalDate(occurrences) {
 export function MonthView({ events, today, selectedDate, onSelectDate, ...screenProps }) {
   const { t } = useTranslation();
   const { format, timeZone } = useLocale();
+  const { colors, tones } = useTheme();
   const navigation = useNavigation();
   const listRef = useRef(null);
   const isShortWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT;
@@ -43,8 +45,16 @@ export function MonthView({ events, today, selectedDate, onSelectDate, ...screen
   function describeDate(date) {
     const occurrences = occurrencesByDate[date] ?? [];
     const types = new Set(occurrences.map(({ event }) => event.type));
+    const isSelected = date === selectedDate;
+    const unselectedTone = date === today ? 'accent' : 'text';
     return {
-      dotTones: [...types].map((type) => EVENT_TYPE_STYLES[type].tone),
+      isSelected,
+      style: [
+        date === today && { borderColor: tones.accent.ink },
+        isSelected && { backgroundColor: colors.accent, borderColor: colors.accent },
+      ],
+      textTone: isSelected ? 'onAccent' : unselectedTone,
+      dotTones: [...types].map((type) => (isSelected ? 'onAccent' : EVENT_TYPE_STYLES[type].tone)),
       summary: occurrences.length > 0 && t('calendar.eventCount', { count: occurrences.length }),
     };
   }
@@ -68,10 +78,11 @@ export function MonthView({ events, today, selectedDate, onSelectDate, ...screen
       }
     >
       <MonthGrid
-        selectedDate={selectedDate}
+        monthDate={selectedDate}
         today={today}
         describeDate={describeDate}
-        onSelectDate={selectDate}
+        onChangeMonth={selectDate}
+        onPressDate={selectDate}
       />
       <Section title={format.relativeDate(selectedDate)} />
     </ListScreen>

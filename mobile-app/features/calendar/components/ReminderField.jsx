@@ -1,13 +1,14 @@
-import { MINUTE_MS, REMINDER_OFFSETS_MINUTES } from '@kissmile/core';
+import { isNotificationEnabled, MINUTE_MS, REMINDER_OFFSETS_MINUTES } from '@kissmile/core';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Chip, Field, Notice, PermissionNotice, Row } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
 import { useDevice } from '../../../context/KissmileContext.jsx';
 import { useNow } from '../../../hooks/useNow.js';
+import { usePermissions } from '../../../hooks/usePermissions.js';
+import { useMe } from '../../profile/index.js';
 import { listFutureOffsets } from '../services/eventValues.js';
 
 export function ReminderField({ form: { values, change } }) {
@@ -57,23 +58,15 @@ export function ReminderField({ form: { values, change } }) {
   );
 }
 
-function useAreNotificationsAllowed() {
-  const { notifications, appState } = useDevice();
-  const [isAllowed, setIsAllowed] = useState(true);
-  useEffect(() => {
-    const checkPermission = () => notifications.isAllowed().then(setIsAllowed);
-    checkPermission();
-    return appState.onChange(checkPermission);
-  }, [notifications, appState]);
-  return isAllowed;
-}
-
 function PermissionHelp() {
   const { t } = useTranslation();
   const { system } = useDevice();
-  const areNotificationsAllowed = useAreNotificationsAllowed();
+  const { user } = useMe();
+  const { notifications: permission = 'granted' } = usePermissions().statuses;
 
-  if (!areNotificationsAllowed)
+  if (!isNotificationEnabled(user, 'event_reminder'))
+    return <Notice icon={BellOff} tone="warning" text={t('eventForm.remindersSwitchedOff')} />;
+  if (permission !== 'granted')
     return <PermissionNotice icon={BellOff} text={t('eventForm.notificationsOff')} />;
   // expo-notifications cannot read this permission, so the link shows wherever the setting exists.
   if (!system.hasExactAlarmSetting) return null;

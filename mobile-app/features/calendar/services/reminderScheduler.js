@@ -1,9 +1,9 @@
-import { LIMITS } from '@kissmile/core';
+import { isNotificationEnabled, LIMITS } from '@kissmile/core';
 import { QueryObserver } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createFormat } from '../../../i18n/format.js';
-import { ME_KEY } from '../../profile/services/index.js';
+import { applyUnsentAccountWrites, ME_KEY, meQuery } from '../../profile/services/index.js';
 import { createEventsQuery, EVENTS_KEY } from './eventQueries.js';
 import { applyUnsentEventWrites } from './eventWrites.js';
 import { planReminders } from './reminderPlan.js';
@@ -11,6 +11,10 @@ import { planReminders } from './reminderPlan.js';
 const STORAGE_KEY = 'reminders';
 
 const selectEventWrites = ({ waiting }) => waiting.filter(({ kind }) => kind.startsWith('event.'));
+
+/** The waiting writes that can change the schedule: those to events and to the user's switches. */
+const selectRelevantWrites = ({ waiting }) =>
+  waiting.filter(({ kind }) => kind.startsWith('event.') || kind === 'profile.change');
 
 function createNotification({ id, occurrence, dueMs }, format) {
   const { event, date, startAt } = occurrence;
@@ -68,8 +72,9 @@ export async function openReminderScheduler({ device, userId, storage, api, cach
   }
 
   async function updateSchedule() {
-    const serverEvents = cache.client.getQueryData(EVENTS_KEY);
-    if (isClosed || !serverEvents) return;
+    const me = cache.client.getQueryData(ME_KEY);
+    const serverEvents = me?.couple ? cache.client.getQueryData(EVENTS_KEY) : [];
+    if (isClosed || !me || !serverEvents) return;
     const locale = device.readLocale();
     const { upcoming, pastRecords, retainedIds } = planReminders({
       events: applyUnsentEventWrites(serverEvents, selectEventWrites(outbox.store.getState())),
@@ -78,7 +83,9 @@ export async function openReminderScheduler({ device, userId, storage, api, cach
       nowMs: Date.now(),
       timeZone: locale.timeZone,
     });
-    const reminders = (await notifications.isAllowed()) ? upcoming : [];
+    const { user } = applyUnsentAccountWrites(me, outbox.store.getState().waiting);
+    const isEnabled = isNotificationEnabled(user, 'event_reminder');
+    const reminders = isEnabled && (await notifications.isAllowed()) ? upcoming : [];
 
     await cancelAllExcept([...retainedIds, ...reminders.map(({ id }) => id)]);
     const newRecords = [...pastRecords, ...(await scheduleReminders(reminders, locale))];
@@ -111,10 +118,16 @@ export async function openReminderScheduler({ device, userId, storage, api, cach
     enabled: () => Boolean(cache.client.getQueryData(ME_KEY)?.couple),
     notifyOnChangeProps: ['data'],
   });
+  const meObserver = new QueryObserver(cache.client, {
+    ...meQuery(api),
+    notifyOnChangeProps: ['data'],
+  });
   const subscriptions = [
+    meObserver.subscribe(syncReminders),
     eventsObserver.subscribe(syncReminders),
     outbox.store.subscribe((state, previousState) => {
-      if (!shallow(selectEventWrites(state), selectEventWrites(previousState))) syncReminders();
+      if (!shallow(selectRelevantWrites(state), selectRelevantWrites(previousState)))
+        syncReminders();
     }),
     // Android applies a newly granted exact-alarm permission only to alarms that are set again.
     device.appState.onChange((isActive) => {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CarFront from 'lucide-react-native/icons/car-front';
+import Droplet from 'lucide-react-native/icons/droplet';
 import Heart from 'lucide-react-native/icons/heart';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mail from 'lucide-react-native/icons/mail';
-import Palette from 'lucide-react-native/icons/palette';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,7 @@ export function QuickEntries() {
       <Entry icon={ListChecks} count={openWishCount} {...linkTo('WishList')} />
       <Entry icon={Mail} count={unreadCardCount} {...linkTo('Mailbox')} />
       <Entry icon={CalendarDays} {...linkTo('Calendar')} />
-      <Entry icon={Palette} {...linkTo('Theme')} />
+      <Entry icon={Droplet} {...linkTo('Period')} />
       <Entry icon={Trophy} {...linkTo('Achievements')} />
       <Entry icon={Heart} label={t('home.nudge')} disabled={nudge.isPending} onPress={nudge.send} />
     </View>

@@ -3,14 +3,14 @@ import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '../../../components/index.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
-import { useMe } from '../../profile/index.js';
-import { formatNotification, getNotificationRoute } from '../services/index.js';
+import { useNotificationText } from '../hooks/useNotificationText.js';
+import { getNotificationRoute } from '../services/index.js';
 import { NOTIFICATION_STYLES } from './notificationStyles.js';
 
 export function ActivityRow({ notification }) {
-  const { kind, subject, createdAt, readAt } = notification;
+  const { kind, createdAt, readAt } = notification;
   const { t } = useTranslation();
-  const { partnerName } = useMe();
+  const getNotificationText = useNotificationText();
   const format = useFormat();
   const navigation = useNavigation();
   const { icon, tone } = NOTIFICATION_STYLES[kind] ?? { icon: Bell };
@@ -19,7 +19,7 @@ export function ActivityRow({ notification }) {
     <ListRow
       icon={icon}
       iconTone={tone}
-      title={formatNotification(kind, partnerName, subject)}
+      title={getNotificationText(notification)}
       titleLineCount={4}
       subtitle={format.dayAndTime(createdAt)}
       onPress={route ? () => navigation.navigate(route.name, route.params) : undefined}

@@ -1,35 +1,46 @@
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useEffectEvent } from 'react';
 import { useAccount } from '../../../context/AccountContext.jsx';
+import { useIsLocked } from '../../../context/AppLockContext.jsx';
 import { useDevice } from '../../../context/KissmileContext.jsx';
+import { useMe } from '../../profile/index.js';
+import { useEnableNotifications } from '../hooks/useEnableNotifications.js';
+import { useNotificationText } from '../hooks/useNotificationText.js';
 
-/** Mounted once a paired person's screens are ready: turns notifications on, and follows taps. */
+/** Mounted once the screens are ready: turns notifications on for a paired user, and follows taps. */
 export function NotificationLink({ navigation }) {
-  const { t } = useTranslation();
   const { notifications, background, snackbar } = useDevice();
-  const { inbox, reminders } = useAccount();
+  const { api, inbox } = useAccount();
+  const isPaired = Boolean(useMe().couple);
+  const isLocked = useIsLocked();
+  const getNotificationText = useNotificationText();
+  const enableNotifications = useEffectEvent(useEnableNotifications());
 
   useEffect(() => {
-    const channelNames = { partner: t('common.yourPartner'), reminders: t('eventForm.reminders') };
-    notifications
-      .askPermission(channelNames)
-      .then(() => Promise.all([inbox.catchUp(), reminders.syncReminders()]));
+    if (!isPaired) return;
+    enableNotifications();
     background.registerTasks();
-  }, [notifications, background, inbox, reminders, t]);
+  }, [isPaired, background]);
+
+  const followTap = useEffectEvent(async (tapped) => {
+    // An unpaired user still gets cycle reminders, but has no screen that shows them.
+    if (!isPaired)
+      return snackbar.show(getNotificationText(await api.get(`/notifications/${tapped.id}`)));
+
+    const { key } = navigation.getCurrentRoute();
+    const route = await inbox.resolveRoute(tapped);
+    // On a slow network the user may have moved on by now.
+    if (!navigation.isReady() || navigation.getCurrentRoute().key !== key) return;
+    if (route) navigation.navigate(route.name, route.params);
+    else navigation.navigate('Activity');
+  });
 
   useEffect(() => {
-    async function follow(tapped) {
-      const { key } = navigation.getCurrentRoute();
-      const route = await inbox.resolveRoute(tapped);
-      // On a slow network the person may have moved on by now.
-      if (!navigation.isReady() || navigation.getCurrentRoute().key !== key) return;
-      if (route) navigation.navigate(route.name, route.params);
-      else navigation.navigate('Activity');
-    }
+    // `onTap` reports a tap that came while the app was locked once it is subscribed again.
+    if (isLocked) return;
     return notifications.onTap((tapped) =>
-      follow(tapped).catch(({ message }) => snackbar.show(message)),
+      followTap(tapped).catch(({ message }) => snackbar.show(message)),
     );
-  }, [notifications, snackbar, inbox, navigation]);
+  }, [isLocked, notifications, snackbar]);
 
   return null;
 }

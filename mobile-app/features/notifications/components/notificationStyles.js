@@ -8,6 +8,7 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Clock from 'lucide-react-native/icons/clock';
+import Droplet from 'lucide-react-native/icons/droplet';
 import Flag from 'lucide-react-native/icons/flag';
 import Gift from 'lucide-react-native/icons/gift';
 import Hand from 'lucide-react-native/icons/hand';
@@ -43,6 +44,7 @@ export const NOTIFICATION_STYLES = {
   event_skipped: { icon: CalendarX, tone: 'warning' },
   event_deleted: { icon: CalendarX, tone: 'neutral' },
   event_reminder: { icon: Bell, tone: 'teal' },
+  cycle_reminder: { icon: Droplet, tone: 'danger' },
   heading_to_shop: { icon: Store, tone: 'accent' },
   outside: { icon: Hand, tone: 'accent' },
   running_late: { icon: Clock, tone: 'warning' },

@@ -14,7 +14,16 @@ const MOST_SHOWN_AT_ONCE = 10;
 const untilNextConnection = () => null;
 
 /** Shows each notification once, whether it comes live, by push or by catching up. */
-export async function openInbox({ device, storage, api, cache, outbox, pushGateway, reminders }) {
+export async function openInbox({
+  device,
+  storage,
+  api,
+  cache,
+  outbox,
+  pushGateway,
+  reminders,
+  appLock,
+}) {
   const inTurn = pLimit(1);
   let shownIds = (await storage.read(KEY)) ?? [];
   let token = null;
@@ -38,7 +47,8 @@ export async function openInbox({ device, storage, api, cache, outbox, pushGatew
     const me = cache.client.getQueryData(ME_KEY);
     for (const { id, kind, taskId, refId, subject } of notifications.slice(-MOST_SHOWN_AT_ONCE)) {
       // In the background, the notification may appear on the lock screen.
-      const visibleSubject = device.appState.isActive() ? subject : null;
+      const isUserPresent = device.appState.isActive() && !appLock.store.getState().isLocked;
+      const visibleSubject = isUserPresent ? subject : null;
       const body = formatNotification(kind, nameOf(me?.partner, me?.couple), visibleSubject);
       const banner = { title: t('common.appName'), body, data: { id, kind, taskId, refId } };
       await claim(id, () =>

@@ -1,17 +1,30 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { SetupStep } from '../../../components/index.js';
-import { SignOutButton } from '../../auth/index.js';
+import { Button, SetupStep } from '../../../components/index.js';
+import { EndedPairingNotice } from '../components/EndedPairingNotice.jsx';
 import { InviteCard } from '../components/InviteCard.jsx';
 import { JoinForm } from '../components/JoinForm.jsx';
 
-export function PairingScreen() {
+export function PairingScreen({ navigation }) {
   const { t } = useTranslation();
   return (
-    <SetupStep step={2} icon={HeartHandshake} title={t('pairing.title')} intro={t('pairing.intro')}>
+    <SetupStep
+      step={2}
+      icon={HeartHandshake}
+      title={t('pairing.title')}
+      intro={t('pairing.intro')}
+      notice={<EndedPairingNotice />}
+    >
       <InviteCard />
       <JoinForm />
-      <SignOutButton />
+      <Button
+        small
+        variant="plain"
+        icon={Settings}
+        title={t('navigation.Settings')}
+        onPress={() => navigation.navigate('Settings')}
+      />
     </SetupStep>
   );
 }

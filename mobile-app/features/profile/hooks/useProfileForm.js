@@ -7,7 +7,7 @@ import { textError } from '../../../i18n/textError.js';
 import { useMe } from '../components/MeProvider.jsx';
 import { profileWrite } from '../services/index.js';
 
-export function useProfileForm(confirmation) {
+export function useProfileForm({ confirmation, onDone } = {}) {
   const { t } = useTranslation();
   const { user } = useMe();
   const { outbox } = useAccount();
@@ -17,6 +17,7 @@ export function useProfileForm(confirmation) {
     name: 'profile',
     initial: { nickname: user.nickname ?? '', gender: user.gender, birthday: user.birthday },
     confirmation,
+    onDone,
     errorsOf: ({ nickname, gender, birthday }) => ({
       nickname: textError(nickname, TEXT_RULES.name),
       gender: !gender && t('profile.genderMissing'),

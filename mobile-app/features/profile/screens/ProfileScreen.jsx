@@ -1,21 +1,15 @@
-import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { Button, ListRow, Screen, TopBar } from '../../../components/index.js';
-import { SignOutButton } from '../../auth/index.js';
-import { useMe } from '../components/MeProvider.jsx';
+import { FormScreen } from '../../../components/index.js';
+import { useGoBack } from '../../../hooks/useGoBack.js';
 import { ProfileFields } from '../components/ProfileFields.jsx';
 import { useProfileForm } from '../hooks/useProfileForm.js';
 
 export function ProfileScreen() {
   const { t } = useTranslation();
-  const { user } = useMe();
-  const form = useProfileForm(t('profile.saved'));
+  const form = useProfileForm({ confirmation: t('profile.saved'), onDone: useGoBack() });
   return (
-    <Screen hasFloatingBar header={<TopBar title={t('navigation.Profile')} />}>
-      <ListRow icon={UserRound} title={user.nickname} subtitle={user.authId} />
+    <FormScreen form={form} title={t('navigation.Profile')} submitLabel={t('common.save')}>
       <ProfileFields form={form} />
-      <Button title={t('common.save')} disabled={!form.isChanged} onPress={form.submit} />
-      <SignOutButton />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { mergeThemeChanges } from '@kissmile/core';
+import { mergeProfileChanges, mergeThemeChanges } from '@kissmile/core';
 import { t } from '../../../i18n/index.js';
 
 export const ME_KEY = ['me'];
@@ -38,13 +38,15 @@ export const profileOutcomes = {
 };
 
 export function applyUnsentAccountWrites(me, waiting) {
-  let { user, couple } = me;
+  let { couple } = me;
+  // An account that was cached by release 0.2.0 lacks these fields and `formerCouples`.
+  let user = { proxyMode: false, partnerCanViewCycle: true, ...me.user };
   for (const { kind, coupleId, request } of waiting) {
-    if (kind === 'profile.change') user = { ...user, ...request.data };
-    if (kind === 'profile.theme' && coupleId === couple?.id)
-      couple = mergeThemeChanges(couple, request.data);
+    if (coupleId && coupleId !== couple?.id) continue;
+    if (kind === 'profile.change') user = mergeProfileChanges(user, request.data);
+    if (kind === 'profile.theme') couple = mergeThemeChanges(couple, request.data);
   }
-  return { ...me, user, couple };
+  return { formerCouples: [], ...me, user, couple };
 }
 
 export const nameOf = (person, couple) =>

@@ -125,6 +125,7 @@ export async function openRideRecorder({ location, storage, api, cache, outbox }
     resume: () => inTurn(matchRide).catch(reportFailure),
     addFixes: (fixes) => inTurn(record, fixes),
     currentRide: () => inTurn(current),
+    abandonRide: () => inTurn(stop),
 
     finish: (taskId) =>
       inTurn(async () => {

@@ -1,8 +1,7 @@
 import { DEFAULT_CAR_EMOJIS } from '@kissmile/core';
 import { useTranslation } from 'react-i18next';
 import { EmojiPicker, Screen, Text, TopBar } from '../../../components/index.js';
-import { useAccount } from '../../../context/AccountContext.jsx';
-import { useQueueing } from '../../../hooks/useQueueing.js';
+import { useQueueWrite } from '../../../hooks/useQueueWrite.js';
 import { CoupleHeader } from '../../home/index.js';
 import { useMe } from '../../profile/index.js';
 import { createThemeWrite } from '../../profile/services/index.js';
@@ -14,9 +13,8 @@ const CAR_EMOJIS = [...DEFAULT_CAR_EMOJIS, '🚕', '🏎️', '🚐', '🚚', '�
 export function ThemeScreen() {
   const { t } = useTranslation();
   const { user, partner, couple, partnerName: name } = useMe();
-  const { outbox } = useAccount();
-  const queue = useQueueing();
-  const saveTheme = (changes) => queue(() => outbox.add(createThemeWrite(couple, changes)));
+  const queueWrite = useQueueWrite();
+  const saveTheme = (changes) => queueWrite(createThemeWrite(couple, changes));
 
   const renderCarPicker = (driver, label) => (
     <EmojiPicker

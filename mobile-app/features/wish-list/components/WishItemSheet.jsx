@@ -7,14 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Button,
-  DoubleTapGuard,
+  Confirmation,
   IconButton,
   Row,
   Sheet,
-  Text,
   TextField,
 } from '../../../components/index.js';
-import { GUTTER, spacing } from '../../../constants/theme.js';
+import { spacing } from '../../../constants/theme.js';
 import { useAccount } from '../../../context/AccountContext.jsx';
 import { useForm } from '../../../hooks/useForm.js';
 import { textError } from '../../../i18n/textError.js';
@@ -38,15 +37,13 @@ export function WishItemSheet({ item, openItems, onMove, onClose }) {
   if (isConfirmingDelete) {
     return (
       <Sheet title={t('wishList.deleteTitle')} onClose={onClose}>
-        <Text tone="soft">{t('wishList.deleteBody', { text: item.text })}</Text>
-        <DoubleTapGuard stage="confirm" style={styles.confirmation}>
-          <Button variant="danger" title={t('wishList.deleteConfirm')} onPress={deleteItem} />
-          <Button
-            variant="neutral"
-            title={t('common.keep')}
-            onPress={() => setIsConfirmingDelete(false)}
-          />
-        </DoubleTapGuard>
+        <Confirmation
+          body={t('wishList.deleteBody', { text: item.text })}
+          confirmLabel={t('wishList.deleteConfirm')}
+          keepLabel={t('common.keep')}
+          onConfirm={deleteItem}
+          onKeep={() => setIsConfirmingDelete(false)}
+        />
       </Sheet>
     );
   }
@@ -115,6 +112,5 @@ function WishItemForm({ item, onDone }) {
 }
 
 const styles = StyleSheet.create({
-  confirmation: { gap: GUTTER },
   deleteButton: { flex: 1 },
 });

@@ -25,6 +25,10 @@ export const accountMessages = {
     recording: 'A ride is being recorded. Signing out stops the recording.',
     confirm: 'Sign out anyway',
     stay: 'Stay signed in',
+    everywhere: 'Sign out everywhere',
+    everywhereTitle: 'Sign out everywhere?',
+    everywhereBody: 'This phone and every other one will need a new code to sign in.',
+    everywhereConfirm: 'Sign out on all phones',
   },
   profile: {
     setupTitle: 'A little about you',
@@ -51,6 +55,7 @@ export const accountMessages = {
     theirCode: 'Or enter your partner’s code',
     incomplete: 'The code has 6 letters and digits.',
     submit: 'Pair us up',
+    ended: 'Your pairing has ended. You can export your shared history until: {{when}}',
   },
   theme: {
     intro: 'What you choose here shows on both phones.',

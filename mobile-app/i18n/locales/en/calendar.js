@@ -37,7 +37,7 @@ export const calendarMessages = {
     savedBySelf: 'Last saved by you · {{when}}',
     savedByPartner: 'Last saved by {{name}} · {{when}}',
     derivedFrom: {
-      birthday: 'Each of you sets your own birthday in Profile.',
+      birthday: 'Each of you sets your own birthday in Settings.',
       anniversary: 'You can change the day you began in Theme.',
     },
     skip: 'Skip this one',
@@ -86,6 +86,8 @@ export const calendarMessages = {
     offsets: { 5: '5 min', 60: '1 hour', 1440: '1 day' },
     allDayReminderHint: 'Counted back from 9 in the morning.',
     notificationsOff: 'Notifications are off on this phone, so reminders cannot ring here.',
+    remindersSwitchedOff:
+      'You switched event reminders off in Settings, so they will not ring for you.',
     allowExactAlarms: 'Allow alarms, so reminders ring on time',
     note: 'Note (optional)',
     add: 'Add to our calendar',

@@ -45,6 +45,7 @@ export const notificationMessages = {
     event_deleted_subject: '{{name}} deleted “{{subject}}”',
     event_reminder: 'Reminder: an event on your calendar',
     event_reminder_subject: 'Reminder: {{subject}}',
+    cycle_reminder: 'You have a reminder',
     heading_to_shop: '{{name}} is heading to the shop. Add anything you need now',
     outside: '{{name}} is outside',
     running_late: '{{name}} is running late',

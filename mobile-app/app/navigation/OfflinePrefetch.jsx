@@ -1,0 +1,18 @@
+import { usePrefetchInfiniteQuery, usePrefetchQuery } from '@tanstack/react-query';
+import { useAccount } from '../../context/AccountContext.jsx';
+import { createCardListQuery } from '../../features/cards/services/index.js';
+import { useCycleLogQueries } from '../../features/cycles/index.js';
+import { createItemCategoriesQuery } from '../../features/item-categories/services/index.js';
+import { createCoinsQuery } from '../../features/rewards/services/index.js';
+import { createDoneWishQuery } from '../../features/wish-list/services/index.js';
+
+/** Loads the lists that Home does not show, so that their first visit works with no signal. */
+export function OfflinePrefetch() {
+  const { api } = useAccount();
+  usePrefetchQuery(createItemCategoriesQuery(api));
+  usePrefetchInfiniteQuery(createDoneWishQuery(api));
+  usePrefetchInfiniteQuery(createCoinsQuery(api));
+  usePrefetchInfiniteQuery(createCardListQuery(api, 'sent'));
+  useCycleLogQueries();
+  return null;
+}

@@ -1,0 +1,2 @@
+export { AppLockBoundary } from './components/AppLockBoundary.jsx';
+export { AppLockSwitch } from './components/AppLockSwitch.jsx';

@@ -1,0 +1,57 @@
+import { canUseProxyMode } from '@kissmile/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuGroup, Text } from '../../../components/index.js';
+import { useMe } from '../../profile/index.js';
+import { PartnerViewingSwitch, ProxyModeSwitch } from './AccessSwitches.jsx';
+import { CycleCalendar } from './CycleCalendar.jsx';
+import { CycleChart } from './CycleChart.jsx';
+import { CycleQuestion } from './CycleQuestion.jsx';
+import { DaySheet } from './DaySheet.jsx';
+import { ForecastBanner } from './ForecastBanner.jsx';
+import { MonthEntries } from './MonthEntries.jsx';
+import { SupplyRequests } from './SupplyRequests.jsx';
+
+export function CycleLogView({ log }) {
+  const { t } = useTranslation();
+  const { user } = useMe();
+  const [chosenMonthDate, setChosenMonthDate] = useState(null);
+  const [openDate, setOpenDate] = useState(null);
+  const monthDate = chosenMonthDate ?? log.today;
+  const hasOwnEntry = log.days.some(({ loggedBy }) => loggedBy === log.ownerId);
+
+  return (
+    <>
+      {log.isOwn && !hasOwnEntry && (
+        <MenuGroup title={t('cycle.beforeFirstEntry')}>
+          <PartnerViewingSwitch />
+        </MenuGroup>
+      )}
+      <ForecastBanner log={log} onOpenDay={setOpenDate} />
+      {log.isOwn && <CycleQuestion log={log} />}
+      <CycleCalendar
+        log={log}
+        monthDate={monthDate}
+        onChangeMonth={setChosenMonthDate}
+        onOpenDay={setOpenDate}
+      />
+      <Text variant="caption" tone="soft" centred>
+        {t('cycle.disclaimer')}
+      </Text>
+      {log.isOwn && <SupplyRequests />}
+      <MonthEntries log={log} monthDate={monthDate} onOpenDay={setOpenDate} />
+      <CycleChart log={log} />
+      {log.isOwn && hasOwnEntry && (
+        <MenuGroup>
+          <PartnerViewingSwitch />
+        </MenuGroup>
+      )}
+      {!log.isOwn && canUseProxyMode(user) && (
+        <MenuGroup>
+          <ProxyModeSwitch />
+        </MenuGroup>
+      )}
+      {openDate && <DaySheet log={log} date={openDate} onClose={() => setOpenDate(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { MenuGroup, MenuRow, Section } from '../../../components/index.js';
+import { useFormat } from '../../../context/LocaleContext.jsx';
+import { useIsDelayed } from '../../../hooks/useQueueing.js';
+import { useDayText } from '../hooks/useDayText.js';
+
+/** The logged days of `monthDate`'s month, latest first. */
+export function MonthEntries({ log, monthDate, onOpenDay }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isDelayed = useIsDelayed();
+  const { formatSummary, formatAuthor } = useDayText();
+  const days = log.days
+    .filter(({ date }) => date.startsWith(monthDate.slice(0, 7)))
+    .sort((a, b) => (a.date > b.date ? -1 : 1));
+  if (days.length === 0) return null;
+
+  const formatStatus = (day) =>
+    day.isUnsent && isDelayed ? t('sync.willSend') : formatAuthor(day);
+  return (
+    <Section title={t('cycle.entries', { month: format.month(monthDate) })}>
+      <MenuGroup>
+        {days.map((day) => (
+          <MenuRow
+            key={day.date}
+            label={formatSummary(day)}
+            hint={`${format.relativeDate(day.date)} · ${formatStatus(day)}`}
+            onPress={() => onOpenDay(day.date)}
+          />
+        ))}
+      </MenuGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,10 @@
+export { createCycleLogQuery, cycleOutcomes, getCycleLogKey } from './cycleQueries.js';
+export {
+  applyUnsentCycleWrites,
+  createClearDayWrite,
+  createLogDayWrite,
+  createReviewWrite,
+  createViewingWrite,
+  getCycleDraftName,
+  isCycleDraftOf,
+} from './cycleWrites.js';

@@ -1,0 +1,3 @@
+export { NotificationSettingsScreen } from './screens/NotificationSettingsScreen.jsx';
+export { PermissionsScreen } from './screens/PermissionsScreen.jsx';
+export { SettingsScreen } from './screens/SettingsScreen.jsx';
