@@ -24,6 +24,8 @@ export const shoppingMessages = {
     title: 'Shopping',
     ask: 'Ask for a purchase',
     askHint: 'Something to buy on the way',
+    askFor: 'Ask for {{item}}',
+    showRequestFor: 'Show your request for {{item}}',
     forMe: 'Your request',
     forPartner: 'Buy for {{name}}',
     helper: {
