@@ -14,4 +14,7 @@ export const LIMITS = {
   linesPerPaste: 200,
   skippedDatesPerEvent: 1000,
   localReminderIds: 500,
+  maxCouponPrice: 9999,
+  couponsPerUser: 100,
+  placesPerUser: 20,
 };

@@ -3,11 +3,12 @@ import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import { LIMITS } from '@kissmile/core';
 import Fastify from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { serializerCompiler } from 'fastify-type-provider-zod';
 import { runJobs } from './jobs.js';
 import { registerAccountDeletionRoutes } from './modules/account-deletion/index.js';
 import { guardRoutes, registerAuthRoutes } from './modules/auth/index.js';
 import { registerCardRoutes } from './modules/cards/index.js';
+import { registerCouponRoutes } from './modules/coupons/index.js';
 import { registerCycleRoutes } from './modules/cycles/index.js';
 import { registerEventRoutes } from './modules/events/index.js';
 import { registerExportRoutes } from './modules/export/index.js';
@@ -16,16 +17,19 @@ import { liveRoutes } from './modules/live/index.js';
 import { registerNotificationRoutes } from './modules/notifications/index.js';
 import { registerPairingRoutes } from './modules/pairing/index.js';
 import { registerPhotoRoutes } from './modules/photos/index.js';
+import { registerPlaceRoutes } from './modules/places/index.js';
 import { registerProfileRoutes } from './modules/profile/index.js';
+import { registerRecapRoutes } from './modules/recap/index.js';
 import { registerRewardRoutes } from './modules/rewards/index.js';
 import { routePointRoutes } from './modules/route-points/index.js';
 import { describeRoutes, statusRoutes } from './modules/status/index.js';
 import { taskRoutes } from './modules/tasks/index.js';
 import { registerThemeRoutes } from './modules/theme/index.js';
 import { registerWishItemRoutes } from './modules/wish-items/index.js';
-import { answerError, describeError } from './support/errors.js';
+import { sendErrorResponse, describeError } from './support/errors.js';
 import { createRateLimits } from './support/rate-limits.js';
 import { Refusal } from './support/refusal.js';
+import { compileValidator } from './support/validation.js';
 
 const ROUTES = [
   statusRoutes,
@@ -35,6 +39,7 @@ const ROUTES = [
   registerThemeRoutes,
   taskRoutes,
   routePointRoutes,
+  registerPlaceRoutes,
   registerPhotoRoutes,
   registerWishItemRoutes,
   registerItemCategoryRoutes,
@@ -42,6 +47,8 @@ const ROUTES = [
   registerEventRoutes,
   registerCycleRoutes,
   registerRewardRoutes,
+  registerCouponRoutes,
+  registerRecapRoutes,
   registerNotificationRoutes,
   registerExportRoutes,
   registerAccountDeletionRoutes,
@@ -56,7 +63,7 @@ export function buildApp({ settings, store, mail, sms, push }) {
   const app = Fastify({
     bodyLimit: LIMITS.jsonBytes,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
-    frameworkErrors: answerError,
+    frameworkErrors: sendErrorResponse,
     logger: {
       level: settings.LOG_LEVEL,
       serializers: {
@@ -65,9 +72,9 @@ export function buildApp({ settings, store, mail, sms, push }) {
       },
     },
   });
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(compileValidator);
   app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(answerError);
+  app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler(() => {
     throw new Refusal(404, 'no_such_route');
   });

@@ -6,6 +6,7 @@ import { processAllDayReminders, processEventReminders } from './modules/events/
 import { pushNotification } from './modules/notifications/index.js';
 import { deleteCouple, sweepInvites } from './modules/pairing/index.js';
 import { deleteExpiredPhotos } from './modules/photos/index.js';
+import { sendRideReminder } from './modules/tasks/index.js';
 import { sweepReceipts } from './modules/writes/index.js';
 import { fromNow } from './support/clock.js';
 
@@ -22,6 +23,7 @@ export async function runJobs({ store, push, log }) {
       processAllDayReminders: ({ coupleId }) =>
         store.transaction((db) => processAllDayReminders(db, coupleId)),
       sendCycleReminder: (payload) => store.transaction((db) => sendCycleReminder(db, payload)),
+      sendRideReminder: ({ taskId }) => store.transaction((db) => sendRideReminder(db, taskId)),
       deleteCouple: ({ coupleId }) => store.transaction((db) => deleteCouple(db, coupleId)),
       async sweep() {
         await sweepSignIns(store);

@@ -4,6 +4,7 @@ const REFERENCES = {
     cascade: [
       'cards.senderId',
       'coinEntries.userId',
+      'coupons.giverId',
       'cycleDays.ownerId',
       'events.createdBy',
       'formerMembers.userId',
@@ -12,7 +13,9 @@ const REFERENCES = {
       'medals.userId',
       'notifications.userId',
       'photos.uploaderId',
+      'places.ownerId',
       'receipts.userId',
+      'redemptions.redeemerId',
       'rideTotals.userId',
       'sessions.userId',
       'tasks.requesterId',
@@ -22,6 +25,7 @@ const REFERENCES = {
       'cards.recipientId',
       'cycleDays.loggedBy',
       'events.updatedBy',
+      'redemptions.giverId',
       'tasks.cancelledBy',
       'tasks.helperId',
       'wishItems.doneBy',
@@ -30,17 +34,20 @@ const REFERENCES = {
   couples: {
     cascade: [
       'cards.coupleId',
+      'coupons.coupleId',
       'events.coupleId',
       'formerMembers.coupleId',
       'itemCategories.coupleId',
       'notifications.coupleId',
       'photos.coupleId',
       'receipts.coupleId',
+      'redemptions.coupleId',
       'tasks.coupleId',
       'wishItems.coupleId',
     ],
     setNull: [],
   },
+  coupons: { cascade: [], setNull: ['redemptions.couponId'] },
   tasks: { cascade: ['notifications.taskId', 'routePoints.taskId'], setNull: [] },
 };
 

@@ -1,7 +1,10 @@
 import { createCardRepository } from './card-repository.js';
+import { createCouponRepository, createRedemptionRepository } from './coupon-repositories.js';
 import { createCycleDayRepository } from './cycle-day-repository.js';
 import { createEventRepository } from './event-repository.js';
 import { createPeopleRepository } from './people-repository.js';
+import { createPlaceRepository } from './place-repository.js';
+import { createRecapRepository } from './recap-repository.js';
 import {
   createItemCategoryRepository,
   createPhotoRepository,
@@ -13,6 +16,7 @@ export const TABLE_KEYS = {
   cards: ['id'],
   coinEntries: ['userId', 'reason', 'refId'],
   couples: ['id'],
+  coupons: ['id'],
   cycleDays: ['id'],
   events: ['id'],
   formerMembers: ['userId', 'coupleId'],
@@ -22,7 +26,9 @@ export const TABLE_KEYS = {
   medals: ['userId', 'code'],
   notifications: ['id'],
   photos: ['id'],
+  places: ['id'],
   receipts: ['userId', 'key'],
+  redemptions: ['id'],
   rideTotals: ['userId'],
   routePoints: ['taskId', 'seq'],
   sessions: ['id'],
@@ -36,6 +42,7 @@ export const TABLE_KEYS = {
 export const repositoriesOver = (tables) => ({
   auth: auth(tables),
   cards: createCardRepository(tables),
+  coupons: createCouponRepository(tables),
   cycleDays: createCycleDayRepository(tables),
   events: createEventRepository(tables),
   invites: invites(tables),
@@ -43,7 +50,10 @@ export const repositoriesOver = (tables) => ({
   notifications: notifications(tables),
   people: createPeopleRepository(tables),
   photos: createPhotoRepository(tables),
+  places: createPlaceRepository(tables),
+  recap: createRecapRepository(tables),
   receipts: receipts(tables),
+  redemptions: createRedemptionRepository(tables),
   rewards: rewards(tables),
   routePoints: routePoints(tables),
   tasks: tasks(tables),
@@ -163,13 +173,15 @@ const tasks = ({ tasks: table }) => ({
   find: (id) => table.find({ id }),
   lock: (id) => table.find({ id }),
   update: (id, changes) => table.update({ id }, changes),
-  cancelOpen: (coupleId, cancelledBy, endedAt) =>
-    table.update({ coupleId, endedAt: null }, ({ version }) => ({
-      state: 'cancelled',
-      cancelledBy,
-      endedAt,
-      version: version + 1,
-    })),
+  async cancelOpen(coupleId, cancelledBy, endedAt) {
+    const openTasks = await table.all({ coupleId, endedAt: null });
+    for (const { id, version } of openTasks)
+      await table.update(
+        { id },
+        { state: 'cancelled', cancelledBy, endedAt, version: version + 1 },
+      );
+    return openTasks;
+  },
   clearCancelReasonsBy: (cancelledBy) => table.update({ cancelledBy }, { cancelReason: '' }),
   listWithRoute: (coupleId) =>
     table.listAscending((row) => row.coupleId === coupleId && row.pointCount > 0, 'createdAt'),

@@ -27,7 +27,17 @@ const BAD_VALUES = [
   ],
 ];
 
-const QUERY_PARAMETERS = ['cursor', 'limit', 'after', 'status', 'done', 'box', 'changedAfter'];
+const QUERY_PARAMETERS = [
+  'cursor',
+  'limit',
+  'after',
+  'status',
+  'done',
+  'box',
+  'changedAfter',
+  'period',
+  'timeZone',
+];
 
 /** Every copy of `value` in which one part, at any depth, is replaced by a bad value. */
 function* corruptions(value) {

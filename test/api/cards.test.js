@@ -142,7 +142,7 @@ describe('a holiday card', () => {
   }
 
   it('is refused outside its window, with the date on which the next opens', async () => {
-    await assertRefused(sendAt('2027-02-01T12:00Z'), 422, /2027-02-11/);
+    await assertRefused(sendAt('2027-02-01T12:00Z'), 422, /February 11, 2027/);
   });
 
   it("is judged in the sender's zone", async () => {

@@ -31,6 +31,13 @@ export async function addMarkedRows(author, partner, marker) {
   await partner.post(`/routes/${ride.id}/points`, { points: [pointAt(0, 45), pointAt(1, 45.03)] });
   await updateAsPartner(`/tasks/${ride.id}`, { action: 'complete' });
 
+  const coupon = await createRow('/coupons', { title: marker, price: 5 });
+  await sendWithKey(partner, 'POST', `/coupons/${coupon.id}/redemptions`, { price: 5 });
+  const place = await createRow('/places', { lat: 45, lng: 10, label: marker });
+
+  const laterRide = await createRow('/tasks', { ...PICKUP, wantedAt: '2027-06-01T12:00:00Z' });
+  await updateAsPartner(`/tasks/${laterRide.id}`, { action: 'accept' });
+
   const declined = await partner.post('/tasks', PICKUP);
   await sendWithKey(author, 'PATCH', `/tasks/${declined.id}`, {
     action: 'decline',
@@ -65,5 +72,17 @@ export async function addMarkedRows(author, partner, marker) {
     flow: 'heavy',
     note: marker,
   });
-  return { ride, purchase, photo: { id: photoId }, wishItem, card, bottle, event, cycleDay };
+  return {
+    ride,
+    laterRide,
+    coupon,
+    place,
+    purchase,
+    photo: { id: photoId },
+    wishItem,
+    card,
+    bottle,
+    event,
+    cycleDay,
+  };
 }

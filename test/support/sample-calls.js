@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { SAMPLE_PHOTO } from '../../dev/server/sample-shopping.js';
-import { PICKUP, pointAt, startedRide } from './rides.js';
+import { completedRide, PICKUP, pointAt, startedRide } from './rides.js';
 import { addWishItems, SHOPPING_REQUEST, uploadPhoto } from './shopping.js';
 
 const SAMPLE_EVENT = {
@@ -29,6 +29,8 @@ export const DESTRUCTIVE_ROUTES = [
  * A route with an array of sample bodies gets one call for each.
  */
 export async function sampleCalls(stack, couple) {
+  await completedRide(couple);
+  const coupon = await couple.ana.post('/coupons', { title: 'A hug', price: 5 });
   const task = await startedRide(couple);
   const [notification] = (await couple.ben.get('/notifications')).items;
   const [wishItem, anchorItem] = await addWishItems(couple.ana, ['tea', 'cola']);
@@ -36,6 +38,9 @@ export async function sampleCalls(stack, couple) {
   const rowIdsByResource = {
     'cycle-days': (await couple.ana.post('/cycle-days', { date: '2027-03-01', flow: 'light' }))
       .date,
+    coupons: coupon.id,
+    redemptions: (await couple.ben.post(`/coupons/${coupon.id}/redemptions`, { price: 5 })).id,
+    places: (await couple.ben.post('/places', PICKUP.destination)).id,
     tasks: task.id,
     routes: task.id,
     notifications: notification.id,
@@ -83,6 +88,11 @@ export async function sampleCalls(stack, couple) {
     'PATCH /cards/{id}': { read: true },
     'POST /events': SAMPLE_EVENT,
     'PATCH /events/{id}': { ...SAMPLE_EVENT, skipDate: '2027-03-19', restoreDate: '2027-03-26' },
+    'POST /coupons': { title: 'Breakfast in bed', price: 80, emoji: '🥐' },
+    'PATCH /coupons/{id}': { title: 'A long hug', price: 6, emoji: '🤗' },
+    'POST /coupons/{id}/redemptions': { title: 'A hug', price: 5 },
+    'PATCH /redemptions/{id}': [{ action: 'cancel' }, { action: 'give' }],
+    'POST /places': PICKUP.pickup,
     'PUT /local-reminders': { ids: [task.id] },
     'PATCH /medals': { celebratedCodes: ['first_ride'] },
     'POST /tasks': [PICKUP, { ...SHOPPING_REQUEST, photoId: await uploadPhoto(couple.ben) }],

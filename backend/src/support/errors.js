@@ -1,3 +1,4 @@
+import { getRequestLanguage } from '../i18n/index.js';
 import { Refusal } from './refusal.js';
 
 /** The store lost its database. The same request may well succeed a moment later. */
@@ -6,10 +7,12 @@ export class StoreUnavailableError extends Error {}
 /** Drivers attach rows and parameters to their errors, so logs get these fields alone. */
 export const describeError = ({ name, code, message, stack }) => ({ name, code, message, stack });
 
-export function answerError(error, request, reply) {
-  const { status, code, message, retryAfterS } = convertToRefusal(error, request);
+export function sendErrorResponse(error, request, reply) {
+  const refusal = convertToRefusal(error, request);
+  const { status, code, values } = refusal;
+  const message = refusal.formatMessage(getRequestLanguage(request));
   if (status >= 500) request.log.error({ err: error }, 'Request failed');
-  if (retryAfterS) reply.header('retry-after', retryAfterS);
+  if (values.retryAfterS) reply.header('retry-after', values.retryAfterS);
   return reply.code(status).send({ code, message });
 }
 
@@ -21,13 +24,8 @@ function formatBytes(bytes) {
 function convertToRefusal(error, request) {
   if (error instanceof Refusal) return error;
   if (error instanceof StoreUnavailableError) return new Refusal(503, 'unavailable');
-  if (error.validation) {
-    const [{ instancePath, message }] = error.validation;
-    const field = instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
-    return new Refusal(400, 'invalid_input', { field, problem: message });
-  }
   if (error.statusCode === 413)
     return new Refusal(413, 'too_large', { limit: formatBytes(request.routeOptions.bodyLimit) });
-  if (error.statusCode < 500) return new Refusal(400, 'malformed', { problem: error.message });
+  if (error.statusCode < 500) return new Refusal(400, 'malformed');
   return new Refusal(500, 'server_fault');
 }

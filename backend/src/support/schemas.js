@@ -1,6 +1,6 @@
 import { CATEGORIES, textProblem, toInstant } from '@kissmile/core';
 import { z } from 'zod';
-import { t } from '../i18n/index.js';
+import { encodeProblem } from './validation.js';
 
 const SINGLE_EMOJI = /^\p{RGI_Emoji}$/v;
 
@@ -28,10 +28,10 @@ const createKeywordSchema = (options) =>
 /** What requests may hold. */
 export const input = {
   id: z.guid().toLowerCase(),
-  date: z.iso.date().refine(isPlausibleYear, t('problems.year')),
+  date: z.iso.date().refine(isPlausibleYear, encodeProblem('year')),
   instant: z.iso
     .datetime({ offset: true })
-    .refine(isPlausibleYear, t('problems.year'))
+    .refine(isPlausibleYear, encodeProblem('year'))
     .transform(toInstant),
   timeZone: z
     .string()
@@ -39,13 +39,13 @@ export const input = {
     .max(64)
     .refine(
       (timeZone) => succeeds(() => Intl.DateTimeFormat('en', { timeZone })),
-      t('problems.timeZone'),
+      encodeProblem('timeZone'),
     ),
   locale: z
     .string()
     .trim()
     .max(64)
-    .refine((locale) => succeeds(() => Intl.getCanonicalLocales(locale)), t('problems.locale')),
+    .refine((locale) => succeeds(() => Intl.getCanonicalLocales(locale)), encodeProblem('locale')),
   keyword: createKeywordSchema,
   category: createKeywordSchema(CATEGORIES),
   emoji: z
@@ -53,14 +53,14 @@ export const input = {
     .trim()
     // Some keyboards omit U+FE0F, the selector that makes a symbol such as U+1F3CE an emoji.
     .transform((text) => (SINGLE_EMOJI.test(text) ? text : `${text}\uFE0F`))
-    .refine((text) => SINGLE_EMOJI.test(text), t('problems.emoji')),
+    .refine((text) => SINGLE_EMOJI.test(text), encodeProblem('emoji')),
   text: (rule) =>
     z
       .string()
       .trim()
       .superRefine((text, context) => {
         const problem = textProblem(text, rule);
-        if (problem) context.addIssue(t(`problems.${problem}`, rule));
+        if (problem) context.addIssue(encodeProblem(problem, rule));
       })
       .meta({ maxLength: rule.max }),
 };

@@ -1,6 +1,7 @@
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { createAuthRepository } from '../../modules/auth/index.js';
 import { createCardRepository } from '../../modules/cards/index.js';
+import { createCouponRepository, createRedemptionRepository } from '../../modules/coupons/index.js';
 import { createCycleDayRepository } from '../../modules/cycles/index.js';
 import { createEventRepository } from '../../modules/events/index.js';
 import { createItemCategoryRepository } from '../../modules/item-categories/index.js';
@@ -8,6 +9,8 @@ import { createNotificationRepository } from '../../modules/notifications/index.
 import { createInviteRepository } from '../../modules/pairing/index.js';
 import { createPeopleRepository } from '../../modules/people/index.js';
 import { createPhotoRepository } from '../../modules/photos/index.js';
+import { createPlaceRepository } from '../../modules/places/index.js';
+import { createRecapRepository } from '../../modules/recap/index.js';
 import { createRewardRepository } from '../../modules/rewards/index.js';
 import { createRoutePointRepository } from '../../modules/route-points/index.js';
 import { createTaskRepository } from '../../modules/tasks/index.js';
@@ -22,6 +25,7 @@ import { createSql, rethrowStoreError } from './sql.js';
 const repositoriesOver = (sql) => ({
   auth: createAuthRepository(sql),
   cards: createCardRepository(sql),
+  coupons: createCouponRepository(sql),
   cycleDays: createCycleDayRepository(sql),
   events: createEventRepository(sql),
   invites: createInviteRepository(sql),
@@ -31,7 +35,10 @@ const repositoriesOver = (sql) => ({
   notifications: createNotificationRepository(sql),
   people: createPeopleRepository(sql),
   photos: createPhotoRepository(sql),
+  places: createPlaceRepository(sql),
+  recap: createRecapRepository(sql),
   receipts: createReceiptRepository(sql),
+  redemptions: createRedemptionRepository(sql),
   rewards: createRewardRepository(sql),
   routePoints: createRoutePointRepository(sql),
   tasks: createTaskRepository(sql),

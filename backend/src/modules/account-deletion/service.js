@@ -29,6 +29,7 @@ export async function deleteAccount(db, limits, caller) {
   for (const couple of formerCouples) await removeUserFromCouple(db, couple, user.id);
   await db.routePoints.deleteRecordedBy(user.id);
   await db.tasks.clearCancelReasonsBy(user.id);
+  await db.redemptions.clearTitlesBy(user.id);
   await db.auth.deleteCode(user.authId);
   await cancelCycleReminder(db, user.id);
   await closeAllSessions(db, user.id, LIVE_ACCOUNT_DELETED);

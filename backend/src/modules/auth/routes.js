@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { t } from '../../i18n/index.js';
 import { output } from '../../support/schemas.js';
+import { encodeProblem } from '../../support/validation.js';
 import { accountSchema } from '../people/index.js';
 import { write } from '../writes/index.js';
 import { changeAddress, sendCode, verifyCode } from './service.js';
@@ -14,7 +14,7 @@ const address = z
   })
   .refine(
     ({ email, phone }) => (email === undefined) !== (phone === undefined),
-    t('problems.oneAddress'),
+    encodeProblem('oneAddress'),
   );
 
 const addressWithCode = address.safeExtend({ code: z.string().max(64) });

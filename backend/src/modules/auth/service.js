@@ -1,7 +1,7 @@
 import { randomBytes, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import { DAY_MS, MINUTE_MS, readCode } from '@kissmile/core';
-import { t } from '../../i18n/index.js';
+import { getRequestLanguage, getTranslator } from '../../i18n/index.js';
 import { announce } from '../../support/announce.js';
 import { fromNow, now } from '../../support/clock.js';
 import { spend } from '../../support/rate-limits.js';
@@ -17,7 +17,9 @@ const CODE_TRIES = 5;
 // A million codes are quickly tried against a fast hash, so this one is slow.
 const hashCode = async (code, salt) => (await promisify(scrypt)(code, salt, 32)).toString('base64');
 
-export async function sendCode({ store, mail, sms, limits }, { body, ip, log }) {
+export async function sendCode({ store, mail, sms, limits }, request) {
+  const { body, ip, log } = request;
+  const t = getTranslator(getRequestLanguage(request));
   const { channel, authId } = readAddress(body);
   if (channel === 'phone' && !sms) throw new Refusal(422, 'sms_not_offered');
   await spend(limits.codesPerIp(ip));

@@ -18,6 +18,7 @@ export async function requireOpenOccasion(db, caller, { occasion, at }) {
   const match = openOccasions.find(
     ({ id }) => !occasion || id === occasion || parseOccasionId(id).kind === occasion,
   );
-  if (!match) throw new Refusal(422, 'occasion_closed', { opensOn: nextOccasion.opensOn });
+  if (!match)
+    throw new Refusal(422, 'occasion_closed', { opensOn: new Date(nextOccasion.opensOn) });
   return match;
 }

@@ -1,14 +1,14 @@
 import { EVENT_REPEATS, EVENT_TYPES, REMINDER_OFFSETS_MINUTES, TEXT_RULES } from '@kissmile/core';
 import { z } from 'zod';
-import { t } from '../../i18n/index.js';
 import { input, output } from '../../support/schemas.js';
+import { encodeProblem } from '../../support/validation.js';
 
 const eventFields = z
   .object({
     title: input.text(TEXT_RULES.title),
     type: z.enum(EVENT_TYPES),
     startAt: z
-      .union([input.date, input.instant], t('problems.eventStart'))
+      .union([input.date, input.instant], encodeProblem('eventStart'))
       .describe('The first occurrence: a date if the event is all-day, otherwise an instant'),
     allDay: z.boolean().describe('Must agree with the form of startAt'),
     timeZone: input.timeZone.describe("The zone in which it repeats. By default, the creator's"),

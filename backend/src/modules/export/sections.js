@@ -1,10 +1,12 @@
 import { LIMITS } from '@kissmile/core';
 import { pageQuery } from '../../support/paging.js';
 import { cardSchema, listCards } from '../cards/index.js';
+import { couponSchema, listCoupons, listRedemptions, redemptionSchema } from '../coupons/index.js';
 import { canViewCycleLog, cycleDaySchema, listCycleDays } from '../cycles/index.js';
 import { eventSchema, listEvents } from '../events/index.js';
 import { itemCategorySchema, listItemCategories } from '../item-categories/index.js';
 import { listNotifications, notificationSchema } from '../notifications/index.js';
+import { listPlaces, placeSchema } from '../places/index.js';
 import { coinEntrySchema, listCoins, listMedals } from '../rewards/index.js';
 import { listTasks, taskSchema } from '../tasks/index.js';
 import { wishItemSchema } from '../wish-items/index.js';
@@ -79,8 +81,11 @@ export function createSections(db, { user, couple, formerCouples }) {
     itemCategories: readList(itemCategorySchema, listItemCategories, user),
     cards: readEachCouple(readCards),
     events: readEachCouple((member) => readList(eventSchema, listEvents, member)),
+    coupons: readEachCouple((member) => readList(couponSchema, listCoupons, member)),
+    redemptions: readEachCouple((member) => readList(redemptionSchema, listRedemptions, member)),
+    places: readList(placeSchema, listPlaces, user),
     cycleDays: readCycleDays(db, user),
-    coins: readList(coinEntrySchema.omit({ task: true }), listCoins, user),
+    coins: readList(coinEntrySchema.omit({ task: true, couponTitle: true }), listCoins, user),
     medals: readMedals(),
     notifications: readList(notificationSchema, listNotifications, user),
     routePoints: readEachCouple((member) => readRoutePoints(db, member)),

@@ -1,5 +1,5 @@
-import { isNotificationEnabled, SECOND_MS } from '@kissmile/core';
-import { t } from '../../i18n/index.js';
+import { isNotificationEnabled, resolveLanguage, SECOND_MS } from '@kissmile/core';
+import { getTranslator } from '../../i18n/index.js';
 import { fromNow, now } from '../../support/clock.js';
 import { forgetPushToken, pushTargetsOf } from '../auth/index.js';
 
@@ -29,9 +29,11 @@ export async function pushNotification({ store, push }, { notificationId }) {
   if (!notification || notification.deliveredAt) return;
 
   const { id, userId } = notification;
+  const user = await store.people.findUser(userId);
   // The switch may have been turned off while the push waited for a retry.
-  if (!isNotificationEnabled(await store.people.findUser(userId), notification.kind)) return;
+  if (!user || !isNotificationEnabled(user, notification.kind)) return;
 
+  const t = getTranslator(resolveLanguage([user.locale]));
   const kind = getPushKind(notification.kind);
   const content = {
     title: t('push.title'),

@@ -2,6 +2,7 @@ import { announceToCouple } from '../../support/announce.js';
 import { now } from '../../support/clock.js';
 import { Refusal } from '../../support/refusal.js';
 import { cancelUndeliveredCards } from '../cards/index.js';
+import { cancelOwedRedemptions } from '../coupons/index.js';
 import { cancelEventReminders } from '../events/index.js';
 import { deleteCoupleNotifications } from '../notifications/index.js';
 import { describeAccount, getCoupleDeletionTime } from '../people/index.js';
@@ -21,6 +22,7 @@ const getDeletionJobKey = (coupleId) => `couple-deletion/${coupleId}`;
 export async function endCouple(db, member) {
   const { coupleId } = member;
   await cancelOpenTasks(db, member);
+  await cancelOwedRedemptions(db, coupleId);
   await cancelUndeliveredCards(db, coupleId);
   await cancelEventReminders(db, coupleId);
   await deleteCoupleNotifications(db, coupleId);

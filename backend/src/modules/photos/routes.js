@@ -1,12 +1,12 @@
 import { LIMITS } from '@kissmile/core';
 import { z } from 'zod';
-import { t } from '../../i18n/index.js';
 import { input, output } from '../../support/schemas.js';
+import { encodeProblem } from '../../support/validation.js';
 import { findPhoto, savePhoto } from './service.js';
 
 const params = z.object({ id: input.id });
 const binaryBody = z
-  .instanceof(Buffer, { error: t('problems.required') })
+  .instanceof(Buffer, { error: encodeProblem('required') })
   .meta({ type: 'string', format: 'binary' });
 
 export async function registerPhotoRoutes(app, { store, limits }) {

@@ -1,3 +1,11 @@
 export { createRewardRepository } from './repository.js';
 export { coinEntrySchema, registerRewardRoutes } from './routes.js';
-export { balanceOf, listCoins, listMedals, rewardPurchase, rewardRide } from './service.js';
+export {
+  balanceOf,
+  chargeRedemption,
+  listCoins,
+  listMedals,
+  refundRedemption,
+  rewardPurchase,
+  rewardRide,
+} from './service.js';

@@ -13,11 +13,15 @@ const taskSummarySchema = z.discriminatedUnion('kind', [
 export const coinEntrySchema = z.object({
   id: output.id,
   userId: output.id,
-  amount: z.number(),
-  reason: z.string(),
+  amount: z.number().describe('Negative for a coupon'),
+  reason: z.enum(['pickup', 'shopping', 'medal', 'coupon', 'refund']),
   refId: z.string(),
   at: output.instant,
   task: taskSummarySchema.nullable().describe("Null unless refId is one of the couple's tasks"),
+  couponTitle: z
+    .string()
+    .nullable()
+    .describe("Null unless refId is one of the couple's redemptions"),
 });
 
 const medalSchema = z.object({

@@ -2,6 +2,7 @@ import { countRide, MEDALS, NO_RIDES, rideCoins, SHOPPING_COINS } from '@kissmil
 import { v7 as createId } from 'uuid';
 import { announce } from '../../support/announce.js';
 import { cursorBy, toPage } from '../../support/paging.js';
+import { Refusal } from '../../support/refusal.js';
 
 const totalsOf = async (db, userId) => (await db.rewards.findTotals(userId)) ?? NO_RIDES;
 
@@ -34,13 +35,38 @@ export async function rewardPurchase(db, task) {
   return { coins: SHOPPING_COINS };
 }
 
+const addRedemptionEntry = (db, { id, redeemerId }, entry) =>
+  db.rewards.addEntry({ id: createId(), userId: redeemerId, refId: id, ...entry });
+
+/** The transaction must hold the redeemer's row lock. */
+export async function chargeRedemption(db, redemption) {
+  const { redeemerId, price, redeemedAt } = redemption;
+  const balance = await balanceOf(db, redeemerId);
+  if (balance < price) throw new Refusal(422, 'not_enough_coins', { price, balance });
+  await addRedemptionEntry(db, redemption, { amount: -price, reason: 'coupon', at: redeemedAt });
+}
+
+export async function refundRedemption(db, redemption) {
+  const { price, endedAt } = redemption;
+  await addRedemptionEntry(db, redemption, { amount: price, reason: 'refund', at: endedAt });
+}
+
 export async function listCoins(db, caller, page) {
   const entries = await db.rewards.listEntries(caller.id, page);
-  const taskIds = entries.filter(({ reason }) => reason !== 'medal').map(({ refId }) => refId);
-  // Entries outlive a couple, so only tasks of the caller's current couple are described.
-  const tasks = await db.tasks.listByIds(caller.coupleId, taskIds);
-  const tasksById = new Map(tasks.map((task) => [task.id, task]));
-  const items = entries.map((entry) => ({ ...entry, task: tasksById.get(entry.refId) ?? null }));
+
+  // Entries outlive a couple, so only rows of the caller's current couple are described.
+  async function loadRowsById(repository, reasons) {
+    const ids = entries.filter(({ reason }) => reasons.includes(reason)).map(({ refId }) => refId);
+    const rows = ids.length > 0 ? await repository.listByIds(caller.coupleId, ids) : [];
+    return new Map(rows.map((row) => [row.id, row]));
+  }
+  const tasksById = await loadRowsById(db.tasks, ['pickup', 'shopping']);
+  const redemptionsById = await loadRowsById(db.redemptions, ['coupon', 'refund']);
+  const items = entries.map((entry) => ({
+    ...entry,
+    task: tasksById.get(entry.refId) ?? null,
+    couponTitle: redemptionsById.get(entry.refId)?.title ?? null,
+  }));
   return {
     ...toPage(items, page.limit, cursorBy('at')),
     balance: await balanceOf(db, caller.id),

@@ -1,8 +1,8 @@
 import { LIMITS } from '@kissmile/core';
 import { z } from 'zod';
-import { t } from '../../i18n/index.js';
 import { pageOf } from '../../support/paging.js';
 import { input, output } from '../../support/schemas.js';
+import { encodeProblem } from '../../support/validation.js';
 import { coordinates, pickupTaskSchema } from '../tasks/index.js';
 import { write } from '../writes/index.js';
 import { addPoints, listPoints } from './service.js';
@@ -16,7 +16,7 @@ const recordedPoint = coordinates.extend({
   seq: z
     .int()
     .min(0)
-    .lt(pointsPerRide, t('problems.pointsPerRide', { max: pointsPerRide })),
+    .lt(pointsPerRide, encodeProblem('pointsPerRide', { max: pointsPerRide })),
   t: input.instant,
   accuracyM: z.number(),
 });
@@ -54,7 +54,7 @@ export async function routePointRoutes(app, { store }) {
         recorderId: input.id.optional().describe("If it is not the ride's, the points are dropped"),
         points: z
           .array(recordedPoint)
-          .max(pointsPerBatch, t('problems.pointsPerBatch', { max: pointsPerBatch })),
+          .max(pointsPerBatch, encodeProblem('pointsPerBatch', { max: pointsPerBatch })),
       }),
       response: { 200: pickupTaskSchema.pick({ distanceM: true, state: true, recorderId: true }) },
     },

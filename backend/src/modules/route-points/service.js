@@ -3,6 +3,7 @@ import { announceToCouple } from '../../support/announce.js';
 import { toPage } from '../../support/paging.js';
 import { Refusal } from '../../support/refusal.js';
 import { findTask, lockTask, saveTask } from '../tasks/index.js';
+import { notifyOfApproach } from './approach.js';
 
 const bySeq = (a, b) => a.seq - b.seq;
 
@@ -38,6 +39,7 @@ export async function addPoints(db, caller, taskId, { points, recorderId }) {
 
   await db.routePoints.add(taskId, fresh);
   await announceToCouple(db, caller, ['routes']);
+  await notifyOfApproach(db, caller, task, fresh);
   const saved = await saveTask(db, task, {
     distanceM:
       task.distanceM + pathMetres([...stretch, ...fresh].sort(bySeq)) - pathMetres(stretch),

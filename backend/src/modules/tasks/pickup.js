@@ -2,6 +2,7 @@ import { createPickupTask, isNightAt } from '@kissmile/core';
 import { Refusal } from '../../support/refusal.js';
 import { lockUsers } from '../people/index.js';
 import { rewardRide } from '../rewards/index.js';
+import { cancelRideReminders, scheduleRideReminder } from './ride-reminders.js';
 
 function serializeTask(task) {
   return {
@@ -25,7 +26,9 @@ export const pickupKind = {
   createTask: createPickupTask,
   serializeTask,
 
-  async applyStepEffects(db, caller, { step, task }) {
+  async applyStepEffects(db, caller, { step, task, previousTask }) {
+    if (step.action === 'accept') await scheduleRideReminder(db, task);
+    if (previousTask?.state === 'accepted') await cancelRideReminders(db, [task]);
     if (step.action === 'start') {
       await lockUsers(db, [caller.id]);
       if (await db.tasks.findUnderway(caller.id)) throw new Refusal(422, 'already_driving');

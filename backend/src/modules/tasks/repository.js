@@ -11,7 +11,7 @@ export const createTaskRepository = (sql) => ({
     UPDATE tasks
     SET state = 'cancelled', cancelled_by = ${cancelledBy}, ended_at = ${endedAt},
       version = version + 1
-    WHERE couple_id = ${coupleId} AND ended_at IS NULL`,
+    WHERE couple_id = ${coupleId} AND ended_at IS NULL RETURNING id`,
 
   clearCancelReasonsBy: (userId) =>
     sql.rows`UPDATE tasks SET cancel_reason = '' WHERE cancelled_by = ${userId}`,

@@ -8,8 +8,8 @@ import {
   TEXT_RULES,
 } from '@kissmile/core';
 import { z } from 'zod';
-import { t } from '../../i18n/index.js';
 import { input, output } from '../../support/schemas.js';
+import { encodeProblem } from '../../support/validation.js';
 
 export const coordinates = z.object({
   lat: z.number().min(-90).max(90),
@@ -36,7 +36,7 @@ const shoppingFields = z.object({
     .string()
     .trim()
     .toUpperCase()
-    .regex(/^[A-Z]{3}$/, t('problems.currency'))
+    .regex(/^[A-Z]{3}$/, encodeProblem('currency'))
     .nullish()
     .describe("The budget's ISO 4217 code"),
   photoId: input.id.nullish().describe('The id of an uploaded photo'),
@@ -46,7 +46,7 @@ function normalizeBudget(body, context) {
   if (body.budget === undefined || body.budget === null) return body;
   const { amount, problem } = parseBudget(String(body.budget), body.currency);
   if (problem) {
-    const message = t(`problems.${problem}`, { max: LIMITS.maxBudget });
+    const message = encodeProblem(problem, { max: LIMITS.maxBudget });
     context.addIssue({ path: ['budget'], message });
   }
   return { ...body, budget: amount };
@@ -84,7 +84,10 @@ export const taskStep = z
     ...pickupFields.partial().shape,
     ...shoppingFields.partial().shape,
   })
-  .refine((step) => (step.action === 'edit') === hasEditableField(step), t('problems.stepOrEdit'))
+  .refine(
+    (step) => (step.action === 'edit') === hasEditableField(step),
+    encodeProblem('stepOrEdit'),
+  )
   .transform(normalizeBudget);
 
 const commonTaskSchema = z.object({

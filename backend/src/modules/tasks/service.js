@@ -7,6 +7,7 @@ import { cursorBy, toPage } from '../../support/paging.js';
 import { Refusal } from '../../support/refusal.js';
 import { notifyPartner } from '../notifications/index.js';
 import { pickupKind } from './pickup.js';
+import { cancelRideReminders } from './ride-reminders.js';
 import { shoppingKind } from './shopping.js';
 
 /**
@@ -91,8 +92,9 @@ export async function takeStep(db, caller, id, step) {
   return saved;
 }
 
-export const cancelOpenTasks = (db, member) =>
-  db.tasks.cancelOpen(member.coupleId, member.id, now());
+export async function cancelOpenTasks(db, member) {
+  await cancelRideReminders(db, await db.tasks.cancelOpen(member.coupleId, member.id, now()));
+}
 
 /** Counts only for the version that was on screen: an edit made since then is still unseen. */
 export async function markSeen(db, caller, id, { version, at }) {

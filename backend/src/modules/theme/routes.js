@@ -1,7 +1,7 @@
 import { TEXT_RULES } from '@kissmile/core';
 import { z } from 'zod';
-import { t } from '../../i18n/index.js';
 import { input } from '../../support/schemas.js';
+import { encodeProblem } from '../../support/validation.js';
 import { coupleSchema } from '../people/index.js';
 import { write } from '../writes/index.js';
 import { updateTheme } from './service.js';
@@ -10,7 +10,7 @@ const hexColor = z
   .string()
   .trim()
   .toUpperCase()
-  .regex(/^#[\dA-F]{6}$/, t('problems.color'));
+  .regex(/^#[\dA-F]{6}$/, encodeProblem('color'));
 
 const themeChangesSchema = z
   .object({

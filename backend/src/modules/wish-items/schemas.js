@@ -1,8 +1,8 @@
 import { CATEGORIES, TEXT_RULES } from '@kissmile/core';
 import { z } from 'zod';
-import { t } from '../../i18n/index.js';
 import { pageQuery } from '../../support/paging.js';
 import { input, output } from '../../support/schemas.js';
+import { encodeProblem } from '../../support/validation.js';
 import { LIST_START } from './ordering.js';
 
 const text = input.text(TEXT_RULES.title);
@@ -19,7 +19,7 @@ export const wishItemQuery = pageQuery
   .extend({ done: z.stringbool().optional(), cursor: z.string().optional() })
   .transform((query, context) => {
     const cursor = (query.done ? timeCursor : orderCursor).safeParse(query.cursor);
-    if (!cursor.success) context.addIssue({ path: ['cursor'], message: t('problems.cursor') });
+    if (!cursor.success) context.addIssue({ path: ['cursor'], message: encodeProblem('cursor') });
     return { ...query, cursor: cursor.data };
   });
 

@@ -1,0 +1,3 @@
+export { createPlaceRepository } from './repository.js';
+export { placeSchema, registerPlaceRoutes } from './routes.js';
+export { listPlaces } from './service.js';

@@ -1,0 +1,2 @@
+export { createRecapRepository } from './repository.js';
+export { registerRecapRoutes } from './routes.js';

@@ -1,0 +1,30 @@
+import { getInstantAt, getWallClock, listRecapBoundaries } from '@kissmile/core';
+import { now } from '../../support/clock.js';
+
+const EMPTY_TOTALS = { rides: 0, distanceM: 0, errands: 0, wishes: 0, cards: 0, coins: 0 };
+
+export async function getRecap(db, caller, { period, timeZone = caller.timeZone }) {
+  const dates = listRecapBoundaries(period ?? getWallClock(now(), timeZone).date.slice(0, 7));
+  const boundaries = dates.map((date) => getInstantAt(date, '00:00:00', timeZone));
+  const couple = {
+    ...(await db.people.findCouple(caller.coupleId)),
+    memberIds: [caller.id, caller.partnerId],
+  };
+  const rows = [
+    ...(await db.recap.sumTasks(couple, boundaries)),
+    ...(await db.recap.sumWishItems(couple, boundaries)),
+    // A bottle in flight must not show in its recipient's count.
+    ...(await db.recap.sumCards(couple, boundaries, now())),
+    ...(await db.recap.sumEarnedCoins(couple, boundaries)),
+  ];
+
+  const totals = { ...EMPTY_TOTALS };
+  const buckets = dates.slice(0, -1).map((date) => ({ date, ...EMPTY_TOTALS }));
+  for (const { bucketNumber, ...sums } of rows) {
+    for (const [name, sum] of Object.entries(sums)) {
+      buckets[bucketNumber - 1][name] += sum;
+      totals[name] += sum;
+    }
+  }
+  return { totals, buckets };
+}

@@ -1,0 +1,70 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { MINUTE_MS, toInstant } from '@kissmile/core';
+import { runJobsDueAt } from '../support/jobs.js';
+import {
+  acceptedRide,
+  latAfter,
+  notificationKinds,
+  pointAt,
+  startedRide,
+  step,
+} from '../support/rides.js';
+import { clock, newCouple, stackForSuite } from '../support/stack.js';
+
+const countNotifications = async (user, expectedKind) =>
+  (await notificationKinds(user)).filter((kind) => kind === expectedKind).length;
+
+describe('ride notifications', () => {
+  const stack = stackForSuite();
+
+  describe('"almost there"', () => {
+    /** Uploads one batch for each of `distancesM` from the pickup point, and returns the count. */
+    async function countAfterPoints(distancesM, ageMs = 0) {
+      const couple = await newCouple(stack);
+      const task = await startedRide(couple);
+      for (const [seq, distanceM] of distancesM.entries()) {
+        const point = { ...pointAt(seq, latAfter(distanceM)), t: toInstant(Date.now()) };
+        clock.advance(ageMs);
+        await couple.ben.post(`/routes/${task.id}/points`, { points: [point] });
+      }
+      return countNotifications(couple.ana, 'pickup_almost_there');
+    }
+
+    it('is not sent at 501 m', async () => {
+      assert.equal(await countAfterPoints([900, 501]), 0);
+    });
+
+    it('is sent at 499 m', async () => {
+      assert.equal(await countAfterPoints([900, 499]), 1);
+    });
+
+    it('is sent once if the helper leaves and returns', async () => {
+      assert.equal(await countAfterPoints([400, 100, 900, 300]), 1);
+    });
+
+    it('is not sent for points that were uploaded minutes after they were recorded', async () => {
+      assert.equal(await countAfterPoints([900, 400, 0], 3 * MINUTE_MS), 0);
+    });
+  });
+
+  describe('the reminder of a ride that is due at 12:30', () => {
+    it('reaches the helper at 12:15', async () => {
+      const couple = await newCouple(stack);
+      await acceptedRide(couple);
+      await runJobsDueAt(stack, '2027-03-10T12:14:00Z');
+      assert.equal(await countNotifications(couple.ben, 'pickup_due'), 0);
+      await runJobsDueAt(stack, '2027-03-10T12:15:00Z');
+      assert.equal(await countNotifications(couple.ben, 'pickup_due'), 1);
+    });
+
+    for (const action of ['start', 'decline']) {
+      it(`is not sent after the step "${action}"`, async () => {
+        const couple = await newCouple(stack);
+        await step(couple.ben, await acceptedRide(couple), action);
+        await runJobsDueAt(stack, '2027-03-10T12:15:00Z');
+        assert.equal(await countNotifications(couple.ben, 'pickup_due'), 0);
+      });
+    }
+  });
+});
