@@ -4,6 +4,7 @@ export * from './cards.js';
 export * from './coins.js';
 export * from './couple.js';
 export * from './coupons.js';
+export * from './cycle-day-merge.js';
 export * from './cycles.js';
 export * from './events.js';
 export * from './geo.js';

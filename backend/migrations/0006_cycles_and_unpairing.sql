@@ -6,6 +6,11 @@ ALTER TABLE users
   -- Grows with every change to one of the user's cycle days.
   ADD cycle_log_version integer NOT NULL DEFAULT 0;
 
+-- With a partial index, changing partner_id no longer waits for foreign-key locks on the row.
+-- That wait made two users who paired with each other at the same moment deadlock.
+ALTER TABLE users DROP CONSTRAINT users_partner_id_key;
+CREATE UNIQUE INDEX ON users (partner_id) WHERE partner_id IS NOT NULL;
+
 -- A cycle day has no couple_id, because the log stays with its owner.
 CREATE TABLE cycle_days (
   id uuid PRIMARY KEY,

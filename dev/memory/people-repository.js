@@ -11,6 +11,7 @@ export function createPeopleRepository(tables) {
     findUserByAuthId: (authId) => users.find({ authId }),
     listMembers: (coupleId) => users.all({ coupleId }),
     lockUsers: (ids) => users.all(({ id }) => ids.includes(id)),
+    acquireAdvisoryLock: async () => {},
     updateUser: (id, changes) => users.update({ id }, changes),
     deleteUser: (id) => deleteWithCascade(tables, 'users', { id }),
     addCouple: couples.insert,

@@ -117,6 +117,7 @@ const notifications = ({ notifications: table }) => ({
     await table.remove({ coupleId });
     return undelivered;
   },
+  listUndelivered: (userId) => table.all({ userId, deliveredAt: null }),
   deleteByRefId: (coupleId, refId) => table.remove({ coupleId, refId }),
   stamp: (userId, ids, { deliveredAt, readAt }) =>
     table.update(

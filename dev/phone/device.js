@@ -38,6 +38,7 @@ export function createStandInDevice(phone, { apiUrl, transport, disk, locale }) 
     appState: {
       isActive: () => phone.state.isAppInFront,
       onChange: (listener) => run.on('front', listener),
+      onFocusChange: (listener) => run.on('front', listener),
     },
     background: {
       onWake: (work) => run.on('wake', work),
@@ -50,6 +51,7 @@ export function createStandInDevice(phone, { apiUrl, transport, disk, locale }) 
     readLocale: () => locale,
     system: {
       shareText: (text) => tell(`Shared: ${text}`),
+      exitApp: leaveApp,
       openSettings: leaveApp,
       openLocationSwitch: leaveApp,
       setColorScheme: (colorScheme) => phone.set({ colorScheme }),

@@ -16,7 +16,11 @@ export function createStandInExportFiles({ state, set, exportFileContents }) {
     },
     readLastBytes: async (fileName, byteCount) =>
       new Uint8Array(await exportFileContents.get(fileName).slice(-byteCount).arrayBuffer()),
-    shareFile: async (fileName) => set({ sharedFile: exportFileContents.get(fileName) }),
+    async shareFile(fileName) {
+      if (!exportFileContents.has(fileName)) throw new Error(`${fileName} has been deleted`);
+      set({ sharedFile: exportFileContents.get(fileName) });
+    },
+    invalidateShareSheet: () => exportFileContents.clear(),
     deleteAll: async () => exportFileContents.clear(),
   };
 }

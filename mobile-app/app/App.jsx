@@ -16,6 +16,7 @@ import { LocaleProvider } from '../context/LocaleContext.jsx';
 import { ThemeProvider } from '../context/ThemeContext.jsx';
 import { SignInScreen } from '../features/auth/index.js';
 import { createQueryClient } from '../services/queryCache.js';
+import { useLinkSubscription } from './navigation/DeepLinkListener.jsx';
 import { SignedIn } from './SignedIn.jsx';
 
 export function App({ kissmile }) {
@@ -28,6 +29,8 @@ export function App({ kissmile }) {
     Inter_700Bold,
   });
   const isReady = (hasFonts || Boolean(fontError)) && status !== 'starting';
+
+  useLinkSubscription(system);
 
   const colorScheme = useStore(kissmile.preferences.store, (state) => state.colorScheme);
   useEffect(() => {

@@ -25,20 +25,25 @@ export async function openAccessWatcher(account) {
     drafts.discardWhere((name) => name !== 'profile' && !isCycleDraftOf(userId, name));
     await Promise.all([
       cache.removeWhere((queryKey) => !isOwnQuery(queryKey)),
+      outbox.discardWhere((entry) => entry.coupleId === coupleId),
       recorder.abandonRide(),
-      photos.deleteAllExcept([]),
+      photos.eraseAll(),
       device.notifications.clear(),
+      device.exportFiles.deleteAll(),
     ]);
-    await outbox.discardWhere((entry) => entry.coupleId === coupleId);
     cache.refreshAll();
   }
 
   async function erasePartnerLog(ownerId) {
     drafts.discardWhere((name) => isCycleDraftOf(ownerId, name));
     // A cycle reminder holds the predicted start.
-    await cache.removeWhere(
-      (queryKey) => shallow(queryKey, getCycleLogKey(ownerId)) || queryKey[0] === 'notifications',
-    );
+    const holdsCycleData = (key) =>
+      shallow(key, getCycleLogKey(ownerId)) || key[0] === 'notifications';
+    await Promise.all([
+      cache.removeWhere(holdsCycleData),
+      outbox.discardWhere((entry) => entry.ownerId === ownerId),
+      device.exportFiles.deleteAll(),
+    ]);
     cache.refresh('notifications');
   }
 

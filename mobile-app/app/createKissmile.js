@@ -6,6 +6,7 @@ import { createCredentials } from '../services/credentials.js';
 import { createPreferences } from '../services/preferences.js';
 import { createPushGateway } from '../services/pushGateway.js';
 import { createStorage } from '../services/storage.js';
+import { eraseReplacedAccount, recordExpiredAccount } from './expiredAccounts.js';
 import { openAccount } from './openAccount.js';
 
 /**
@@ -25,6 +26,7 @@ export function createKissmile(device, pushGatewayFor = createPushGateway) {
     const account = await openAccount({
       device,
       connection,
+      preferences,
       pushGatewayFor,
       token,
       userId,
@@ -39,8 +41,10 @@ export function createKissmile(device, pushGatewayFor = createPushGateway) {
   async function leave(account, { hasExpired }) {
     if (!account || session.getState().account !== account) return;
     session.setState({ status: 'signedOut', account: null, hasExpired });
+    const user = account.cache.client.getQueryData(ME_KEY)?.user;
     await account.close();
     await account.erase({ keepsUnsent: hasExpired });
+    if (hasExpired && user) await recordExpiredAccount(storage, user);
     await credentials.retire();
     revokeRetiredTokens();
     await Promise.all([
@@ -113,6 +117,7 @@ export function createKissmile(device, pushGatewayFor = createPushGateway) {
       const { token, ...me } = await publicApi.post('/auth/verify', { ...address, code });
       const signedIn = { token, userId: me.user.id };
       await inTurn(async () => {
+        await eraseReplacedAccount({ storage, files: device.files }, me.user);
         await credentials.save(signedIn);
         await enter(signedIn, me);
       });

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@kissmile/core';
 import pTimeout from 'p-timeout';
-import { openAppLock } from '../features/app-lock/services/index.js';
+import { createAppLock } from '../features/app-lock/services/index.js';
 import { eventOutcomes, openReminderScheduler } from '../features/calendar/services/index.js';
 import { cardOutcomes, createCardListQuery } from '../features/cards/services/index.js';
 import { cycleOutcomes } from '../features/cycles/services/index.js';
@@ -42,6 +42,7 @@ const UPLOAD_WAIT_MS = 3 * SECOND_MS;
 export async function openAccount({
   device,
   connection,
+  preferences,
   pushGatewayFor,
   token,
   userId,
@@ -54,7 +55,7 @@ export async function openAccount({
   const cacheStorage = storage.within('cache');
   const cache = await openQueryCache(cacheStorage);
   const drafts = await openDrafts(storage);
-  const photos = createPhotoStore({ api, files: device.files, directory: `photos/${userId}` });
+  const photos = createPhotoStore({ api, files: device.files, userId });
   const outbox = await openOutbox({
     api,
     photos,
@@ -64,7 +65,7 @@ export async function openAccount({
   });
   const services = { device, userId, storage, api, cache, drafts, outbox, photos };
   const reminders = await openReminderScheduler(services);
-  const appLock = await openAppLock({ device, storage });
+  const appLock = createAppLock({ device, preferences });
   const inbox = await openInbox({ ...services, pushGateway, reminders, appLock });
   const recorder = await openRideRecorder({ ...services, location: device.location });
   const accessWatcher = await openAccessWatcher({ ...services, recorder });

@@ -75,7 +75,8 @@ export function SwitchRow({ value, onChange, ...labelProps }) {
       </Pressable>
       <View>
         <Switch
-          aria-label={labelProps.label}
+          // Unlike View, Switch does not translate aria-label for the native side.
+          accessibilityLabel={labelProps.label}
           value={value}
           onValueChange={onChange}
           thumbColor={colors.onAccent}

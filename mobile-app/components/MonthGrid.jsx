@@ -153,6 +153,8 @@ const styles = StyleSheet.create({
     borderRadius: 14,
     borderWidth: 1.5,
     borderColor: 'transparent',
+    // Android keeps a reused cell's dotted border unless another style replaces it.
+    borderStyle: 'solid',
   },
   dots: { position: 'absolute', bottom: 3 },
   dot: { width: 5, height: 5, borderRadius: radii.full },

@@ -10,13 +10,13 @@ import { Text } from './Text.jsx';
 const STEPS = [1, 2];
 
 /** One of the screens between signing in and Home. */
-export function SetupStep({ step, icon, title, intro, notice, footer, children }) {
+export function SetupStep({ step, icon, title, intro, action, footer, children }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   return (
     <Screen footer={footer}>
-      {notice}
       <View style={styles.head}>
+        {action && <View style={styles.action}>{action}</View>}
         <Row
           accessible
           role="img"
@@ -50,6 +50,7 @@ export function SetupStep({ step, icon, title, intro, notice, footer, children }
 
 const styles = StyleSheet.create({
   head: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
+  action: { position: 'absolute', top: 0, right: 0 },
   dots: { paddingVertical: spacing.sm },
   dot: { width: 8, height: 8, borderRadius: radii.full },
   current: { width: 24 },

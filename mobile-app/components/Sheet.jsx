@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { GUTTER, radii, SHEET_CLOSING_MS, spacing } from '../constants/theme.js';
@@ -19,11 +19,12 @@ const changeOpenSheetCount = (delta) => useOpenSheetCount.setState((count) => co
 /** A sheet counts as open until its native fade-out has ended. */
 export const useIsSheetOpen = () => useOpenSheetCount() > 0;
 
-/** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }) {
+/** A bottom sheet, open for as long as it is mounted. `footer` stays in view below `children`. */
+export function Sheet({ title, footer, onClose, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const bottomStyle = { paddingBottom: insets.bottom + spacing.md };
   useEffect(() => {
     changeOpenSheetCount(1);
     return () => {
@@ -47,10 +48,11 @@ export function Sheet({ title, onClose, children }) {
           </Row>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + spacing.md }]}
+            contentContainerStyle={[styles.body, footer ? styles.aboveFooter : bottomStyle]}
           >
             {children}
           </ScrollView>
+          {footer && <View style={[styles.body, bottomStyle]}>{footer}</View>}
         </Rise>
       </KeyboardAvoidingView>
     </OverlayModal>
@@ -63,4 +65,5 @@ const styles = StyleSheet.create({
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl },
   head: { padding: spacing.lg, paddingBottom: spacing.xs },
   body: { gap: GUTTER, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  aboveFooter: { paddingBottom: spacing.sm },
 });

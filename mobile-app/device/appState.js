@@ -10,4 +10,12 @@ export const appState = {
     });
     return () => subscription.remove();
   },
+
+  /** Unlike `onChange`, this also reports the iOS app switcher, before the app is left. */
+  onFocusChange(listener) {
+    const subscription = AppState.addEventListener('change', (state) =>
+      listener(state === 'active'),
+    );
+    return () => subscription.remove();
+  },
 };

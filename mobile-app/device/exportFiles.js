@@ -1,9 +1,15 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 // The cache directory is left out of backups.
 const openDirectory = () => new Directory(Paths.cache, 'exports');
 const openFile = (fileName) => new File(openDirectory(), fileName);
+
+async function deleteAll() {
+  const directory = openDirectory();
+  if (directory.exists) directory.delete();
+}
 
 export const exportFiles = {
   /** Streams `url` to disk in native code, so that the archive never enters JavaScript's memory. */
@@ -28,11 +34,14 @@ export const exportFiles = {
   },
 
   /** Resolves when the share sheet closes, whether or not the file was saved. */
-  shareFile: (fileName) =>
-    shareAsync(openFile(fileName).uri, { mimeType: 'application/json', UTI: 'public.json' }),
-
-  async deleteAll() {
-    const directory = openDirectory();
-    if (directory.exists) directory.delete();
+  async shareFile(fileName) {
+    const file = openFile(fileName);
+    if (!file.exists) throw new Error(`${fileName} has been deleted`);
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
+
+  /** An open iOS share sheet stays above the app's lock screen, and cannot be closed from here. */
+  invalidateShareSheet: () => Platform.OS === 'ios' && deleteAll(),
+
+  deleteAll,
 };

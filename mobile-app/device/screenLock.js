@@ -11,6 +11,8 @@ export const screenLock = {
 
   /** Asks for a face or a fingerprint, and falls back to the passcode. */
   async authenticateOwner(promptMessage) {
+    // If the app was left just as a prompt opened, Android refuses new ones until it is cancelled.
+    if (Platform.OS === 'android') await LocalAuthentication.cancelAuthenticate();
     const options = { promptMessage, requireConfirmation: false };
     return (await LocalAuthentication.authenticateAsync(options)).success;
   },

@@ -1,7 +1,5 @@
 import { Appearance, BackHandler, Linking, Platform, Share } from 'react-native';
 
-let isLaunchLinkReported = false;
-
 export const system = {
   shareText: (message) => Share.share({ message }),
 
@@ -22,10 +20,11 @@ export const system = {
   setColorScheme: (scheme) =>
     Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
 
-  /** The first listener also gets the link that launched the app. */
+  exitApp: () => BackHandler.exitApp(),
+
+  /** Also reports the link that launched the app. */
   onLinkOpened(listener) {
-    if (!isLaunchLinkReported) Linking.getInitialURL().then((url) => url && listener(url));
-    isLaunchLinkReported = true;
+    Linking.getInitialURL().then((url) => url && listener(url));
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();
   },

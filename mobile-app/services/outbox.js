@@ -67,7 +67,8 @@ export async function openOutbox({ storage, api, photos, onSent, onRefused }) {
   async function deliver(entry) {
     try {
       const answer = await sendRequest(entry);
-      if (isClosed) return;
+      // The response to an entry that was discarded meanwhile must not enter the cache.
+      if (isClosed || !store.getState().waiting.some(({ id }) => id === entry.id)) return;
       await onSent(entry, answer);
       await entries.markSent(entry);
     } catch (error) {
@@ -113,7 +114,12 @@ export async function openOutbox({ storage, api, photos, onSent, onRefused }) {
     flush,
     markTold: entries.markTold,
     discard: entries.discard,
-    discardWhere: entries.discardWhere,
+
+    async discardWhere(isDiscarded) {
+      for (const { id } of store.getState().waiting.filter(isDiscarded)) setbacks.delete(id);
+      await entries.discardWhere(isDiscarded);
+      store.setState({ isStalled: setbacks.size > 0 });
+    },
 
     /** Resolves once the write is stored. */
     async add(write) {

@@ -3,14 +3,24 @@ import { v4 as createId } from 'uuid';
 import { t } from '../i18n/index.js';
 import { ApiError } from './apiClient.js';
 
-/** One user's photos as JPEG files in `directory`: picked ones to upload, and downloaded copies. */
-export function createPhotoStore({ api, files, directory }) {
+/** One user's photos as JPEG files: picked ones to upload, and downloaded copies. */
+export function createPhotoStore({ api, files, userId }) {
+  const directory = `photos/${userId}`;
   const runExclusive = pLimit(1);
   let isClosed = false;
+  let erasureCount = 0;
 
   const getFileName = (id) => `${id}.jpg`;
   const getPath = (id) => `${directory}/${getFileName(id)}`;
   const writeFile = (id, bytes) => runExclusive(() => files.writeBytes(getPath(id), bytes));
+
+  const deleteAllExcept = (retainedIds) =>
+    runExclusive(async () => {
+      const retainedNames = new Set(retainedIds.map(getFileName));
+      for (const name of await files.listNames(directory)) {
+        if (!retainedNames.has(name)) await files.deleteFile(`${directory}/${name}`);
+      }
+    });
 
   return {
     /** Stores `bytes` under a new photo id, and returns that id. */
@@ -31,19 +41,19 @@ export function createPhotoStore({ api, files, directory }) {
     async loadPhoto(id) {
       const uri = await files.getUri(getPath(id));
       if (uri) return uri;
+      const erasureCountAtStart = erasureCount;
       const bytes = await api.downloadJpeg(`/photos/${id}`);
-      // A download that ends after sign-out must not leave a file behind.
-      if (!isClosed) await writeFile(id, bytes);
+      // A download that ends after a sign-out or an unpairing must not leave a file behind.
+      if (!isClosed && erasureCount === erasureCountAtStart) await writeFile(id, bytes);
       return files.getUri(getPath(id));
     },
 
-    deleteAllExcept: (retainedIds) =>
-      runExclusive(async () => {
-        const retainedNames = new Set(retainedIds.map(getFileName));
-        for (const name of await files.listNames(directory)) {
-          if (!retainedNames.has(name)) await files.deleteFile(`${directory}/${name}`);
-        }
-      }),
+    deleteAllExcept,
+
+    eraseAll() {
+      erasureCount += 1;
+      return deleteAllExcept([]);
+    },
 
     close() {
       isClosed = true;

@@ -6,9 +6,12 @@ test('the day sheet queues only the fields that were changed', async () => {
   await settle(() => phone.openLink('kissmile://period'));
   await tap('My log', 'tab');
   await tap('Log today');
+  await tap('None', 'radio');
   await tap('Headache', 'checkbox');
   await tap('Save');
-  expect(queued()).toEqual([{ ownerId: 'ben', date: '2027-03-10', symptoms: ['headache'] }]);
+  expect(queued()).toEqual([
+    { ownerId: 'ben', date: '2027-03-10', symptoms: ['headache'], base: { symptoms: [] } },
+  ]);
 });
 
 test('the viewing switch says that it has not been sent while offline', async () => {

@@ -59,6 +59,20 @@ test('asks about flow that looks like spotting', async ({ page, couple: { ana } 
   await ana.sees('29 March');
 });
 
+test("shows a newer note in place of the proxy's emptied draft", async ({
+  couple: { ana, ben },
+}) => {
+  for (const phone of [ana, ben]) await openHomeEntry(phone, 'Period');
+  await ben.tap('Proxy mode', 'switch');
+  await ben.tap('Log today');
+  await ben.type('Note (optional)', 'x');
+  await ben.type('Note (optional)', '');
+  await ana.tap('Log today');
+  await ana.type('Note (optional)', 'Mine');
+  await ana.tap('Save');
+  await expect(ben.find('textbox', 'Note (optional)')).toHaveValue('Mine');
+});
+
 test('clears a day on both phones', async ({ couple: { ana, ben } }) => {
   for (const phone of [ana, ben]) await openHomeEntry(phone, 'Period');
   await logFlowOn(ana, '1 March');

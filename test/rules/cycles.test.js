@@ -8,6 +8,7 @@ import {
   getCycleReminderTime,
   getForecast,
   listPeriods,
+  mergeCycleDayChanges,
 } from '@kissmile/core';
 import fc from 'fast-check';
 
@@ -134,6 +135,38 @@ describe('the forecast', () => {
       }),
       { seed: 6 },
     );
+  });
+});
+
+describe('an edit of a day that has changed since it was seen', () => {
+  for (const [idea, [base, current, edited], expectedNote] of [
+    [
+      'adds only its new text',
+      ['Tired', 'Tired. Dizzy', 'Tired Bought tea'],
+      'Tired. Dizzy\nBought tea',
+    ],
+    ['does not restore a note that was erased', ['Secret', '', 'Secret Bought tea'], 'Bought tea'],
+    ['does not erase a newer note', ['Old', 'New', ''], 'New'],
+    ['adds nothing when it is applied twice', ['', 'Hers\nHis', 'His'], 'Hers\nHis'],
+  ]) {
+    it(idea, () => {
+      const changes = { note: edited, base: { note: base } };
+      assert.equal(
+        mergeCycleDayChanges(createDay('03-01', { note: current }), changes).note,
+        expectedNote,
+      );
+    });
+  }
+
+  it('removes only the symptom that it unticked', () => {
+    const day = createDay('03-01', { symptoms: ['cramps', 'acne'] });
+    const changes = { symptoms: [], base: { symptoms: ['cramps'] } };
+    assert.deepEqual(mergeCycleDayChanges(day, changes).symptoms, ['acne']);
+  });
+
+  it("replaces the flow if it is the owner's", () => {
+    const changes = { flow: 'light', base: { flow: 'none' } };
+    assert.equal(mergeCycleDayChanges(createDay('03-01'), changes, true).flow, 'light');
   });
 });
 

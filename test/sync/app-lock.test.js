@@ -64,7 +64,24 @@ describe('the app lock', () => {
   it('cannot be turned off without authentication', async (t) => {
     const phone = await createProtectedPhone(t);
     await phone.account().appLock.setEnabled(false);
-    assert.equal(getLockState(phone).isEnabled, true);
+    assert.equal(phone.app().preferences.store.getState().isAppLockEnabled, true);
+  });
+
+  it('is not removed by signing out and in again', async (t) => {
+    const phone = await createProtectedPhone(t);
+    const email = phone.me().user.authId;
+    await phone.app().signOut();
+    await phone.signIn({ email });
+    assert.equal(getLockState(phone).isLocked, true);
+  });
+
+  it('locks again after a success that arrived in the background', async (t) => {
+    const phone = await createProtectedPhone(t);
+    phone.set({ isAppInFront: false, screenLock: 'accepts' });
+    await phone.account().appLock.unlockApp();
+    phone.set({ screenLock: 'rejects' });
+    await leaveAppFor(phone, MINUTE_MS);
+    assert.equal(getLockState(phone).isLocked, true);
   });
 
   it("opens once the phone's passcode has been removed", async (t) => {

@@ -60,13 +60,48 @@ describe('the period log on a phone', () => {
     await waitUntil(() => assert.ok(!readStoredText(phone).includes(DATE)));
   });
 
+  it("erases the proxy's unsent edit of the owner's note when viewing is turned off", async (t) => {
+    const { ana, ben } = await createProxyCouple(stack);
+    const day = await ana.post('/cycle-days', { date: DATE, note: 'Her note' });
+    const phone = await phoneOf(t, stack, ben);
+    phone.set({ network: 'airplane' });
+    const note = 'Her note, and his';
+    await phone.account().outbox.add(createLogDayWrite(phone.me(), day, { note }, { text: note }));
+    await ana.patch('/me', { partnerCanViewCycle: false });
+    phone.set({ network: 'online' });
+    await phone.allSent();
+    await waitUntil(() => assert.ok(!readStoredText(phone).includes('Her note')));
+  });
+
+  it("merges a proxy's late entry into the owner's instead of replacing it", async (t) => {
+    const { ana, ben } = await createProxyCouple(stack);
+    const phone = await phoneOf(t, stack, ben);
+    phone.set({ network: 'airplane' });
+    const changes = { flow: 'medium', symptoms: ['cramps'], note: 'His' };
+    await phone
+      .account()
+      .outbox.add(createLogDayWrite(phone.me(), { ownerId: ana.id, date: DATE }, changes));
+    await ana.post('/cycle-days', {
+      date: DATE,
+      flow: 'heavy',
+      symptoms: ['nausea'],
+      note: 'Hers',
+    });
+    phone.set({ network: 'online' });
+    await phone.allSent();
+    const [{ flow, symptoms, note }] = (await getCycleLog(ana)).items;
+    assert.deepEqual([flow, symptoms, note], ['heavy', ['cramps', 'nausea'], 'Hers\nHis']);
+  });
+
   it("sends a queued write to the user's own log after an unpairing", async (t) => {
     const { ana, ben } = await createProxyCouple(stack);
     const phone = await phoneOf(t, stack, ana);
     phone.set({ network: 'airplane' });
     await phone
       .account()
-      .outbox.add(createLogDayWrite(phone.me(), { ownerId: ana.id, date: DATE }));
+      .outbox.add(
+        createLogDayWrite(phone.me(), { ownerId: ana.id, date: DATE }, { flow: 'light' }),
+      );
     await ben.delete('/pair');
     phone.set({ network: 'online' });
     await phone.allSent();

@@ -44,6 +44,14 @@ describe('what a phone keeps', () => {
     await waitForErasure(phone);
   });
 
+  it('is nothing of the couple once a push has woken the closed app', async (t) => {
+    const { ana, phone } = await createFilledPhone(t);
+    phone.set({ network: 'online', isAppInFront: false });
+    stack.catchers.events.on('push', phone.receivePush);
+    await ana.delete('/account');
+    await waitForErasure(phone);
+  });
+
   it('is nothing of the earlier couple if it first hears of the later one', async (t) => {
     const { ben, phone } = await createFilledPhone(t);
     phone.killApp();
@@ -60,6 +68,15 @@ describe('what a phone keeps', () => {
     phone.set({ network: 'online' });
     await phone.app().deleteAccount();
     await waitForErasure(phone);
+    assert.deepEqual(findStoredKeys(phone, ben.id), []);
+  });
+
+  it('is nothing of an account deleted elsewhere, once its address signs in again', async (t) => {
+    const { ben, phone } = await createFilledPhone(t);
+    await ben.delete('/account');
+    phone.set({ network: 'online' });
+    await waitUntil(() => assert.equal(phone.account(), null));
+    await phone.signIn(ben);
     assert.deepEqual(findStoredKeys(phone, ben.id), []);
   });
 
@@ -104,6 +121,14 @@ describe('what a phone keeps', () => {
       assert.equal(phone.exportFileContents.size, 1);
       await phone.launch();
       assert.equal(phone.exportFileContents.size, 0);
+    });
+
+    it("is nothing once the partner's period log is private", async (t) => {
+      const { ana, ben } = await newCouple(stack);
+      const phone = await phoneOf(t, stack, ben);
+      await runExport(phone);
+      await ana.patch('/me', { partnerCanViewCycle: false });
+      await waitUntil(() => assert.equal(phone.exportFileContents.size, 0));
     });
 
     it('is nothing if a proxy cuts it short', async (t) => {

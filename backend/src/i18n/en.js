@@ -40,6 +40,7 @@ export const en = {
     event_skipped: 'Your calendar has changed.',
     event_deleted: 'Your calendar has changed.',
     event_reminder: 'You have a reminder.',
+    account_changed: 'There is news about your account.',
     heading_to_shop: 'Need anything from the shop? Add it now.',
     outside: NUDGE,
     running_late: NUDGE,
@@ -158,6 +159,7 @@ export const en = {
     proxy_mode_off: 'Turn on proxy mode in Settings to log for your partner.',
     cycle_owner_only: 'Only the person whose log this is can do that.',
     future_cycle_day: 'That day has not begun yet for the person whose log this is.',
+    note_conflict: 'That day has a newer note, and the two are too long together.',
     no_such_cycle_day: 'Nothing is logged on that day.',
 
     partner_only: 'Nudges go to your partner only.',

@@ -38,6 +38,7 @@ export const es = {
     event_skipped: 'Tu calendario ha cambiado.',
     event_deleted: 'Tu calendario ha cambiado.',
     event_reminder: 'Tienes un recordatorio.',
+    account_changed: 'Hay novedades sobre tu cuenta.',
     heading_to_shop: '¿Necesitas algo de la tienda? Añádelo ahora.',
     outside: NUDGE,
     running_late: NUDGE,
@@ -156,6 +157,7 @@ export const es = {
     proxy_mode_off: 'Activa el modo ayudante en Ajustes para anotar por tu pareja.',
     cycle_owner_only: 'Solo puede hacerlo la persona a quien pertenece el registro.',
     future_cycle_day: 'Ese día aún no ha empezado para la persona a quien pertenece el registro.',
+    note_conflict: 'Ese día tiene una nota más reciente, y las dos juntas son demasiado largas.',
     no_such_cycle_day: 'Ese día no hay nada anotado.',
 
     partner_only: 'Los toques solo se envían a tu pareja.',

@@ -38,6 +38,7 @@ export const fr = {
     event_skipped: 'Votre calendrier a changé.',
     event_deleted: 'Votre calendrier a changé.',
     event_reminder: 'Tu as un rappel.',
+    account_changed: 'Il y a du nouveau sur ton compte.',
     heading_to_shop: 'Besoin de quelque chose au magasin ? Ajoute-le maintenant.',
     outside: NUDGE,
     running_late: NUDGE,
@@ -162,6 +163,7 @@ export const fr = {
     proxy_mode_off: 'Active le mode relais dans Réglages pour noter à la place de ta moitié.',
     cycle_owner_only: 'Seule la personne à qui appartient ce suivi peut le faire.',
     future_cycle_day: 'Ce jour n’a pas encore commencé pour la personne à qui appartient ce suivi.',
+    note_conflict: 'Ce jour a une note plus récente, et les deux ensemble sont trop longues.',
     no_such_cycle_day: 'Rien n’est noté ce jour-là.',
 
     partner_only: 'Les coucous ne vont qu’à ta moitié.',

@@ -38,6 +38,7 @@ export const zhHant = {
     event_skipped: '行事曆有變動。',
     event_deleted: '行事曆有變動。',
     event_reminder: '你有一則提醒。',
+    account_changed: '你的帳號有變動。',
     heading_to_shop: '需要順便買什麼嗎？現在就加進清單。',
     outside: NUDGE,
     running_late: NUDGE,
@@ -154,6 +155,7 @@ export const zhHant = {
     proxy_mode_off: '請先在設定中開啟代記模式，才能幫另一半記錄。',
     cycle_owner_only: '只有這份紀錄的主人可以這麼做。',
     future_cycle_day: '對這份紀錄的主人來說，那一天還沒開始。',
+    note_conflict: '那一天已有較新的備註，兩則加起來太長了。',
     no_such_cycle_day: '那一天沒有任何紀錄。',
 
     partner_only: '小提示只能傳給另一半。',

@@ -2,6 +2,7 @@ import { LIVE_ACCOUNT_DELETED } from '@kissmile/core';
 import { Refusal } from '../../support/refusal.js';
 import { closeAllSessions } from '../auth/index.js';
 import { cancelCycleReminder } from '../cycles/index.js';
+import { cancelPushesTo } from '../notifications/index.js';
 import { deleteCoupleEarly, endCouple } from '../pairing/index.js';
 import { lockUsers } from '../people/index.js';
 
@@ -11,7 +12,8 @@ const omitKey = (record, omittedKey) =>
 /** Removes what no foreign key reaches: `userId`'s id and text inside the ex-partner's rows. */
 async function removeUserFromCouple(db, couple, userId) {
   await db.people.updateCouple(couple.id, {
-    petNames: omitKey(couple.petNames, userId),
+    // One pet name is the user's own, and the user may have written the other.
+    petNames: {},
     carEmoji: omitKey(couple.carEmoji, userId),
   });
   await db.cards.clearOccasionsOf(couple.id, userId);
@@ -32,6 +34,7 @@ export async function deleteAccount(db, limits, caller) {
   await db.redemptions.clearTitlesBy(user.id);
   await db.auth.deleteCode(user.authId);
   await cancelCycleReminder(db, user.id);
+  await cancelPushesTo(db, user);
   await closeAllSessions(db, user.id, LIVE_ACCOUNT_DELETED);
   // Foreign keys delete the rows that the user created, and set other references to null.
   await db.people.deleteUser(user.id);

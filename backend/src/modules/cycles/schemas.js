@@ -17,13 +17,22 @@ export const cycleLogQuery = ownerSchema.extend({
     .describe('Lists only the days changed since the log had this `version`'),
 });
 
-export const cycleDayChangesSchema = ownerSchema.extend({
+const dayFieldsSchema = z.object({
   flow: input.keyword(FLOWS).optional(),
   symptoms: z
     .array(input.keyword(SYMPTOMS))
     .transform((symptoms) => SYMPTOMS.filter((symptom) => symptoms.includes(symptom)))
     .optional(),
   note: input.text(TEXT_RULES.note).optional(),
+});
+
+export const cycleDayChangesSchema = ownerSchema.extend({
+  ...dayFieldsSchema.shape,
+  base: dayFieldsSchema
+    .optional()
+    .describe(
+      'The values that the caller saw. A field that has changed since is merged, not replaced',
+    ),
 });
 
 export const cycleReviewSchema = z

@@ -1,4 +1,4 @@
-import { CYCLE_DAY_DEFAULTS } from '@kissmile/core';
+import { CYCLE_DAY_DEFAULTS, mergeCycleDayChanges, TEXT_RULES, textProblem } from '@kissmile/core';
 import { v7 as createId } from 'uuid';
 import { announce } from '../../support/announce.js';
 import { toPage } from '../../support/paging.js';
@@ -80,10 +80,16 @@ async function addDay(db, owner, fields) {
   return day;
 }
 
+function resolveChanges(caller, owner, day, fields) {
+  const changes = mergeCycleDayChanges(day, fields, caller.id === owner.id);
+  if (textProblem(changes.note, TEXT_RULES.note)) throw new Refusal(409, 'note_conflict');
+  return { ...changes, loggedBy: caller.id };
+}
+
 export async function upsertCycleDay(db, caller, { id = createId(), ownerId, date, ...fields }) {
   const owner = await lockOwner(db, caller, ownerId);
-  const changes = { ...fields, loggedBy: caller.id };
   const day = await db.cycleDays.find(ownerId, date);
+  const changes = resolveChanges(caller, owner, day ?? CYCLE_DAY_DEFAULTS, fields);
   const saved = day
     ? await saveDayChanges(db, owner, day, changes)
     : await addDay(db, owner, { ...changes, id, date });
@@ -93,7 +99,7 @@ export async function upsertCycleDay(db, caller, { id = createId(), ownerId, dat
 export async function updateCycleDay(db, caller, { ownerId, date, ...fields }) {
   const owner = await lockOwner(db, caller, ownerId);
   const day = await requireDay(db, owner, date);
-  const saved = await saveDayChanges(db, owner, day, { ...fields, loggedBy: caller.id });
+  const saved = await saveDayChanges(db, owner, day, resolveChanges(caller, owner, day, fields));
   return serializeDay(saved, owner, caller);
 }
 

@@ -1,7 +1,8 @@
-export { pushNotification } from './push.js';
+export { pushAccountChange, pushNotification, scheduleAccountChangePush } from './push.js';
 export { createNotificationRepository } from './repository.js';
 export { notificationSchema, registerNotificationRoutes } from './routes.js';
 export {
+  cancelPushesTo,
   deleteCoupleNotifications,
   deleteNotificationsAbout,
   listNotifications,

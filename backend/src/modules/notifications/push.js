@@ -1,4 +1,5 @@
 import { isNotificationEnabled, resolveLanguage, SECOND_MS } from '@kissmile/core';
+import { v4 as createId } from 'uuid';
 import { getTranslator } from '../../i18n/index.js';
 import { fromNow, now } from '../../support/clock.js';
 import { forgetPushToken, pushTargetsOf } from '../auth/index.js';
@@ -7,9 +8,10 @@ import { forgetPushToken, pushTargetsOf } from '../auth/index.js';
 const HEAD_START_MS = 2 * SECOND_MS;
 // The queue's back-off spreads these over about three and a half hours.
 const MAX_ATTEMPTS = 10;
-const CALENDAR_CHANGE_KINDS = ['event_updated', 'event_skipped', 'event_deleted'];
+// After these, a closed app must run to cancel reminders that no longer apply.
+const WAKING_KINDS = ['event_updated', 'event_skipped', 'event_deleted', 'account_changed'];
 
-const getJobKey = (notification) => `push/${notification.id}`;
+const getJobKey = ({ id }) => `push/${id}`;
 
 export const schedulePush = (db, notification) =>
   db.jobs.add(
@@ -18,12 +20,41 @@ export const schedulePush = (db, notification) =>
     { runAt: fromNow(HEAD_START_MS), key: getJobKey(notification), maxAttempts: MAX_ATTEMPTS },
   );
 
-export const cancelPushes = (db, notifications) => db.jobs.remove(notifications.map(getJobKey));
+/** This push has no notification row, which a later couple's activity list would show. */
+export const scheduleAccountChangePush = (db, user) =>
+  db.jobs.add(
+    'pushAccountChange',
+    { userId: user.id },
+    { runAt: now(), key: getJobKey(user), maxAttempts: MAX_ATTEMPTS },
+  );
 
-// The relay, Apple and Google can read a push, so a cycle reminder looks like any other reminder.
-const getPushKind = (kind) => (kind === 'cycle_reminder' ? 'event_reminder' : kind);
+/** Each of `subjects` is a notification, or a user for `scheduleAccountChangePush`. */
+export const cancelPushes = (db, subjects) => db.jobs.remove(subjects.map(getJobKey));
 
-/** The 'push' job. It throws, and so is retried, only while no phone has been reached. */
+/** Returns whether a phone was reached. Throws, so that the job is retried, if none was but may be. */
+async function pushToPhones({ store, push }, user, { kind, id }) {
+  const t = getTranslator(resolveLanguage([user.locale]));
+  const content = {
+    title: t('push.title'),
+    message: t(`push.${kind}`),
+    data: { kind, id },
+    shouldWakeApp: WAKING_KINDS.includes(kind),
+  };
+  let isDelivered = false;
+  let failure;
+  for (const target of await pushTargetsOf(store, user.id)) {
+    try {
+      await push.send(target, content);
+      isDelivered = true;
+    } catch (error) {
+      if (error.isRecipientRefused) await forgetPushToken(store, target.token);
+      else failure = error;
+    }
+  }
+  if (failure && !isDelivered) throw failure;
+  return isDelivered;
+}
+
 export async function pushNotification({ store, push }, { notificationId }) {
   const notification = push && (await store.notifications.find(notificationId));
   if (!notification || notification.deliveredAt) return;
@@ -33,27 +64,13 @@ export async function pushNotification({ store, push }, { notificationId }) {
   // The switch may have been turned off while the push waited for a retry.
   if (!user || !isNotificationEnabled(user, notification.kind)) return;
 
-  const t = getTranslator(resolveLanguage([user.locale]));
-  const kind = getPushKind(notification.kind);
-  const content = {
-    title: t('push.title'),
-    message: t(`push.${kind}`),
-    data: { kind, id },
-    // So that a closed app can cancel the reminders of an event that was moved or deleted.
-    shouldWakeApp: CALENDAR_CHANGE_KINDS.includes(kind),
-  };
-  let isDelivered = false;
-  let failure;
-  for (const target of await pushTargetsOf(store, userId)) {
-    try {
-      await push.send(target, content);
-      isDelivered = true;
-    } catch (error) {
-      if (error.isRecipientRefused) await forgetPushToken(store, target.token);
-      else failure = error;
-    }
-  }
-  if (isDelivered)
+  // The relay, Apple and Google can read a push, so a cycle reminder looks like any other reminder.
+  const kind = notification.kind === 'cycle_reminder' ? 'event_reminder' : notification.kind;
+  if (await pushToPhones({ store, push }, user, { kind, id }))
     await store.notifications.stamp(userId, [id], { deliveredAt: now(), readAt: null });
-  else if (failure) throw failure;
+}
+
+export async function pushAccountChange({ store, push }, { userId }) {
+  const user = push && (await store.people.findUser(userId));
+  if (user) await pushToPhones({ store, push }, user, { kind: 'account_changed', id: createId() });
 }

@@ -9,6 +9,9 @@ export const createNotificationRepository = (sql) => ({
       AND (created_at, id) < (${cursor.at}, ${cursor.id})
     ORDER BY created_at DESC, id DESC LIMIT ${limit + 1}`,
 
+  listUndelivered: (userId) =>
+    sql.rows`SELECT id FROM notifications WHERE user_id = ${userId} AND delivered_at IS NULL`,
+
   deleteByRefId: (coupleId, refId) =>
     sql.rows`DELETE FROM notifications WHERE ref_id = ${refId} AND couple_id = ${coupleId}`,
 

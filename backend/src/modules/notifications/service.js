@@ -50,6 +50,10 @@ export async function deleteCoupleNotifications(db, coupleId) {
   await cancelPushes(db, await db.notifications.deleteByCouple(coupleId));
 }
 
+export async function cancelPushesTo(db, user) {
+  await cancelPushes(db, [user, ...(await db.notifications.listUndelivered(user.id))]);
+}
+
 export async function sendNudge(db, limits, caller, { userId, payload }) {
   if (userId !== caller.partnerId) throw new Refusal(403, 'partner_only');
   if (payload.taskId) ownRow(caller, await db.tasks.find(payload.taskId), 'no_such_task');

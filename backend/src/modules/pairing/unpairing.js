@@ -4,7 +4,7 @@ import { Refusal } from '../../support/refusal.js';
 import { cancelUndeliveredCards } from '../cards/index.js';
 import { cancelOwedRedemptions } from '../coupons/index.js';
 import { cancelEventReminders } from '../events/index.js';
-import { deleteCoupleNotifications } from '../notifications/index.js';
+import { deleteCoupleNotifications, scheduleAccountChangePush } from '../notifications/index.js';
 import { describeAccount, getCoupleDeletionTime } from '../people/index.js';
 import { cancelOpenTasks } from '../tasks/index.js';
 
@@ -39,6 +39,7 @@ export async function endCouple(db, member) {
     { runAt: getCoupleDeletionTime(couple), key: getDeletionJobKey(coupleId) },
   );
   await announceToCouple(db, member, ['me']);
+  await scheduleAccountChangePush(db, { id: member.partnerId });
 }
 
 export async function unpairUser(db, caller) {

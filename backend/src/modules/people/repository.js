@@ -11,6 +11,10 @@ export const createPeopleRepository = (sql) => ({
   lockUsers: (ids) =>
     sql.rows`SELECT * FROM users WHERE id = ANY(${ids}) ORDER BY id FOR NO KEY UPDATE`,
 
+  // Not a row lock, which would come before `lockUsers` and so break its order.
+  acquireAdvisoryLock: (userId) =>
+    sql.rows`SELECT pg_advisory_xact_lock(hashtextextended(${userId}, 0))`,
+
   updateUser: (id, changes) => sql.update('users', id, changes),
 
   deleteUser: (id) => sql.rows`DELETE FROM users WHERE id = ${id}`,

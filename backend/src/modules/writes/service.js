@@ -30,8 +30,10 @@ async function lockCallersCouple(db, request) {
   const lockCouple = routeOptions.config.endsCouple
     ? db.people.lockActiveCoupleExclusive
     : db.people.lockActiveCoupleShared;
-  if (!caller.coupleId || (await lockCouple(caller.coupleId))) return;
+  if (caller.coupleId && (await lockCouple(caller.coupleId))) return;
 
+  // Without a couple, this orders the caller's writes with the deletion of their account.
+  await db.people.acquireAdvisoryLock(caller.id);
   const user = await db.people.findUser(caller.id);
   if (!user) throw new Refusal(401, 'signed_out');
   request.caller = { ...caller, coupleId: null, partnerId: null };

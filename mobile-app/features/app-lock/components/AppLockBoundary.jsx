@@ -3,13 +3,14 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount } from '../../../context/AccountContext.jsx';
 import { AppLockContext } from '../../../context/AppLockContext.jsx';
-import { useDevice } from '../../../context/KissmileContext.jsx';
+import { useDevice, usePreference } from '../../../context/KissmileContext.jsx';
 import { LockScreen } from '../screens/LockScreen.jsx';
 
 /** Hides `children` while the app is locked. They stay mounted, so that nothing typed is lost. */
 export function AppLockBoundary({ children }) {
   const { screenLock } = useDevice();
-  const { isEnabled, isLocked } = useStore(useAccount().appLock.store);
+  const isEnabled = usePreference('isAppLockEnabled');
+  const { isLocked } = useStore(useAccount().appLock.store);
 
   useEffect(() => {
     if (!isEnabled) return;

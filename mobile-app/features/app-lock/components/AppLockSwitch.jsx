@@ -1,15 +1,14 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { SwitchRow } from '../../../components/index.js';
 import { useAccount } from '../../../context/AccountContext.jsx';
-import { useDevice } from '../../../context/KissmileContext.jsx';
+import { useDevice, usePreference } from '../../../context/KissmileContext.jsx';
 
 export function AppLockSwitch() {
   const { t } = useTranslation();
   const { screenLock, snackbar } = useDevice();
   const { appLock } = useAccount();
-  const isEnabled = useStore(appLock.store, (state) => state.isEnabled);
+  const isEnabled = usePreference('isAppLockEnabled');
 
   async function changeLock(shouldEnable) {
     if (shouldEnable && !(await screenLock.isSetUp()))

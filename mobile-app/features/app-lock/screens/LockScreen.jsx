@@ -1,9 +1,11 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, PageIntro } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
 import { useAccount } from '../../../context/AccountContext.jsx';
+import { useDevice } from '../../../context/KissmileContext.jsx';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { SignOutButton } from '../../auth/index.js';
 
@@ -11,6 +13,10 @@ export function LockScreen() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { appLock } = useAccount();
+  const { system } = useDevice();
+  // Android's Back button would otherwise navigate the hidden screens.
+  useEffect(() => system.onBackButton(system.exitApp), [system]);
+
   return (
     <ScrollView
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}

@@ -2,21 +2,20 @@ import { SECOND_MS } from '@kissmile/core';
 import { createStore } from 'zustand/vanilla';
 import { t } from '../../../i18n/index.js';
 
-const STORAGE_KEY = 'app-lock';
-// Android reports a permission prompt or the share sheet as leaving the app.
+// Android reports a permission prompt, the share sheet or its passcode screen as leaving the app.
 const GRACE_PERIOD_MS = 15 * SECOND_MS;
 
-/** The optional app lock. Its store holds `isEnabled` and `isLocked`. */
-export async function openAppLock({ device: { appState, screenLock }, storage }) {
-  const wasEnabled = Boolean(await storage.read(STORAGE_KEY));
-  const store = createStore(() => ({ isEnabled: wasEnabled, isLocked: wasEnabled }));
-  let isAuthenticating = false;
-  let shouldPromptOnReturn = wasEnabled;
-  let lockedAtMs = -Infinity;
+/** The optional app lock. It is a preference of the phone, so that signing out does not remove it. */
+export function createAppLock({ device: { appState, screenLock, exportFiles }, preferences }) {
+  const isEnabled = () => preferences.store.getState().isAppLockEnabled;
+  const store = createStore(() => ({ isLocked: isEnabled() }));
+  let pendingPromptCount = 0;
+  let isInBackground = false;
+  let shouldPromptOnReturn = true;
+  let graceStartMs = -Infinity;
 
   async function authenticateOwner() {
-    if (isAuthenticating) return false;
-    isAuthenticating = true;
+    pendingPromptCount += 1;
     try {
       // Removing the phone's passcode requires that passcode, and must not lock the user out.
       if (!(await screenLock.isSetUp())) return true;
@@ -24,31 +23,41 @@ export async function openAppLock({ device: { appState, screenLock }, storage })
     } catch {
       return false;
     } finally {
-      isAuthenticating = false;
+      pendingPromptCount -= 1;
     }
   }
 
+  /** A success that arrives in the background counts only for the grace period. */
+  function grantAccess() {
+    const isLocked = isInBackground && isEnabled();
+    if (isLocked) graceStartMs = Date.now();
+    store.setState({ isLocked });
+  }
+
   async function unlockApp() {
-    if (await authenticateOwner()) store.setState({ isLocked: false });
+    if (await authenticateOwner()) grantAccess();
   }
 
   function handleBackground() {
-    const { isEnabled, isLocked } = store.getState();
+    isInBackground = true;
     // Android's passcode screen is another activity. Prompting again after a cancel would loop.
-    shouldPromptOnReturn = !isAuthenticating;
-    if (!isEnabled || isLocked) return;
-    lockedAtMs = Date.now();
+    shouldPromptOnReturn = pendingPromptCount === 0;
+    if (!isEnabled() || store.getState().isLocked) return;
+    graceStartMs = Date.now();
     store.setState({ isLocked: true });
   }
 
   function handleForeground() {
+    isInBackground = false;
     if (!store.getState().isLocked) return;
-    const lockedForMs = Date.now() - lockedAtMs;
-    if (lockedForMs >= 0 && lockedForMs < GRACE_PERIOD_MS) store.setState({ isLocked: false });
-    else if (shouldPromptOnReturn) unlockApp();
+    const elapsedMs = Date.now() - graceStartMs;
+    graceStartMs = -Infinity;
+    if (elapsedMs >= 0 && elapsedMs < GRACE_PERIOD_MS) return store.setState({ isLocked: false });
+
+    exportFiles.invalidateShareSheet();
+    if (shouldPromptOnReturn) unlockApp();
     // iOS reports 'active' again when its Face ID prompt closes.
     shouldPromptOnReturn = false;
-    lockedAtMs = -Infinity;
   }
 
   const unsubscribe = appState.onChange((isActive) =>
@@ -61,10 +70,10 @@ export async function openAppLock({ device: { appState, screenLock }, storage })
     unlockApp,
 
     /** Changes nothing unless the phone's owner authenticates. */
-    async setEnabled(isEnabled) {
+    async setEnabled(isAppLockEnabled) {
       if (!(await authenticateOwner())) return;
-      await storage.write(STORAGE_KEY, isEnabled);
-      store.setState({ isEnabled, isLocked: false });
+      await preferences.saveChanges({ isAppLockEnabled });
+      grantAccess();
     },
 
     close: unsubscribe,

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button, ConfirmSheet, ErrorNotice, MenuRow, Text } from '../../../components/index.js';
-import { useAccount, useUnsentCount } from '../../../context/AccountContext.jsx';
+import { useAccount, useOutbox, useUnsentCount } from '../../../context/AccountContext.jsx';
 import { useKissmile } from '../../../context/KissmileContext.jsx';
 
 /** Returns a sentence on what signing out now would lose, or null. */
@@ -13,6 +13,11 @@ function useSignOutWarning() {
   const { t } = useTranslation();
   const count = useUnsentCount();
   const isRecording = useStore(useAccount().recorder.store, ({ ride }) => Boolean(ride));
+  const isViewingChangeUnsent = useOutbox(({ waiting }) =>
+    waiting.some(({ request }) => request.data?.partnerCanViewCycle === false),
+  );
+  if (isViewingChangeUnsent)
+    return `${t('signOut.unsent', { count })} ${t('signOut.logStaysShared')}`;
   if (count > 0) return t('signOut.unsent', { count });
   return isRecording ? t('signOut.recording') : null;
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, TopBar } from '../../../components/index.js';
 import { useAccount } from '../../../context/AccountContext.jsx';
@@ -11,6 +12,7 @@ export function ChangeAddressScreen() {
   const { snackbar } = useDevice();
   const { api, cache } = useAccount();
   const goBack = useGoBack();
+  const [previousAuthId] = useState(() => cache.client.getQueryData(ME_KEY).user.authId);
 
   async function changeAddress(address, code) {
     const me = await api.request({
@@ -18,6 +20,7 @@ export function ChangeAddressScreen() {
       url: '/auth/address',
       data: { ...address, code },
     });
+    if (me.user.authId === previousAuthId) throw new Error(t('changeAddress.unchanged'));
     await cache.put(ME_KEY, me);
     snackbar.show(t('changeAddress.changed', { address: me.user.authId }));
     goBack();

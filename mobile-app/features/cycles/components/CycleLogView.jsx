@@ -7,7 +7,7 @@ import { PartnerViewingSwitch, ProxyModeSwitch } from './AccessSwitches.jsx';
 import { CycleCalendar } from './CycleCalendar.jsx';
 import { CycleChart } from './CycleChart.jsx';
 import { CycleQuestion } from './CycleQuestion.jsx';
-import { DaySheet } from './DaySheet.jsx';
+import { EditableDaySheet, ReadOnlyDaySheet } from './DaySheet.jsx';
 import { ForecastBanner } from './ForecastBanner.jsx';
 import { MonthEntries } from './MonthEntries.jsx';
 import { SupplyRequests } from './SupplyRequests.jsx';
@@ -18,6 +18,7 @@ export function CycleLogView({ log }) {
   const [chosenMonthDate, setChosenMonthDate] = useState(null);
   const [openDate, setOpenDate] = useState(null);
   const monthDate = chosenMonthDate ?? log.today;
+  const DaySheet = log.canLog ? EditableDaySheet : ReadOnlyDaySheet;
   const hasOwnEntry = log.days.some(({ loggedBy }) => loggedBy === log.ownerId);
 
   return (

@@ -19,13 +19,12 @@ export function CycleQuestion({ log: { periods, ownerId, today } }) {
   const period = findSuspectedSpotting(periods);
   // Flow that was logged today may yet turn out to be a period.
   if (period && period.end < today) {
-    const spottingWrites = period.flowDays.map(({ date, symptoms }) =>
-      createLogDayWrite(me, {
-        ownerId,
-        date,
-        flow: 'none',
-        symptoms: [...new Set([...symptoms, 'spotting'])],
-      }),
+    const spottingWrites = period.flowDays.map((day) =>
+      createLogDayWrite(
+        me,
+        { ...day, ownerId },
+        { flow: 'none', symptoms: [...day.symptoms, 'spotting'] },
+      ),
     );
     return (
       <Question

@@ -11,17 +11,27 @@ import { useMe } from '../../profile/index.js';
 import { createLogDayWrite } from '../services/index.js';
 import { CycleRing } from './CycleRing.jsx';
 
+// For how many days after the last flow day "Still going" is offered.
+const MAX_CONTINUATION_GAP_DAYS = 2;
+
+/** Returns the name of the one-tap action that logs flow for `today`, or null if none fits. */
+function getQuickAction(lastPeriod, today) {
+  if (!lastPeriod || !continuesPeriod(lastPeriod, today)) return 'start';
+  const gapDays = countDaysBetween(lastPeriod.end, today);
+  return gapDays > 0 && gapDays <= MAX_CONTINUATION_GAP_DAYS ? 'continue' : null;
+}
+
 export function ForecastBanner({ log, onOpenDay }) {
   const { t } = useTranslation();
   const me = useMe();
   const queueWrite = useQueueWrite();
   const { ownerId, periods, today } = log;
   const lastPeriod = periods.at(-1);
-  const canStartToday = !lastPeriod || !continuesPeriod(lastPeriod, today);
+  const quickAction = getQuickAction(lastPeriod, today);
 
-  function logStart() {
-    const write = createLogDayWrite(me, { ownerId, date: today, flow: 'medium' });
-    queueWrite(write, t('cycle.startLogged'));
+  function logFlowToday() {
+    const write = createLogDayWrite(me, { ownerId, date: today }, { flow: 'medium' });
+    queueWrite(write, t('cycle.flowLogged'));
   }
 
   return (
@@ -39,14 +49,14 @@ export function ForecastBanner({ log, onOpenDay }) {
         </View>
       )}
       {log.canLog && (
-        <DoubleTapGuard stage={canStartToday}>
+        <DoubleTapGuard stage={Boolean(quickAction)}>
           <Row wraps gap={spacing.sm}>
-            {canStartToday && (
+            {quickAction && (
               <Button
                 small
                 icon={Droplet}
-                title={t('cycle.startedToday')}
-                onPress={logStart}
+                title={t(`cycle.quickActions.${quickAction}`)}
+                onPress={logFlowToday}
                 style={styles.action}
               />
             )}
@@ -85,10 +95,12 @@ function Forecast({ log: { forecast, periods, today } }) {
             : t('calendar.inDays', { count: daysLeft })}
         </Text>
         <Text variant="small" tone="soft">
-          {t('cycle.likelyRange', {
-            from: formatOffsetDate(-marginDays),
-            to: formatOffsetDate(marginDays),
-          })}
+          {daysLeft < -marginDays
+            ? t('cycle.overdueHint')
+            : t('cycle.likelyRange', {
+                from: formatOffsetDate(-marginDays),
+                to: formatOffsetDate(marginDays),
+              })}
         </Text>
       </View>
       <CycleRing

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { MenuGroup, MenuRow, Section } from '../../../components/index.js';
+import { Badge, MenuGroup, MenuRow, Section } from '../../../components/index.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useIsDelayed } from '../../../hooks/useQueueing.js';
+import { useToday } from '../../../hooks/useToday.js';
 import { useDayText } from '../hooks/useDayText.js';
 
 /** The logged days of `monthDate`'s month, latest first. */
@@ -10,6 +11,8 @@ export function MonthEntries({ log, monthDate, onOpenDay }) {
   const format = useFormat();
   const isDelayed = useIsDelayed();
   const { formatSummary, formatAuthor } = useDayText();
+  // In another time zone, "Today" would not be the owner's.
+  const formatDate = useToday() === log.today ? format.relativeDate : format.dayAndMonth;
   const days = log.days
     .filter(({ date }) => date.startsWith(monthDate.slice(0, 7)))
     .sort((a, b) => (a.date > b.date ? -1 : 1));
@@ -24,7 +27,8 @@ export function MonthEntries({ log, monthDate, onOpenDay }) {
           <MenuRow
             key={day.date}
             label={formatSummary(day)}
-            hint={`${format.relativeDate(day.date)} · ${formatStatus(day)}`}
+            hint={`${formatDate(day.date)} · ${formatStatus(day)}`}
+            accessory={day.note ? <Badge tone="neutral" label={t('event.note')} /> : undefined}
             onPress={() => onOpenDay(day.date)}
           />
         ))}

@@ -1,4 +1,4 @@
-import { CYCLE_DAY_DEFAULTS } from '@kissmile/core';
+import { CYCLE_DAY_DEFAULTS, mergeCycleDayChanges } from '@kissmile/core';
 import { profileWrite } from '../../profile/services/index.js';
 
 const getLogName = (ownerId) => `cycle/${ownerId}`;
@@ -9,13 +9,20 @@ export const isCycleDraftOf = (ownerId, draftName) => draftName.startsWith(getLo
 
 const createBaseWrite = (ownerId, date) => ({ ownerId, rowId: date, lanes: [getLogName(ownerId)] });
 
-/** A write to the user's own log names no couple, so that it lands even after an unpairing. */
-export function createLogDayWrite({ user, couple }, { ownerId, date, ...changes }, typed) {
+/**
+ * `seenDay` has `ownerId`, `date` and the values on which `changes` were made. A write to the user's
+ * own log names no couple, so that it lands even after an unpairing.
+ */
+export function createLogDayWrite({ user, couple }, seenDay, changes, typed) {
+  const { ownerId, date } = seenDay;
+  const base = Object.fromEntries(
+    Object.keys(changes).map((field) => [field, seenDay[field] ?? CYCLE_DAY_DEFAULTS[field]]),
+  );
   const write = {
     ...createBaseWrite(ownerId, date),
     kind: 'cycle.log',
     actorId: user.id,
-    request: { method: 'POST', url: '/cycle-days', data: { ...changes, ownerId, date } },
+    request: { method: 'POST', url: '/cycle-days', data: { ...changes, base, ownerId, date } },
     typed,
   };
   // A proxy's write must not overtake the one that turned proxy mode on.
@@ -52,14 +59,11 @@ export function applyUnsentCycleWrites(days, ownerId, waitingWrites) {
   const writes = waitingWrites.filter((write) => write.ownerId === ownerId);
   for (const { kind, rowId: date, actorId, request } of writes) {
     const day = daysByDate.get(date);
-    if (kind === 'cycle.log')
-      daysByDate.set(date, {
-        ...CYCLE_DAY_DEFAULTS,
-        ...day,
-        ...request.data,
-        loggedBy: actorId,
-        isUnsent: true,
-      });
+    if (kind === 'cycle.log') {
+      const current = day ?? { ...CYCLE_DAY_DEFAULTS, date };
+      const changes = mergeCycleDayChanges(current, request.data, actorId === ownerId);
+      daysByDate.set(date, { ...current, ...changes, loggedBy: actorId, isUnsent: true });
+    }
     if (kind === 'cycle.review' && day) daysByDate.set(date, { ...day, ...request.data });
     if (kind === 'cycle.clear') daysByDate.delete(date);
   }

@@ -38,7 +38,8 @@ export function NotificationLink({ navigation }) {
     // `onTap` reports a tap that came while the app was locked once it is subscribed again.
     if (isLocked) return;
     return notifications.onTap((tapped) =>
-      followTap(tapped).catch(({ message }) => snackbar.show(message)),
+      // A notification that has been withdrawn just opens the app.
+      followTap(tapped).catch(({ status, message }) => status !== 404 && snackbar.show(message)),
     );
   }, [isLocked, notifications, snackbar]);
 

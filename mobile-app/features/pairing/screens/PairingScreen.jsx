@@ -1,7 +1,7 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { Button, SetupStep } from '../../../components/index.js';
+import { IconButton, SetupStep } from '../../../components/index.js';
 import { EndedPairingNotice } from '../components/EndedPairingNotice.jsx';
 import { InviteCard } from '../components/InviteCard.jsx';
 import { JoinForm } from '../components/JoinForm.jsx';
@@ -14,17 +14,17 @@ export function PairingScreen({ navigation }) {
       icon={HeartHandshake}
       title={t('pairing.title')}
       intro={t('pairing.intro')}
-      notice={<EndedPairingNotice />}
+      action={
+        <IconButton
+          icon={Settings}
+          label={t('navigation.Settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
     >
+      <EndedPairingNotice />
       <InviteCard />
       <JoinForm />
-      <Button
-        small
-        variant="plain"
-        icon={Settings}
-        title={t('navigation.Settings')}
-        onPress={() => navigation.navigate('Settings')}
-      />
     </SetupStep>
   );
 }

@@ -25,14 +25,23 @@ export function useExport() {
       return fileName;
     },
   });
-  const sharing = useMutation({ mutationFn: () => exportFiles.shareFile(download.data) });
+  const sharing = useMutation({
+    mutationFn: () => exportFiles.shareFile(download.data),
+    // The file is deleted when the user loses access to some of its rows.
+    onError: () => download.reset(),
+  });
   // The share sheet must not open over the lock screen, or from the background.
   useWhenPresent(download.isSuccess && sharing.isIdle, () => sharing.mutate());
+
+  function startDownload() {
+    sharing.reset();
+    download.mutate();
+  }
 
   function cancelDownload() {
     abortController.current.abort();
     download.reset();
   }
 
-  return { download, sharing, byteCount, cancelDownload };
+  return { download, sharing, byteCount, startDownload, cancelDownload };
 }

@@ -55,7 +55,7 @@ export function ExportScreen() {
 function ExportControls() {
   const { t } = useTranslation();
   const { tones } = useTheme();
-  const { download, sharing, byteCount, cancelDownload } = useExport();
+  const { download, sharing, byteCount, startDownload, cancelDownload } = useExport();
   const size = useFormat().fileSize(byteCount);
 
   if (download.isPending) {
@@ -71,7 +71,6 @@ function ExportControls() {
     return (
       <>
         <Notice icon={FileCheck} tone="success" text={t('export.ready', { size })} />
-        <ErrorNotice error={sharing.error && { message: t('export.shareFailed') }} />
         <Button
           icon={Share2}
           title={t('export.share')}
@@ -83,8 +82,8 @@ function ExportControls() {
   }
   return (
     <>
-      <ErrorNotice error={download.error} />
-      <Button title={t('export.start')} onPress={() => download.mutate()} />
+      <ErrorNotice error={sharing.error ? { message: t('export.shareFailed') } : download.error} />
+      <Button title={t('export.start')} onPress={startDownload} />
     </>
   );
 }

@@ -22,6 +22,7 @@ export const accountMessages = {
     title: 'Sign out?',
     unsent_one: 'One change has not been sent yet. If you sign out now, it is lost.',
     unsent_other: '{{count}} changes have not been sent yet. If you sign out now, they are lost.',
+    logStaysShared: 'Your period log would stay shared with your partner.',
     recording: 'A ride is being recorded. Signing out stops the recording.',
     confirm: 'Sign out anyway',
     stay: 'Stay signed in',

@@ -9,11 +9,11 @@ export const privacyMessages = {
       },
       shared: {
         title: 'What you share',
-        body: 'You both see all requests, photos, wishes, cards and events. A drift bottle stays hidden until it lands.',
+        body: 'You both see all requests, photos, wishes, cards, events and coupons. A drift bottle stays hidden until it lands.',
       },
       location: {
         title: 'Your location',
-        body: 'It is recorded only while you drive a ride, and that route stays with the ride. Your partner also sees the pins you set. Google or Apple draws the map, and so learns which area you look at.',
+        body: 'It is recorded only while you drive a ride, and that route stays with the ride. Your partner also sees a request’s pins, but not your saved places. Google or Apple draws the map, and so learns which area you look at.',
       },
       cycle: {
         title: 'Your period log',
@@ -41,10 +41,13 @@ export const privacyMessages = {
     title: 'A copy of everything',
     intro: 'One JSON file, yours to keep or to take elsewhere.',
     facts: {
-      own: { title: 'What is yours', body: 'Your profile, period log, coins and medals.' },
+      own: {
+        title: 'What is yours',
+        body: 'Your profile, period log, saved places, coins and medals.',
+      },
       shared: {
         title: 'What you share',
-        body: 'Every request with its route or photo, the wish list, cards and events, and your partner’s period log if it is shared with you.',
+        body: 'Every request with its route or photo, the wish list, cards, events and coupons, and your partner’s period log if it is shared with you.',
       },
       safety: {
         title: 'Keep it safe',
@@ -61,7 +64,7 @@ export const privacyMessages = {
     ready: 'Your file is ready ({{size}}).',
     share: 'Save or share it',
     failed: 'The file could not be completed. Check your connection and free space, and try again.',
-    shareFailed: 'The phone could not share the file. Try again.',
+    shareFailed: 'That file can no longer be shared. Create a new one.',
     first: 'Export my data first',
   },
   unpair: {
@@ -70,7 +73,7 @@ export const privacyMessages = {
     facts: {
       cancelled: {
         title: 'What is open stops',
-        body: 'Open requests and drift bottles on their way are cancelled.',
+        body: 'Open requests and drift bottles on their way are cancelled. Coins for owed coupons are returned.',
       },
       shared: {
         title: '30 days to export',
@@ -78,7 +81,7 @@ export const privacyMessages = {
       },
       own: {
         title: 'What is yours stays',
-        body: 'You keep your coins, medals and period log. {{name}} can no longer see that log.',
+        body: 'Your coins, medals, saved places and period log stay in your export, and return when you pair again. {{name}} can no longer see that log.',
       },
     },
     action: 'Unpair from {{name}}',
@@ -93,11 +96,11 @@ export const privacyMessages = {
     facts: {
       own: {
         title: 'What is yours is deleted',
-        body: 'Your profile, sign-in, period log, coins and medals.',
+        body: 'Your profile, sign-in, period log, saved places, coins and medals.',
       },
       created: {
         title: 'So is what you added',
-        body: 'Your requests, photos, wishes, cards and events, and the routes you drove, also in earlier pairings.',
+        body: 'Your requests, photos, wishes, cards, events and coupons, and the routes you drove, also in earlier pairings.',
       },
       partner: {
         title: 'Any pairing ends',

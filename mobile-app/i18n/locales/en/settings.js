@@ -14,6 +14,7 @@ export const settingsMessages = {
     title: 'Use a new one',
     intro: 'We’ll send it a code. From then on, the old one no longer signs you in.',
     submit: 'Confirm the change',
+    unchanged: 'You already sign in with that one.',
     changed: 'You now sign in with {{address}}',
   },
   notificationSettings: {
