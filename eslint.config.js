@@ -45,6 +45,7 @@ export default [
   {
     rules: {
       'prefer-const': 'error',
+      'import/named': 'error',
       'import/no-extraneous-dependencies': 'error',
       'import/no-named-as-default-member': 'off',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -1,7 +1,16 @@
+import { PERMISSION_REASONS } from './i18n/locales/permissionReasons.js';
+
 const ROSE = '#D6336C';
-const LOCATION_REASON =
-  'Kissmile uses your location to pin a pick-up point, and to show your partner the route while you drive a ride.';
-const FACE_ID_REASON = 'Kissmile uses Face ID to unlock the app, if you turn its lock on.';
+const REASONS = PERMISSION_REASONS.en;
+
+const createInfoPlistStrings = (reasons) => ({
+  NSCameraUsageDescription: reasons.camera,
+  NSFaceIDUsageDescription: reasons.faceId,
+  NSLocationAlwaysAndWhenInUseUsageDescription: reasons.location,
+  NSLocationWhenInUseUsageDescription: reasons.location,
+  NSMotionUsageDescription: reasons.motion,
+  NSPhotoLibraryUsageDescription: reasons.photos,
+});
 
 function required(name, what) {
   const value = process.env[name]?.trim();
@@ -28,6 +37,12 @@ export default function appConfig() {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
+    locales: Object.fromEntries(
+      Object.entries(PERMISSION_REASONS).map(([language, reasons]) => [
+        language,
+        { ios: createInfoPlistStrings(reasons) },
+      ]),
+    ),
     ios: {
       bundleIdentifier: appId,
       config: { usesNonExemptEncryption: false },
@@ -52,11 +67,14 @@ export default function appConfig() {
     },
     plugins: [
       'expo-background-task',
-      ['expo-localization', { supportsRTL: false }],
+      [
+        'expo-localization',
+        { supportsRTL: false, supportedLocales: Object.keys(PERMISSION_REASONS) },
+      ],
       '@react-native-community/datetimepicker',
       // Both plugins write the same Info.plist key.
-      ['expo-secure-store', { faceIDPermission: FACE_ID_REASON }],
-      ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
+      ['expo-secure-store', { faceIDPermission: REASONS.faceId }],
+      ['expo-local-authentication', { faceIDPermission: REASONS.faceId }],
       [
         'expo-notifications',
         {
@@ -72,8 +90,8 @@ export default function appConfig() {
       [
         'expo-image-picker',
         {
-          cameraPermission: 'Kissmile uses the camera to show your partner what to buy.',
-          photosPermission: 'Kissmile uses the photo you choose to show your partner what to buy.',
+          cameraPermission: REASONS.camera,
+          photosPermission: REASONS.photos,
           microphonePermission: false,
         },
       ],
@@ -81,11 +99,10 @@ export default function appConfig() {
       [
         'expo-location',
         {
-          locationWhenInUsePermission: LOCATION_REASON,
+          locationWhenInUsePermission: REASONS.location,
           // Never asked for, but the App Store refuses a build that links them with no reason.
-          locationAlwaysAndWhenInUsePermission: LOCATION_REASON,
-          motionUsagePermission:
-            'Kissmile records rides by location alone and reads no motion data.',
+          locationAlwaysAndWhenInUsePermission: REASONS.location,
+          motionUsagePermission: REASONS.motion,
           locationAlwaysPermission: false,
           isIosBackgroundLocationEnabled: true,
           isAndroidForegroundServiceEnabled: true,

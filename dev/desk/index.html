@@ -13,6 +13,7 @@
     <form id="world" class="controls" aria-label="Server and clock">
       <h1><img src="/dev/icon.png" alt="" /> Kissmile</h1>
       <button type="button" name="sampleCouple" class="main">Sign in a sample couple</button>
+      <button type="button" name="distantCouple">The same, in Paris and Taipei</button>
       <fieldset>
         <legend>Clock</legend>
         <output name="time"></output>
@@ -81,7 +82,10 @@
               <option value="Pacific/Auckland en-NZ">Auckland</option>
               <option value="Europe/Berlin de-DE">Berlin</option>
               <option value="America/Los_Angeles en-US">Los Angeles</option>
+              <option value="America/Mexico_City es-MX">Mexico City</option>
               <option value="America/New_York en-US">New York</option>
+              <option value="Europe/Paris fr-FR">Paris</option>
+              <option value="Asia/Taipei zh-TW">Taipei</option>
               <option value="Asia/Tokyo ja-JP">Tokyo</option>
             </select>
           </label>

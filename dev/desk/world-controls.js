@@ -25,12 +25,23 @@ async function signInSampleCouple(handsets) {
   await Promise.all(handsets.map((handset, index) => signInWithMailedCode(handset, emails[index])));
 }
 
+function moveToCities(handsets, cityNames) {
+  for (const [index, { controls }] of handsets.entries()) {
+    [...controls.city.options].find(({ text }) => text === cityNames[index]).selected = true;
+    controls.city.dispatchEvent(new Event('change'));
+  }
+}
+
 export function connectWorldControls(handsets, serverEvents) {
   const controls = document.forms.world.elements;
   controls.sampleCouple.onclick = () =>
     whileDisabled(controls.sampleCouple, () =>
       signInSampleCouple(handsets).catch(({ message }) => alert(message)),
     );
+  controls.distantCouple.onclick = () => {
+    moveToCities(handsets, ['Paris', 'Taipei']);
+    controls.sampleCouple.click();
+  };
   controls.toNight.onclick = () => clock.moveTo(nextTenPastEleven());
   controls.skipHours.onclick = () => clock.moveTo(clock.now() + SIX_HOURS_MS);
   controls.setClock.onclick = () =>

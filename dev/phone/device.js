@@ -51,6 +51,7 @@ export function createStandInDevice(phone, { apiUrl, transport, disk, locale }) 
     readLocale: () => locale,
     system: {
       shareText: (text) => tell(`Shared: ${text}`),
+      openInMaps: async ({ label }) => tell(`Maps app: ${label}`),
       exitApp: leaveApp,
       openSettings: leaveApp,
       openLocationSwitch: leaveApp,

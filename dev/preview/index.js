@@ -2,6 +2,7 @@
 import { apiUrl, phone } from './desk.js';
 import './nativeLayout.js';
 import { launch } from '@kissmile/mobile-app/app/launch.jsx';
+import { i18n } from '@kissmile/mobile-app/i18n/index.js';
 import { getAdapter } from 'axios';
 import { createStandInDevice } from '../phone/device.js';
 import { DatePicker } from './DatePicker.jsx';
@@ -10,6 +11,12 @@ import { readLocale } from './locale.js';
 import { MapView } from './MapView.jsx';
 import { browserPhotoSources } from './photoPicker.js';
 import { SafeAreaProvider } from './SafeAreaProvider.jsx';
+
+// An uncaught error fails the test that is running.
+i18n.options.saveMissing = true;
+i18n.on('missingKey', (languages, namespace, key) =>
+  reportError(new Error(`Missing message: ${key}`)),
+);
 
 // Both frames share one localStorage.
 const prefix = `${window.name}:`;

@@ -1,8 +1,8 @@
 import { phone } from './desk.js';
 
 // Browsers do not report a currency.
-const CURRENCY_BY_REGION = { US: 'USD', GB: 'GBP', JP: 'JPY', NZ: 'NZD', TW: 'TWD' };
-const SUNDAY_FIRST_REGIONS = ['US', 'JP', 'TW'];
+const CURRENCY_BY_REGION = { US: 'USD', GB: 'GBP', JP: 'JPY', MX: 'MXN', NZ: 'NZD', TW: 'TWD' };
+const SUNDAY_FIRST_REGIONS = ['US', 'JP', 'MX', 'TW'];
 
 /** The settings of the city chosen beside the phone, or else the browser's. */
 export function readLocale() {
@@ -13,7 +13,7 @@ export function readLocale() {
   }).resolvedOptions();
   const region = new Intl.Locale(locale).region ?? null;
   return {
-    languageTag: locale,
+    languageTags: [locale],
     region,
     currency: CURRENCY_BY_REGION[region] ?? 'EUR',
     timeZone,

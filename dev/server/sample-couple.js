@@ -11,6 +11,7 @@ import {
 import { driveThroughTown } from '../town.js';
 import { pairUp, signIn } from './api-user.js';
 import { addSampleCards, addSampleEvents } from './sample-cards-and-events.js';
+import { addSampleCoupons } from './sample-coupons.js';
 import { addSampleCycleLog } from './sample-cycle-log.js';
 import { addSamplePhotoRequest, addSampleShopping } from './sample-shopping.js';
 
@@ -83,7 +84,10 @@ export async function addSampleCouple(stack, clock, timeZone) {
   clock.offsetMs = offsetMs;
   await addSampleEvents({ maya, theo }, timeZone);
   await addSampleCycleLog({ maya, theo }, timeZone);
+  await addSampleCoupons({ maya, theo });
   for (const person of [maya, theo]) {
+    await person.post('/places', HOME);
+    await person.post('/places', { ...(person === maya ? OFFICE : STATION), label: 'Work' });
     await person.patch('/medals', { celebratedCodes: ['first_ride'] });
     const { items } = await person.get('/notifications');
     await person.patch('/notifications', { ids: items.map(({ id }) => id), mark: 'read' });

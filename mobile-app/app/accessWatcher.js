@@ -1,6 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { shallow } from 'zustand/vanilla/shallow';
 import { getCycleLogKey, isCycleDraftOf } from '../features/cycles/services/index.js';
+import { PLACES_KEY } from '../features/places/services/index.js';
 import { ME_KEY, meQuery } from '../features/profile/services/index.js';
 
 const STORAGE_KEY = 'access';
@@ -21,7 +22,8 @@ export async function openAccessWatcher(account) {
   let lastErasure;
 
   async function eraseCouple(coupleId) {
-    const isOwnQuery = (key) => shallow(key, ME_KEY) || shallow(key, getCycleLogKey(userId));
+    const ownKeys = [ME_KEY, PLACES_KEY, getCycleLogKey(userId)];
+    const isOwnQuery = (key) => ownKeys.some((ownKey) => shallow(key, ownKey));
     drafts.discardWhere((name) => name !== 'profile' && !isCycleDraftOf(userId, name));
     await Promise.all([
       cache.removeWhere((queryKey) => !isOwnQuery(queryKey)),
@@ -31,7 +33,8 @@ export async function openAccessWatcher(account) {
       device.notifications.clear(),
       device.exportFiles.deleteAll(),
     ]);
-    cache.refreshAll();
+    const isPairedAgain = Boolean(access.coupleId);
+    if (isPairedAgain) cache.refreshAll();
   }
 
   async function erasePartnerLog(ownerId) {

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import { ME_KEY } from '../features/profile/services/index.js';
+import { createLocaleStore } from '../i18n/localeStore.js';
 import { createApiClient } from '../services/apiClient.js';
 import { createCredentials } from '../services/credentials.js';
 import { createPreferences } from '../services/preferences.js';
@@ -17,6 +18,7 @@ export function createKissmile(device, pushGatewayFor = createPushGateway) {
   const storage = createStorage(device.storage);
   const credentials = createCredentials({ secrets: device.secrets, storage });
   const preferences = createPreferences(storage);
+  const localeStore = createLocaleStore(device, preferences);
   const connection = createStore(() => ({ isOnline: true }));
   const session = createStore(() => ({ status: 'starting', account: null, hasExpired: false }));
   const publicApi = createApiClient({ device, connection });
@@ -109,6 +111,7 @@ export function createKissmile(device, pushGatewayFor = createPushGateway) {
     device,
     connection,
     session,
+    localeStore,
     preferences,
     publicApi,
     start,

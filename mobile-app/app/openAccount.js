@@ -3,9 +3,12 @@ import pTimeout from 'p-timeout';
 import { createAppLock } from '../features/app-lock/services/index.js';
 import { eventOutcomes, openReminderScheduler } from '../features/calendar/services/index.js';
 import { cardOutcomes, createCardListQuery } from '../features/cards/services/index.js';
+import { couponOutcomes } from '../features/coupons/services/index.js';
 import { cycleOutcomes } from '../features/cycles/services/index.js';
 import { notificationOutcomes, openInbox } from '../features/notifications/services/index.js';
+import { placeOutcomes } from '../features/places/services/index.js';
 import { ME_KEY, profileOutcomes } from '../features/profile/services/index.js';
+import { RECAP_SOURCE_RESOURCES } from '../features/recap/services/index.js';
 import { rewardOutcomes } from '../features/rewards/services/index.js';
 import {
   getOpenTaskPhotoIds,
@@ -25,9 +28,11 @@ import { openAccessWatcher } from './accessWatcher.js';
 /** For each kind of write, how the server's answer goes into the cache. */
 const OUTCOMES = {
   ...cardOutcomes,
+  ...couponOutcomes,
   ...cycleOutcomes,
   ...eventOutcomes,
   ...notificationOutcomes,
+  ...placeOutcomes,
   ...profileOutcomes,
   ...rewardOutcomes,
   ...taskOutcomes,
@@ -101,6 +106,11 @@ export async function openAccount({
     await Promise.allSettled(getOpenTaskPhotoIds(cache.client).map(photos.loadPhoto));
   }
 
+  function refreshResources({ resources }) {
+    resources.forEach(cache.refresh);
+    if (resources.some((name) => RECAP_SOURCE_RESOURCES.includes(name))) cache.refresh('recap');
+  }
+
   function resume() {
     if (!device.appState.isActive()) return outbox.retryNow();
     sync();
@@ -112,7 +122,7 @@ export async function openAccount({
     live.on('ready', sync),
     // Some networks block WebSockets. There, each failed try is the cue to ask instead.
     live.on('lost', fetchChanges),
-    live.on('changed', ({ resources }) => resources.forEach(cache.refresh)),
+    live.on('changed', refreshResources),
     device.network.onChange((isConnected) => isConnected && resume()),
     device.appState.onChange((isActive) => (isActive ? resume() : live.disconnect())),
   ];

@@ -14,7 +14,7 @@ export function DateField({ label, icon, text, placeholder, error, children, ...
   const { t } = useTranslation();
   const { DatePicker } = useDevice();
   const { isDark } = useTheme();
-  const { uses24hourClock } = useLocale();
+  const { uses24hourClock, languageTag } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
 
   function toggle() {
@@ -39,6 +39,8 @@ export function DateField({ label, icon, text, placeholder, error, children, ...
         <DatePicker
           isDark={isDark}
           isFieldEmpty={!text}
+          // A time picker keeps the phone's locale, which holds its 12- or 24-hour setting.
+          languageTag={picker.mode === 'date' ? languageTag : undefined}
           is24Hour={uses24hourClock}
           onClose={() => setIsOpen(false)}
           {...picker}

@@ -4,15 +4,13 @@ import {
   countDaysBetween,
   getMonthRange,
 } from '@kissmile/core';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radii, spacing, TOUCH_TARGET } from '../constants/theme.js';
 import { useLocale } from '../context/LocaleContext.jsx';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { Card } from './Card.jsx';
-import { IconButton } from './IconButton.jsx';
+import { Pager } from './Pager.jsx';
 import { Row } from './Row.jsx';
 import { Text } from './Text.jsx';
 
@@ -42,7 +40,6 @@ export function MonthGrid({
   onPressDate,
   children,
 }) {
-  const { t } = useTranslation();
   const { format, firstWeekday } = useLocale();
   const weeks = listWeeks(monthDate, firstWeekday);
   const month = monthDate.slice(0, 7);
@@ -67,17 +64,12 @@ export function MonthGrid({
 
   return (
     <Card style={styles.card}>
-      <Row style={styles.header}>
-        <IconButton
-          icon={ChevronLeft}
-          label={t('month.previous')}
-          onPress={() => changeMonth(-1)}
-        />
-        <Text variant="heading" role="heading" aria-live="polite" centred fills>
-          {format.month(monthDate)}
-        </Text>
-        <IconButton icon={ChevronRight} label={t('month.next')} onPress={() => changeMonth(1)} />
-      </Row>
+      <Pager
+        unit="month"
+        title={format.month(monthDate)}
+        onStep={changeMonth}
+        style={styles.header}
+      />
       <Row aria-hidden gap={0} style={styles.weekdays}>
         {weeks[0].map((date, dayIndex) => (
           <Text key={dayIndex} variant="tag" tone="soft" maxFontSizeMultiplier={1.2} centred fills>

@@ -1,19 +1,14 @@
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { useStore } from 'zustand';
 import { createFormat } from '../i18n/format.js';
 import { i18n } from '../i18n/index.js';
-import { useDevice } from './KissmileContext.jsx';
+import { useKissmile } from './KissmileContext.jsx';
 
 const LocaleContext = createContext(null);
 
 export function LocaleProvider({ children }) {
-  const device = useDevice();
-  const [locale, setLocale] = useState(device.readLocale);
-  // The person may have flown somewhere, or changed a setting, while the app was away.
-  useEffect(
-    () => device.appState.onChange((isActive) => isActive && setLocale(device.readLocale())),
-    [device],
-  );
+  const locale = useStore(useKissmile().localeStore);
   const value = useMemo(() => ({ ...locale, format: createFormat(locale) }), [locale]);
 
   return (

@@ -10,6 +10,7 @@ export function DatePicker(props) {
 function Wheel({
   isDark,
   isFieldEmpty,
+  languageTag,
   onChange,
   mode,
   value,
@@ -27,6 +28,7 @@ function Wheel({
     <DateTimePicker
       {...{ mode, value, minimumDate, maximumDate, timeZoneName }}
       display="spinner"
+      locale={languageTag}
       themeVariant={isDark ? 'dark' : 'light'}
       onValueChange={(event, date) => onChange(date)}
     />

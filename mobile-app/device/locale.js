@@ -2,10 +2,11 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 /** Asks the system each time, because the JavaScript engine keeps the zone it started in. */
 export function readLocale() {
-  const [{ languageTag, regionCode, currencyCode }] = getLocales();
+  const locales = getLocales();
+  const [{ regionCode, currencyCode }] = locales;
   const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
   return {
-    languageTag,
+    languageTags: locales.map(({ languageTag }) => languageTag),
     region: regionCode,
     currency: currencyCode ?? null,
     timeZone: timeZone ?? 'UTC',

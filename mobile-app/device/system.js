@@ -1,6 +1,18 @@
 import { Appearance, BackHandler, Linking, Platform, Share } from 'react-native';
 
+function getMapsUrl({ lat, lng, label }) {
+  const position = `${lat.toFixed(6)},${lng.toFixed(6)}`;
+  // Parentheses delimit the label of a geo: URI, and encodeURIComponent leaves them alone.
+  const name = encodeURIComponent(label).replaceAll('(', '%28').replaceAll(')', '%29');
+  return Platform.OS === 'ios'
+    ? `maps://?ll=${position}&q=${name}`
+    : `geo:${position}?q=${position}(${name})`;
+}
+
 export const system = {
+  /** Rejects if the phone has no maps app. */
+  openInMaps: (place) => Linking.openURL(getMapsUrl(place)),
+
   shareText: (message) => Share.share({ message }),
 
   openSettings: () => Linking.openSettings(),

@@ -1,10 +1,19 @@
-import { countDaysBetween, getWallClock, millisBetween, MINUTE_MS } from '@kissmile/core';
+import {
+  countDaysBetween,
+  getWallClock,
+  millisBetween,
+  MINUTE_MS,
+  SECOND_MS,
+} from '@kissmile/core';
 import { i18n, t } from './index.js';
 
 const NEAR_DAYS = { '-1': 'format.yesterday', 0: 'format.today', 1: 'format.tomorrow' };
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 const coordinates = ({ lat, lng }) => `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+const formatPlace = (place) => place.label || coordinates(place);
+// French and Spanish write months and weekdays in lower case, except at the start of a heading.
+const capitalizeText = (text) => text[0].toUpperCase() + text.slice(1);
 
 function formatMinutes(minuteCount) {
   const hours = Math.floor(minuteCount / 60);
@@ -14,8 +23,8 @@ function formatMinutes(minuteCount) {
 }
 
 /** Words in the app's language, with the date order and the clock of the phone. */
-export function createFormat({ region, timeZone, uses24hourClock }) {
-  const locale = region ? `${i18n.language}-${region}` : i18n.language;
+export function createFormat({ timeZone, uses24hourClock }) {
+  const locale = i18n.language;
   // All formatters run in UTC on wall-clock values, so that one serves every time zone.
   function createFormatter(options) {
     const formatter = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
@@ -24,6 +33,7 @@ export function createFormat({ region, timeZone, uses24hourClock }) {
   const shortDateOptions = { weekday: 'short', day: 'numeric', month: 'short' };
   const formatShortDate = createFormatter(shortDateOptions);
   const formatShortDateWithYear = createFormatter({ ...shortDateOptions, year: 'numeric' });
+  const formatMonth = createFormatter({ month: 'long', year: 'numeric' });
   const hours = uses24hourClock
     ? { hour: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', hourCycle: 'h12' };
@@ -64,10 +74,13 @@ export function createFormat({ region, timeZone, uses24hourClock }) {
     calendarDate: createFormatter({ day: 'numeric', month: 'long', year: 'numeric' }),
     dayAndMonth: createDayAndMonthFormatter('long'),
     shortDayAndMonth: createFormatter({ day: 'numeric', month: 'short' }),
-    month: createFormatter({ month: 'long', year: 'numeric' }),
+    month: (date) => capitalizeText(formatMonth(date)),
+    monthName: createFormatter({ month: 'long' }),
+    year: createFormatter({ year: 'numeric' }),
     weekday: createFormatter({ weekday: 'short' }),
     coordinates,
-    place: (place) => place.label || coordinates(place),
+    place: formatPlace,
+    trip: ({ pickup, destination }) => `${formatPlace(pickup)} → ${formatPlace(destination)}`,
 
     /** `amount` is a decimal string. Its cents are shown unless they are zero, in any currency. */
     money(amount, currency) {
@@ -88,6 +101,10 @@ export function createFormat({ region, timeZone, uses24hourClock }) {
         ? t('format.kilobytes', { size: Math.ceil(byteCount / 1e3) })
         : t('format.megabytes', { size: Math.round(byteCount / 1e5) / 10 }),
 
+    age: (ageMs) =>
+      ageMs < MINUTE_MS
+        ? t('format.seconds', { seconds: Math.floor(ageMs / SECOND_MS) })
+        : formatMinutes(Math.floor(ageMs / MINUTE_MS)),
     duration: (seconds) => formatMinutes(Math.max(1, Math.round(seconds / 60))),
     timeUntil: (instant, now) => formatMinutes(Math.ceil(millisBetween(now, instant) / MINUTE_MS)),
 

@@ -1,13 +1,16 @@
 // Hermes has no Intl.PluralRules, and i18next looks for it as it loads.
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
-import { en } from './locales/en/index.js';
+import { CATALOGS } from './locales/index.js';
 
 export const i18n = createInstance();
 
 i18n.init({
   lng: 'en',
-  resources: { en: { translation: en } },
+  fallbackLng: 'en',
+  resources: Object.fromEntries(
+    Object.entries(CATALOGS).map(([language, translation]) => [language, { translation }]),
+  ),
   initAsync: false,
   // Nothing here becomes HTML.
   interpolation: { escapeValue: false },

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@kissmile/core';
 import axios from 'axios';
-import { t } from '../i18n/index.js';
+import { i18n, t } from '../i18n/index.js';
 
 const TIMEOUT_MS = 10 * SECOND_MS;
 const PROBE_TIMEOUT_MS = 3 * SECOND_MS;
@@ -47,7 +47,12 @@ export function createApiClient({ device, connection, token, onSignedOut }) {
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), timeout);
     const response = await http
-      .request({ ...call, timeout, signal: deadline.signal })
+      .request({
+        ...call,
+        headers: { ...call.headers, 'Accept-Language': i18n.language },
+        timeout,
+        signal: deadline.signal,
+      })
       .catch(() => null);
     clearTimeout(timer);
 

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 const STORAGE_KEY = 'preferences';
-const DEFAULTS = { colorScheme: 'system', isAppLockEnabled: false };
+const DEFAULTS = { colorScheme: 'system', language: 'system', isAppLockEnabled: false };
 
 /** Settings of this phone, which stay after a sign-out. */
 export function createPreferences(storage) {

@@ -1,11 +1,13 @@
 import { background } from '@kissmile/mobile-app/device/background.js';
 import { secrets } from '@kissmile/mobile-app/device/secrets.js';
 import { snackbar } from '@kissmile/mobile-app/device/snackbar.js';
+import { system } from '@kissmile/mobile-app/device/system.js';
 import NetInfo from '@react-native-community/netinfo';
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import * as TaskManager from 'expo-task-manager';
+import { Linking, Platform } from 'react-native';
 import { Snackbar } from 'react-native-snackbar';
 
 jest.mock('expo-notifications', () => ({
@@ -50,6 +52,16 @@ test('the background task is the one registered, and reports after its work', as
   expect(BackgroundTask.registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 15 });
   expect(await task()).toBe(1);
   expect(work).toHaveBeenCalledTimes(1);
+});
+
+test("a pin's label stays text in the maps URL", () => {
+  system.openInMaps({ lat: 45.5, lng: 1e-7, label: 'A&B (2)' });
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    Platform.select({
+      ios: 'maps://?ll=45.500000,0.000000&q=A%26B%20%282%29',
+      android: 'geo:45.500000,0.000000?q=45.500000,0.000000(A%26B%20%282%29)',
+    }),
+  );
 });
 
 test('a snackbar waits for a closing sheet', () => {

@@ -106,6 +106,24 @@ for (const scheme of ['light', 'dark']) {
     await checkBothPhones('Just the two of you', 'Type DELETE to confirm');
   });
 
+  test(`coupons, saved places and the recap meet WCAG AA in ${scheme} mode`, async ({
+    page,
+    ana,
+    ben,
+  }) => {
+    const checkBothPhones = await prepareAudit({ page, ana, ben }, scheme);
+    await page.getByRole('button', { name: 'Sign in a sample couple' }).click();
+
+    await openDrawerEntry(ana, 'Coupons');
+    await openHomeEntry(ben, 'Pick-up');
+    await checkBothPhones('You owe Theo this', 'Ask again');
+
+    await ana.tap('New coupon');
+    await ben.tap('Back');
+    await openDrawerEntry(ben, 'Our month');
+    await checkBothPhones('What you offer', 'driven');
+  });
+
   test(`sign-in and pick-ups meet WCAG AA in ${scheme} mode`, async ({ page, ana, ben }) => {
     const checkBothPhones = await prepareAudit({ page, ana, ben }, scheme);
 

@@ -34,7 +34,7 @@ test('the start date sets the days together', async ({ ana, ben }) => {
   await ana.tap(/^The day we began/);
   await ana.app.getByLabel('Pick a date').fill('2027-03-01');
   await ana.tap('Save changes');
-  await expect(ben.find('group', 'days together: 10')).toBeVisible();
+  await expect(ben.find('link', 'days together: 10, Our month')).toBeVisible();
 });
 
 test("the helper's car is the marker on the map", async ({ couple, ana, ben }) => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, describe, it } from 'node:test';
+import { LANGUAGES } from '@kissmile/core';
 import { runExpo } from '../../dev/server/expo.js';
 
 const SETTINGS = {
@@ -38,6 +39,12 @@ describe('the native config', () => {
     assert.ok(infoPlist.UIBackgroundModes.includes('location'));
     assert.ok(infoPlist.UIBackgroundModes.includes('remote-notification'));
     assert.equal(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
+  });
+
+  it("has iOS's permission reasons in every language of the app", () => {
+    assert.deepEqual(Object.keys(config.locales), LANGUAGES);
+    for (const { ios } of Object.values(config.locales))
+      assert.deepEqual(Object.keys(ios), Object.keys(config.locales.en.ios));
   });
 
   it('gives Android the map key and a location service, with no backup or spare permission', () => {

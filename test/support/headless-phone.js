@@ -29,7 +29,7 @@ export function headlessPhone(
   stack,
   { transport = OVER_HTTP, disk = new Map(), timeZone = 'UTC' } = {},
 ) {
-  const locale = { region: 'GB', timeZone, uses24hourClock: true };
+  const locale = { languageTags: ['en-GB'], region: 'GB', timeZone, uses24hourClock: true };
   const hardware = createPhone(randomUUID());
   let kissmile;
   let home;

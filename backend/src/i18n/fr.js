@@ -39,7 +39,7 @@ export const fr = {
     event_deleted: 'Votre calendrier a changé.',
     event_reminder: 'Tu as un rappel.',
     account_changed: 'Il y a du nouveau sur ton compte.',
-    heading_to_shop: 'Besoin de quelque chose au magasin ? Ajoute-le maintenant.',
+    heading_to_shop: 'Besoin de quelque chose au magasin ? Ajoute-le maintenant.',
     outside: NUDGE,
     running_late: NUDGE,
     thinking_of_you: NUDGE,
@@ -68,7 +68,7 @@ export const fr = {
     pointsPerRide: '{{max, number}} points au plus par trajet',
   },
   refusals: {
-    invalid_input: '{{field}} : {{problem}}',
+    invalid_input: '{{field}} : {{problem}}',
     malformed: 'La requête est illisible. Vérifie son URL, son Content-Type et son JSON.',
     too_large: 'La requête dépasse {{limit}}.',
     no_such_route: 'Cette route n’existe pas.',
@@ -153,7 +153,7 @@ export const fr = {
     price_raised: 'Le prix est passé à {{price, number}}, rien n’a donc été débité.',
     coupon_changed: 'Le texte de ce bon a changé, rien n’a donc été débité.',
     not_enough_coins:
-      'Pas assez de bisous : il en faut {{price, number}} et tu en as {{balance, number}}.',
+      'Pas assez de bisous : il en faut {{price, number}} et tu en as {{balance, number}}.',
     already_given: 'Déjà offert',
     too_many_coupons: 'Tu peux proposer {{max, number}} bons au plus.',
     no_such_place: 'Ce lieu n’est plus enregistré.',

@@ -4,7 +4,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row, Text, Touchable } from '../../components/index.js';
 import { GUTTER, radii, spacing } from '../../constants/theme.js';
@@ -16,6 +16,7 @@ export function FloatingBar({ current }) {
   const { t } = useTranslation();
   const { colors, shadows, isDark } = useTheme();
   const insets = useSafeAreaInsets();
+  const sideMargin = useWindowDimensions().width < 360 ? spacing.sm : spacing.md;
   const [isAdding, setIsAdding] = useState(false);
   const link = (name) => <BarLink name={name} isCurrent={name === current} />;
 
@@ -30,6 +31,8 @@ export function FloatingBar({ current }) {
         style={[
           styles.pill,
           {
+            left: sideMargin,
+            right: sideMargin,
             bottom: Math.max(insets.bottom, GUTTER),
             boxShadow: shadows.floating,
             borderColor: colors.border,
@@ -38,8 +41,10 @@ export function FloatingBar({ current }) {
       >
         <BlurView tint={isDark ? 'dark' : 'light'} style={styles.blur} />
         <Row gap={0} style={[styles.links, { backgroundColor: colors.frosted }]}>
-          {link('Home')}
-          {link('History')}
+          <Row gap={0} style={styles.half}>
+            {link('Home')}
+            {link('History')}
+          </Row>
           <Touchable
             aria-label={t('navigation.add')}
             onPress={() => setIsAdding(true)}
@@ -47,8 +52,10 @@ export function FloatingBar({ current }) {
           >
             <Plus size={24} color={colors.onAccent} />
           </Touchable>
-          {link('Activity')}
-          {link('Settings')}
+          <Row gap={0} style={styles.half}>
+            {link('Activity')}
+            {link('Settings')}
+          </Row>
         </Row>
         {isAdding && <AddSheet onClose={() => setIsAdding(false)} />}
       </View>
@@ -85,15 +92,16 @@ const styles = StyleSheet.create({
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 96, pointerEvents: 'none' },
   pill: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
     borderRadius: radii.xl,
     borderWidth: 1,
   },
   blur: { position: 'absolute', inset: 0, borderRadius: radii.xl, overflow: 'hidden' },
   links: { padding: 5, borderRadius: radii.xl },
+  half: { flex: 1 },
   link: {
-    flex: 1,
+    // Widths follow the labels, whose lengths differ between languages.
+    flexGrow: 1,
+    flexShrink: 1,
     height: 52,
     alignItems: 'center',
     justifyContent: 'center',

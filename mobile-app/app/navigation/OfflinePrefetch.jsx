@@ -1,8 +1,10 @@
-import { usePrefetchInfiniteQuery, usePrefetchQuery } from '@tanstack/react-query';
+import { usePrefetchInfiniteQuery, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../context/AccountContext.jsx';
 import { createCardListQuery } from '../../features/cards/services/index.js';
+import { createCouponsQuery } from '../../features/coupons/services/index.js';
 import { useCycleLogQueries } from '../../features/cycles/index.js';
 import { createItemCategoriesQuery } from '../../features/item-categories/services/index.js';
+import { createPlacesQuery } from '../../features/places/services/index.js';
 import { createCoinsQuery } from '../../features/rewards/services/index.js';
 import { createDoneWishQuery } from '../../features/wish-list/services/index.js';
 
@@ -13,6 +15,9 @@ export function OfflinePrefetch() {
   usePrefetchInfiniteQuery(createDoneWishQuery(api));
   usePrefetchInfiniteQuery(createCoinsQuery(api));
   usePrefetchInfiniteQuery(createCardListQuery(api, 'sent'));
+  usePrefetchQuery(createPlacesQuery(api));
+  // These are observed, so that the partner's changes keep them current.
+  useQuery(createCouponsQuery(api));
   useCycleLogQueries();
   return null;
 }

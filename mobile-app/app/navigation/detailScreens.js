@@ -1,6 +1,7 @@
 import { ChangeAddressScreen } from '../../features/auth/index.js';
 import { EventFormScreen, EventScreen } from '../../features/calendar/index.js';
 import { CardFormScreen, CardScreen } from '../../features/cards/index.js';
+import { SavedPlacesScreen } from '../../features/places/index.js';
 import {
   DeleteAccountScreen,
   ExportScreen,
@@ -27,6 +28,7 @@ export const SETTINGS_DETAIL_SCREENS = {
   Profile: ProfileScreen,
   ChangeAddress: ChangeAddressScreen,
   NotificationSettings: NotificationSettingsScreen,
+  SavedPlaces: SavedPlacesScreen,
   Permissions: PermissionsScreen,
   Privacy: PrivacyScreen,
   Export: ExportScreen,

@@ -7,12 +7,16 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mail from 'lucide-react-native/icons/mail';
 import Palette from 'lucide-react-native/icons/palette';
 import Settings from 'lucide-react-native/icons/settings';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { CalendarScreen } from '../../features/calendar/index.js';
 import { MailboxScreen } from '../../features/cards/index.js';
+import { CouponsScreen } from '../../features/coupons/index.js';
 import { PeriodScreen } from '../../features/cycles/index.js';
 import { HomeScreen } from '../../features/home/index.js';
 import { ActivityScreen } from '../../features/notifications/index.js';
+import { RecapScreen } from '../../features/recap/index.js';
 import { AchievementsScreen } from '../../features/rewards/index.js';
 import { SettingsScreen } from '../../features/settings/index.js';
 import { HistoryScreen } from '../../features/tasks/index.js';
@@ -26,6 +30,8 @@ export const MAIN_ROUTES = {
   Mailbox: { component: MailboxScreen, icon: Mail, group: 'together' },
   Calendar: { component: CalendarScreen, icon: CalendarDays, group: 'together' },
   Period: { component: PeriodScreen, icon: Droplet, group: 'together' },
+  Coupons: { component: CouponsScreen, icon: Ticket, group: 'together' },
+  Recap: { component: RecapScreen, icon: Sparkles, group: 'together' },
   History: { component: HistoryScreen, icon: History, group: 'together' },
   Theme: { component: ThemeScreen, icon: Palette, group: 'together' },
   Activity: { component: ActivityScreen, icon: Bell, group: 'you' },

@@ -10,7 +10,7 @@ import { PICKUP } from '../../support/rides.js';
 
 const NOON = '2027-03-10T12:00:00.000Z';
 const LOCALE = {
-  languageTag: 'en-GB',
+  languageTags: ['en-GB'],
   region: 'GB',
   timeZone: 'UTC',
   uses24hourClock: true,

@@ -35,6 +35,13 @@ export const test = base.extend({
   ana: ({ page }, provide) => provide(handsetOn(page, 'Left phone')),
   ben: ({ page }, provide) => provide(handsetOn(page, 'Right phone')),
 
+  async sampleCouple({ page, ana: maya, ben: theo }, provide) {
+    await page.getByRole('button', { name: 'Sign in a sample couple' }).click();
+    await maya.sees('Your pick-up');
+    await theo.sees('Pick up Maya');
+    await provide({ maya, theo });
+  },
+
   async couple({ page, ana, ben }, provide) {
     await signUp(page, ana, 'Ana', 'Female');
     await signUp(page, ben, 'Ben', 'Male');

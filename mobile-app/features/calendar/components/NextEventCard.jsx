@@ -39,7 +39,7 @@ export function NextEventCard() {
     <Card style={styles.card} onPress={() => navigation.navigate('Event', { id: event.id, date })}>
       <IconBubble size={36} {...typeStyle} />
       <View style={styles.text}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {formatTitle(occurrence)}
         </Text>
         <Text variant="caption" tone="soft">

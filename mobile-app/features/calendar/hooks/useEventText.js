@@ -1,12 +1,12 @@
-import { getUtcOffsetMs, getWallClock, isKnownTimeZone } from '@kissmile/core';
 import { useTranslation } from 'react-i18next';
-import { useLocale } from '../../../context/LocaleContext.jsx';
-import { useMe } from '../../profile/index.js';
+import { useFormat } from '../../../context/LocaleContext.jsx';
+import { useMe, usePartnerClock } from '../../profile/index.js';
 
 export function useEventText() {
   const { t } = useTranslation();
-  const { format, timeZone } = useLocale();
-  const { user, partner, partnerName: name } = useMe();
+  const format = useFormat();
+  const readPartnerClock = usePartnerClock();
+  const { user, partnerName: name } = useMe();
 
   return {
     formatTitle({ event, date }) {
@@ -24,15 +24,8 @@ export function useEventText() {
 
     /** Returns `instant` on the partner's clock, or null if that shows the same time as this one. */
     formatPartnerTime(instant) {
-      if (!isKnownTimeZone(partner.timeZone)) return null;
-      const timeMs = Date.parse(instant);
-      if (getUtcOffsetMs(partner.timeZone, timeMs) === getUtcOffsetMs(timeZone, timeMs))
-        return null;
-      const time = format.timeInZone(instant, partner.timeZone);
-      const partnerDate = getWallClock(instant, partner.timeZone).date;
-      return partnerDate === getWallClock(instant, timeZone).date
-        ? t('calendar.partnerTime', { time, name })
-        : t('calendar.partnerDayAndTime', { weekday: format.weekday(partnerDate), time, name });
+      const clock = readPartnerClock(instant);
+      return clock && t('calendar.partnerTime', { time: clock.text, name });
     },
   };
 }

@@ -1,3 +1,4 @@
+import { cacheSavedRow, removeCachedRow } from '../../../services/cachedRows.js';
 import { fetchAllPages } from '../../../services/queryCache.js';
 
 export const EVENTS_KEY = ['events'];
@@ -9,21 +10,10 @@ export const createEventsQuery = (api) => ({
   queryFn: () => fetchAllPages((page) => api.get('/events', page)),
 });
 
-async function cacheSavedEvent(cache, saved) {
-  function replaceEvent(events) {
-    // The response to a replay is as old as the first attempt.
-    const isStale = events.some(({ id, version }) => id === saved.id && version > saved.version);
-    return isStale ? events : [saved, ...events.filter(({ id }) => id !== saved.id)];
-  }
-  await cache.put(EVENTS_KEY, (events) => events && replaceEvent(events));
-  cache.refresh('events');
-}
+const cacheSavedEvent = (cache, saved) => cacheSavedRow(cache, EVENTS_KEY, saved);
 
 export const eventOutcomes = {
   'event.add': cacheSavedEvent,
   'event.update': cacheSavedEvent,
-  async 'event.delete'(cache, response, { rowId }) {
-    await cache.put(EVENTS_KEY, (events) => events?.filter(({ id }) => id !== rowId));
-    cache.refresh('events');
-  },
+  'event.delete': (cache, response, { rowId }) => removeCachedRow(cache, EVENTS_KEY, rowId),
 };

@@ -4,6 +4,7 @@ import { Choices, EmojiPicker, Field, FormScreen, TileGrid } from '../../../comp
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useGoBack } from '../../../hooks/useGoBack.js';
 import { useMe } from '../../profile/index.js';
+import { BottleLandingNotice } from '../components/BottleLandingNotice.jsx';
 import { CardFace } from '../components/CardFace.jsx';
 import { WrapperThumbnail } from '../components/CardThumbnail.jsx';
 import { useCardForm } from '../hooks/useCardForm.js';
@@ -75,6 +76,7 @@ export function CardFormScreen({ navigation, route }) {
           onChange={(occasionId) => change({ occasionId })}
         />
       )}
+      {values.kind === 'bottle' && <BottleLandingNotice />}
       <Field
         onLayout={onTargetLayout}
         hint={`${deliveryHint} · ${lengthHint}`}

@@ -1,9 +1,5 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Confirmation, IconButton, Row, Sheet, Text } from '../../../components/index.js';
-import { spacing } from '../../../constants/theme.js';
+import { FormSheet, Sheet, Text } from '../../../components/index.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useQueueWrite } from '../../../hooks/useQueueWrite.js';
 import { useMe } from '../../profile/index.js';
@@ -16,49 +12,27 @@ export function EditableDaySheet({ log, date, onClose }) {
   const { t } = useTranslation();
   const queueWrite = useQueueWrite();
   const form = useDayForm(log, date, onClose);
-  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const title = useFormat().dayAndMonth(date);
+  const canClear = log.isOwn && log.daysByDate.has(date);
+  const deletion = canClear && {
+    label: t('cycle.clear'),
+    title: t('cycle.clearTitle'),
+    body: t('cycle.clearBody', { date: title }),
+    confirmLabel: t('cycle.clearConfirm'),
+    onConfirm: () => queueWrite(createClearDayWrite(log.ownerId, date)),
+  };
 
-  function clearDay() {
-    onClose();
-    form.discard();
-    queueWrite(createClearDayWrite(log.ownerId, date));
-  }
-
-  if (isConfirmingClear) {
-    return (
-      <Sheet title={t('cycle.clearTitle')} onClose={onClose}>
-        <Confirmation
-          body={t('cycle.clearBody', { date: title })}
-          confirmLabel={t('cycle.clearConfirm')}
-          keepLabel={t('common.keep')}
-          onConfirm={clearDay}
-          onKeep={() => setIsConfirmingClear(false)}
-        />
-      </Sheet>
-    );
-  }
-
-  const footer = (
-    <Row gap={spacing.sm}>
-      {log.isOwn && log.daysByDate.has(date) && (
-        <IconButton
-          icon={Trash2}
-          label={t('cycle.clear')}
-          onPress={() => setIsConfirmingClear(true)}
-        />
-      )}
-      {form.isChanged && (
-        <Button variant="neutral" title={t('common.reset')} onPress={form.discard} />
-      )}
-      <Button title={t('cycle.save')} onPress={form.submit} style={styles.saveButton} />
-    </Row>
-  );
   return (
-    <Sheet title={title} footer={footer} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={title}
+      submitLabel={t('common.saveShort')}
+      deletion={deletion}
+      onClose={onClose}
+    >
       <DayCaption log={log} date={date} />
       <DayFields form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -90,7 +64,3 @@ function DayCaption({ log, date }) {
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  saveButton: { flex: 1 },
-});

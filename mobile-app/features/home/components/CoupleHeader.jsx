@@ -1,12 +1,15 @@
 import { daysTogether, MINUTE_MS } from '@kissmile/core';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Heart from 'lucide-react-native/icons/heart';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, KissCoin, Row, Text } from '../../../components/index.js';
+import { Card, CountBadge, KissCoin, Row, Text } from '../../../components/index.js';
 import { GUTTER, spacing } from '../../../constants/theme.js';
 import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useNow } from '../../../hooks/useNow.js';
+import { useRedemptions } from '../../coupons/index.js';
 import { useMe } from '../../profile/index.js';
 
 export function CoupleHeader() {
@@ -14,10 +17,12 @@ export function CoupleHeader() {
   const { ink } = useTheme().tones.accent;
   const { user, partner, couple, myName, partnerName } = useMe();
   const count = daysTogether(couple, useNow(MINUTE_MS), useLocale().timeZone);
+  const navigation = useNavigation();
+  const { owed, balance } = useRedemptions();
 
-  const personTile = (person, name, tone) => (
+  const renderPersonTile = (person, name, tileProps) => (
     <Tile
-      tone={tone}
+      {...tileProps}
       picture={<Text style={styles.car}>{couple.carEmoji[person.id]}</Text>}
       unit={<KissCoin />}
       figure={person.coinBalance}
@@ -28,26 +33,46 @@ export function CoupleHeader() {
 
   return (
     <Row gap={spacing.sm} style={styles.tiles}>
-      {personTile(user, myName, 'warning')}
+      {renderPersonTile({ ...user, coinBalance: balance }, myName, {
+        tone: 'warning',
+        linkLabel: t('home.coupons', { count: owed.length }),
+        badgeCount: owed.length,
+        onPress: () => navigation.navigate('Coupons'),
+      })}
       <Tile
         tone="accent"
         picture={<Heart size={26} color={ink} fill={ink} />}
         figure={count}
         caption={t('home.daysTogether', { count })}
         spoken={count}
+        linkLabel={t('navigation.Recap')}
+        onPress={() => navigation.navigate('Recap')}
       />
-      {personTile(partner, partnerName, 'info')}
+      {renderPersonTile(partner, partnerName, { tone: 'info' })}
     </Row>
   );
 }
 
-function Tile({ tone, picture, unit, figure, caption, spoken }) {
+function Tile({
+  tone,
+  picture,
+  unit,
+  figure,
+  caption,
+  spoken,
+  linkLabel,
+  badgeCount = 0,
+  onPress,
+}) {
   const { t } = useTranslation();
+  const { tones } = useTheme();
+  const label = t('format.labelled', { label: caption, value: spoken });
   return (
     <Card
       accessible
-      role="group"
-      aria-label={t('format.labelled', { label: caption, value: spoken })}
+      role={onPress ? 'link' : 'group'}
+      aria-label={onPress ? `${label}, ${linkLabel}` : label}
+      onPress={onPress}
       tone={tone}
       style={styles.tile}
     >
@@ -65,6 +90,12 @@ function Tile({ tone, picture, unit, figure, caption, spoken }) {
       <Text variant="tag" tone="soft" centred numberOfLines={2}>
         {caption}
       </Text>
+      {onPress && (
+        <View style={styles.chevron}>
+          <ChevronRight size={14} color={tones[tone].ink} />
+        </View>
+      )}
+      <CountBadge count={badgeCount} />
     </Card>
   );
 }
@@ -79,6 +110,7 @@ const styles = StyleSheet.create({
     paddingVertical: GUTTER,
   },
   picture: { minHeight: 36, justifyContent: 'center' },
+  chevron: { position: 'absolute', top: 23, right: spacing.sm },
   car: { fontSize: 28, lineHeight: 36 },
   figure: { lineHeight: 28 },
 });

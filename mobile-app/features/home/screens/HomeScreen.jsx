@@ -10,6 +10,7 @@ import { useMe } from '../../profile/index.js';
 import { MedalCelebration } from '../../rewards/index.js';
 import { OpenTasks } from '../../tasks/index.js';
 import { CoupleHeader } from '../components/CoupleHeader.jsx';
+import { PartnerTime } from '../components/PartnerTime.jsx';
 import { QuickEntries } from '../components/QuickEntries.jsx';
 import { RefusedWrites } from '../components/RefusedWrites.jsx';
 
@@ -32,6 +33,7 @@ export function HomeScreen() {
   return (
     <Screen hasFloatingBar header={header} onRefresh={sync}>
       <CoupleHeader />
+      <PartnerTime />
       <QuickEntries />
       <NextEventCard />
       <RefusedWrites />

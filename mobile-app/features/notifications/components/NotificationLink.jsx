@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useAccount } from '../../../context/AccountContext.jsx';
 import { useIsLocked } from '../../../context/AppLockContext.jsx';
 import { useDevice } from '../../../context/KissmileContext.jsx';
+import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useMe } from '../../profile/index.js';
 import { useEnableNotifications } from '../hooks/useEnableNotifications.js';
 import { useNotificationText } from '../hooks/useNotificationText.js';
@@ -15,11 +16,13 @@ export function NotificationLink({ navigation }) {
   const getNotificationText = useNotificationText();
   const enableNotifications = useEffectEvent(useEnableNotifications());
 
+  // Android's channel names follow the language.
+  const { languageTag } = useLocale();
   useEffect(() => {
     if (!isPaired) return;
     enableNotifications();
     background.registerTasks();
-  }, [isPaired, background]);
+  }, [isPaired, languageTag, background]);
 
   const followTap = useEffectEvent(async (tapped) => {
     // An unpaired user still gets cycle reminders, but has no screen that shows them.

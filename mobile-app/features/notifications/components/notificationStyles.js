@@ -15,17 +15,21 @@ import Hand from 'lucide-react-native/icons/hand';
 import Heart from 'lucide-react-native/icons/heart';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Store from 'lucide-react-native/icons/store';
+import Ticket from 'lucide-react-native/icons/ticket';
 
 export const NOTIFICATION_STYLES = {
   pickup_requested: { icon: CarFront, tone: 'accent' },
   pickup_edited: { icon: Pencil, tone: 'warning' },
   pickup_accepted: { icon: Check, tone: 'info' },
   pickup_declined: { icon: Ban, tone: 'neutral' },
+  pickup_due: { icon: Clock, tone: 'warning' },
   pickup_started: { icon: Navigation, tone: 'info' },
+  pickup_almost_there: { icon: MapPin, tone: 'accent' },
   pickup_arrived: { icon: Flag, tone: 'success' },
   pickup_completed: { icon: CheckCheck, tone: 'success' },
   pickup_cancelled: { icon: Ban, tone: 'neutral' },
@@ -39,6 +43,9 @@ export const NOTIFICATION_STYLES = {
   card_thanks: { icon: Mail, tone: 'accent' },
   card_bottle: { icon: BottleWine, tone: 'teal' },
   card_holiday: { icon: Gift, tone: 'violet' },
+  coupon_redeemed: { icon: Ticket, tone: 'violet' },
+  coupon_given: { icon: Ticket, tone: 'success' },
+  coupon_cancelled: { icon: Ticket, tone: 'neutral' },
   event_created: { icon: CalendarPlus, tone: 'violet' },
   event_updated: { icon: CalendarDays, tone: 'warning' },
   event_skipped: { icon: CalendarX, tone: 'warning' },

@@ -6,7 +6,9 @@ export function CoinGain({ amount }) {
   const { t } = useTranslation();
   return (
     <Row gap={spacing.xs} role="img" aria-label={t('common.coins', { count: amount })}>
-      <Text variant="strong">{t('common.plus', { amount })}</Text>
+      <Text variant="strong">
+        {t(amount < 0 ? 'common.minus' : 'common.plus', { amount: Math.abs(amount) })}
+      </Text>
       <KissCoin />
     </Row>
   );

@@ -8,6 +8,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mail from 'lucide-react-native/icons/mail';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, Notice, Screen, SwitchRow, Text, TopBar } from '../../../components/index.js';
 import { usePermissions } from '../../../hooks/usePermissions.js';
@@ -21,6 +22,7 @@ const SWITCH_ICONS = {
   shopping: ShoppingBag,
   wishList: ListChecks,
   cards: Mail,
+  coupons: Ticket,
   nudges: Heart,
   calendar: CalendarDays,
   eventReminders: Bell,

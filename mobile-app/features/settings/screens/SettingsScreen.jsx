@@ -3,6 +3,8 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import Bell from 'lucide-react-native/icons/bell';
 import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Languages from 'lucide-react-native/icons/languages';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -15,6 +17,9 @@ import { SignOutEverywhereRow, SignOutRow } from '../../auth/index.js';
 import { PartnerViewingSwitch, ProxyModeSwitch } from '../../cycles/index.js';
 import { useMe } from '../../profile/index.js';
 import { PreferenceRow } from '../components/PreferenceRow.jsx';
+
+// Each is in its own language, so that it can be found whatever the app's language is.
+const LANGUAGE_NAMES = { en: 'English', es: 'Español', fr: 'Français', 'zh-Hant': '繁體中文' };
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -34,6 +39,7 @@ export function SettingsScreen({ navigation }) {
         <MenuRow icon={UserRound} hint={user.nickname} {...linkTo('Profile')} />
         <MenuRow icon={AtSign} hint={user.authId} {...linkTo('ChangeAddress')} />
         <MenuRow icon={Bell} {...linkTo('NotificationSettings')} />
+        <MenuRow icon={MapPin} {...linkTo('SavedPlaces')} />
       </MenuGroup>
       {isPaired && (
         <MenuGroup title={t('settings.cycleLog')}>
@@ -51,6 +57,12 @@ export function SettingsScreen({ navigation }) {
             light: t('settings.light'),
             dark: t('settings.dark'),
           }}
+        />
+        <PreferenceRow
+          name="language"
+          icon={Languages}
+          label={t('settings.language')}
+          optionLabels={{ system: t('settings.followPhone'), ...LANGUAGE_NAMES }}
         />
         <AppLockSwitch />
         <MenuRow icon={KeyRound} {...linkTo('Permissions')} />

@@ -5,17 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, IconButton, TextField } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
+import { PlaceChips } from '../../places/index.js';
 import { useLocate } from '../hooks/useLocate.js';
 import { useStartingView } from '../hooks/useStartingView.js';
 import { viewAround } from '../services/mapView.js';
 import { isPinned } from '../services/pickupValues.js';
+import { RecentRequestChips } from './RecentRequestChips.jsx';
 import { RideMap } from './RideMap.jsx';
 import { PLACE_LOOKS } from './taskLooks.js';
 
 const OTHER_END = { pickup: 'destination', destination: 'pickup' };
 
 /** A map and a field for each end of the ride. A tap on the map pins the marked field's place. */
-export function PlacesPicker({ form: { values, errors, change } }) {
+export function PlacesPicker({ form: { values, errors, change }, offersRecentTrips }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [view, setView] = useStartingView([values.pickup, values.destination].filter(isPinned));
@@ -46,43 +48,64 @@ export function PlacesPicker({ form: { values, errors, change } }) {
     pin(marked, position);
   }
 
+  function selectSavedPlace(end, place) {
+    locators[end].reset();
+    pinAndShow(end)(place);
+  }
+
+  function repeatTrip({ pickup, destination }) {
+    Object.values(locators).forEach((locator) => locator.reset());
+    change({ pickup, destination });
+    setView(viewAround([pickup, destination]));
+  }
+
   return (
     <>
+      {offersRecentTrips && <RecentRequestChips kind="pickup" onSelect={repeatTrip} />}
       <RideMap label={t('pickupForm.map')} places={values} view={view} onPick={pickOnMap}>
-        <View style={styles.hint}>
-          <Badge {...PLACE_LOOKS[marked]} label={t(`pickupForm.${marked}.hint`)} />
-        </View>
+        {!isPinned(values[marked]) && (
+          <View style={styles.hint}>
+            <Badge {...PLACE_LOOKS[marked]} label={t(`pickupForm.${marked}.hint`)} />
+          </View>
+        )}
       </RideMap>
       {Object.entries(locators).map(([end, locator]) => (
-        <TextField
-          key={end}
-          icon={PLACE_LOOKS[end].icon}
-          iconTone={PLACE_LOOKS[end].tone}
-          label={t(`pickupForm.${end}.label`)}
-          placeholder={t(`pickupForm.${end}.placeholder`)}
-          hint={
-            isPinned(values[end]) &&
-            t('pickupForm.pinnedAt', { coordinates: format.coordinates(values[end]) })
-          }
-          error={locator.problem || errors[end]}
-          isMarked={end === marked}
-          value={values[end].label}
-          onFocus={() => setMarked(end)}
-          onChangeText={(label) => changePlace(end, { label })}
-        >
-          <IconButton
-            icon={LocateFixed}
-            label={t(`pickupForm.${end}.locate`)}
-            busy={locator.isPending}
-            onPress={locator.locate}
+        <View key={end} style={styles.end}>
+          <TextField
+            icon={PLACE_LOOKS[end].icon}
+            iconTone={PLACE_LOOKS[end].tone}
+            label={t(`pickupForm.${end}.label`)}
+            placeholder={t(`pickupForm.${end}.placeholder`)}
+            hint={
+              isPinned(values[end]) &&
+              t('pickupForm.pinnedAt', { coordinates: format.coordinates(values[end]) })
+            }
+            error={locator.problem || errors[end]}
+            isMarked={end === marked}
+            value={values[end].label}
+            onFocus={() => setMarked(end)}
+            onChangeText={(label) => changePlace(end, { label })}
+          >
+            <IconButton
+              icon={LocateFixed}
+              label={t(`pickupForm.${end}.locate`)}
+              busy={locator.isPending}
+              onPress={locator.locate}
+            />
+          </TextField>
+          <PlaceChips
+            label={t(`pickupForm.${end}.label`)}
+            pinnedPlace={isPinned(values[end]) ? values[end] : null}
+            onSelect={(place) => selectSavedPlace(end, place)}
           />
-        </TextField>
+        </View>
       ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  end: { gap: spacing.sm },
   hint: {
     position: 'absolute',
     top: spacing.sm,

@@ -10,8 +10,7 @@ export function usePickupForm({ task, refused, onDone }) {
 
   function save(values) {
     const fields = toFields(values, Date.now());
-    const text =
-      `${format.place(fields.pickup)} → ${format.place(fields.destination)}\n${fields.note}`.trim();
+    const text = `${format.trip(fields)}\n${fields.note}`.trim();
     return saveTask(fields, { text, values });
   }
 

@@ -10,9 +10,9 @@ export function useTrack(task) {
     ...trackQuery(useAccount().api, task.id),
     enabled: task.startedAt !== null,
   });
-  const { points, distanceM } = useMemo(
+  const { points, lastPointAt, distanceM } = useMemo(
     () => withUnsentPoints(data, task.id, waiting),
     [data, task.id, waiting],
   );
-  return { points, distanceM: Math.max(Math.round(distanceM), task.distanceM) };
+  return { points, lastPointAt, distanceM: Math.max(Math.round(distanceM), task.distanceM) };
 }

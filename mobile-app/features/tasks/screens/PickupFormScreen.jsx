@@ -21,7 +21,7 @@ function PickupForm({ task, refused, onDone }) {
       title={t(task ? 'pickupForm.editTitle' : 'pickupForm.newTitle')}
       submitLabel={task ? t('common.save') : t('tasks.send', { name })}
     >
-      <PlacesPicker key={form.resets} form={form} />
+      <PlacesPicker key={form.resets} form={form} offersRecentTrips={!task} />
       <WantedTime form={form} />
       <TextField
         multiline

@@ -7,9 +7,10 @@ import { CategoryTiles } from '../../item-categories/index.js';
 import { PhotoField, usePhotoPicker } from '../../photos/index.js';
 import { useMe } from '../../profile/index.js';
 import { QuantityField } from '../components/QuantityField.jsx';
-import { RecentItemChips } from '../components/RecentItemChips.jsx';
+import { RecentRequestChips } from '../components/RecentRequestChips.jsx';
 import { TaskFormLoader } from '../components/TaskFormLoader.jsx';
 import { useShoppingForm } from '../hooks/useShoppingForm.js';
+import { getRepeatValues } from '../services/shoppingValues.js';
 
 export function ShoppingFormScreen({ route }) {
   return <TaskFormLoader Form={ShoppingForm} params={route.params} />;
@@ -29,7 +30,12 @@ function ShoppingForm({ task, refused, onDone }) {
       submitLabel={task ? t('common.save') : t('tasks.send', { name })}
       isBusy={photoPicker.isBusy}
     >
-      {!task && <RecentItemChips onSelect={change} />}
+      {!task && (
+        <RecentRequestChips
+          kind="shopping"
+          onSelect={(recent) => change(getRepeatValues(recent))}
+        />
+      )}
       <CategoryTiles value={form.category} onChange={(category) => change({ category })} />
       <TextField
         label={t('shoppingForm.item')}

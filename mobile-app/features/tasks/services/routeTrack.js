@@ -4,18 +4,19 @@ import { pathMetres } from '@kissmile/core';
 const MOST_DRAWN = 1000;
 
 /** A ride's route: exact in `distanceM` and `count`, with `points` thinned out for drawing. */
-export const EMPTY_TRACK = { points: [], count: 0, nextSeq: 0, distanceM: 0 };
+export const EMPTY_TRACK = { points: [], count: 0, nextSeq: 0, lastPointAt: null, distanceM: 0 };
 
 export const trackKey = (taskId) => ['routes', taskId];
 
 /** Appends the points that come after the track's last one. */
 export function extendTrack(track, candidates) {
-  let { nextSeq } = track;
+  let { nextSeq, lastPointAt } = track;
   const added = [];
-  for (const { seq, lat, lng } of candidates) {
+  for (const { seq, lat, lng, t } of candidates) {
     if (seq < nextSeq) continue;
     added.push({ seq, lat, lng });
     nextSeq = seq + 1;
+    lastPointAt = t;
   }
   if (added.length === 0) return track;
 
@@ -26,6 +27,7 @@ export function extendTrack(track, candidates) {
     points: [...track.points, ...added].filter(isDrawn),
     count: track.count + added.length,
     nextSeq,
+    lastPointAt,
     distanceM: track.distanceM + pathMetres([...track.points.slice(-1), ...added]),
   };
 }

@@ -1,15 +1,6 @@
-import {
-  getItemKey,
-  LIMITS,
-  millisBetween,
-  normalizeDigits,
-  parseBudget,
-  TEXT_RULES,
-} from '@kissmile/core';
+import { LIMITS, normalizeDigits, parseBudget, TEXT_RULES } from '@kissmile/core';
 import { t } from '../../../i18n/index.js';
 import { textError } from '../../../i18n/textError.js';
-
-const MAX_RECENT_REQUESTS = 10;
 
 export const EMPTY_SHOPPING_VALUES = {
   category: null,
@@ -52,17 +43,4 @@ export function validateShoppingValues({ item, qty, budget, currency }) {
     qty: parseQuantity(qty) === null && t('problems.quantity', { max: LIMITS.maxQuantity }),
     budget: problem && t(`problems.${problem}`, { max: LIMITS.maxBudget }),
   };
-}
-
-/** Returns `requesterId`'s latest shopping task for each distinct item, newest first. */
-export function selectRecentRequests(tasks, requesterId) {
-  const newestFirst = tasks
-    .filter((task) => task.kind === 'shopping' && task.requesterId === requesterId)
-    .sort((a, b) => millisBetween(a.createdAt, b.createdAt));
-  const tasksByItemKey = new Map();
-  for (const task of newestFirst) {
-    const itemKey = getItemKey(task.item);
-    if (!tasksByItemKey.has(itemKey)) tasksByItemKey.set(itemKey, task);
-  }
-  return [...tasksByItemKey.values()].slice(0, MAX_RECENT_REQUESTS);
 }

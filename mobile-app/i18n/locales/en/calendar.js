@@ -1,5 +1,8 @@
 export const calendarMessages = {
-  month: { previous: 'Previous month', next: 'Next month' },
+  pager: {
+    month: { previous: 'Previous month', next: 'Next month' },
+    year: { previous: 'Previous year', next: 'Next year' },
+  },
   calendar: {
     month: 'Month',
     agenda: 'Agenda',
@@ -12,7 +15,6 @@ export const calendarMessages = {
     eventCount_one: '{{count}} event',
     eventCount_other: '{{count, number}} events',
     partnerTime: '{{time}} for {{name}}',
-    partnerDayAndTime: '{{weekday}} {{time}} for {{name}}',
     inDuration: 'In {{duration}}',
     inDays_zero: 'Today',
     inDays_one: 'In {{count}} day',

@@ -61,6 +61,7 @@ export const cardMessages = {
     length: '{{length, number}}/{{max, number}}',
     instantDelivery: 'Arrives at once',
     bottleDelivery: 'Arrives in 6 hours, unsigned',
+    bottleLanding: 'It lands when it’s {{time}} for {{name}}',
     sticker: 'Sticker (optional)',
     send: 'Send to {{name}}',
     sendBottle: 'Set it adrift',

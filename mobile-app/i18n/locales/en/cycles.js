@@ -66,7 +66,6 @@ export const cycleMessages = {
       spotting: 'Spotting',
     },
     note: 'Note (optional)',
-    save: 'Save',
     clear: 'Clear this day',
     clearTitle: 'Clear this day?',
     clearBody: 'The flow, symptoms and note of {{date}} are removed.',

@@ -1,25 +1,11 @@
-import { accountMessages } from './account.js';
-import { calendarMessages } from './calendar.js';
-import { cardMessages } from './cards.js';
-import { cycleMessages } from './cycles.js';
-import { generalMessages } from './general.js';
-import { notificationMessages } from './notifications.js';
-import { privacyMessages } from './privacy.js';
-import { rewardMessages } from './rewards.js';
-import { settingsMessages } from './settings.js';
-import { shoppingMessages } from './shopping.js';
-import { taskMessages } from './tasks.js';
-
-export const en = {
-  ...accountMessages,
-  ...calendarMessages,
-  ...cardMessages,
-  ...cycleMessages,
-  ...generalMessages,
-  ...notificationMessages,
-  ...privacyMessages,
-  ...rewardMessages,
-  ...settingsMessages,
-  ...shoppingMessages,
-  ...taskMessages,
-};
+export * from './account.js';
+export * from './calendar.js';
+export * from './cards.js';
+export * from './cycles.js';
+export * from './general.js';
+export * from './notifications.js';
+export * from './privacy.js';
+export * from './rewards.js';
+export * from './settings.js';
+export * from './shopping.js';
+export * from './tasks.js';

@@ -11,7 +11,6 @@ export const shoppingMessages = {
     other: 'Other',
   },
   shoppingForm: {
-    recent: 'Ask again',
     item: 'Item',
     itemPlaceholder: 'What would you like?',
     quantity: 'Quantity',

@@ -1,0 +1,2 @@
+export { useRedemptions } from './hooks/useCoupons.js';
+export { CouponsScreen } from './screens/CouponsScreen.jsx';

@@ -1,0 +1,128 @@
+import Plus from 'lucide-react-native/icons/plus';
+import TicketIcon from 'lucide-react-native/icons/ticket';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  BalanceCard,
+  EmptyState,
+  IconButton,
+  ListScreen,
+  Section,
+  Tabs,
+} from '../../../components/index.js';
+import { useAccount } from '../../../context/AccountContext.jsx';
+import { useMarkNotificationsRead } from '../../notifications/index.js';
+import { useMe } from '../../profile/index.js';
+import { CouponSheet } from '../components/CouponSheet.jsx';
+import { CouponSuggestions } from '../components/CouponSuggestions.jsx';
+import { OwedSheet } from '../components/OwedSheet.jsx';
+import { RedeemSheet } from '../components/RedeemSheet.jsx';
+import { Ticket } from '../components/Ticket.jsx';
+import { useCoupons, useRedemptions } from '../hooks/useCoupons.js';
+
+export function CouponsScreen() {
+  const { t } = useTranslation();
+  const { sync } = useAccount();
+  const { user, partner, partnerName: name } = useMe();
+  const { query, coupons } = useCoupons();
+  const { owed, balance } = useRedemptions();
+  const [giverId, setGiverId] = useState(partner.id);
+  const [selectedId, setSelectedId] = useState(null);
+  const [newOffer, setNewOffer] = useState(null);
+  useMarkNotificationsRead(({ kind }) => kind.startsWith('coupon_'));
+
+  const isOwnTab = giverId === user.id;
+  const shownCoupons = coupons.filter((coupon) => coupon.giverId === giverId);
+  // Looked up at each render, so that an open sheet follows the partner's changes.
+  const selectedCoupon = coupons.find(({ id }) => id === selectedId);
+  const selectedRedemption = owed.find(({ id }) => id === selectedId);
+  const SelectedCouponSheet = isOwnTab ? CouponSheet : RedeemSheet;
+  const clearSelection = () => setSelectedId(null);
+
+  function startNewCoupon(offer) {
+    setGiverId(user.id);
+    setNewOffer(offer);
+  }
+
+  function getCaption({ price }) {
+    if (isOwnTab) return t('coupons.tapToEdit');
+    return price <= balance
+      ? t('coupons.tapToRedeem')
+      : t('coupons.missing', { count: price - balance });
+  }
+
+  const renderCoupon = (coupon) => (
+    <Ticket
+      offer={coupon}
+      caption={getCaption(coupon)}
+      tone={isOwnTab || coupon.price <= balance ? 'accent' : 'neutral'}
+      onPress={() => setSelectedId(coupon.id)}
+    />
+  );
+
+  return (
+    <>
+      <ListScreen
+        title={t('navigation.Coupons')}
+        actions={
+          <IconButton
+            icon={Plus}
+            label={t('couponForm.newTitle')}
+            onPress={() => startNewCoupon({})}
+          />
+        }
+        toolbar={
+          <Tabs
+            labels={{ [partner.id]: t('coupons.forMe'), [user.id]: t('coupons.fromMe') }}
+            value={giverId}
+            onChange={setGiverId}
+          />
+        }
+        query={query}
+        items={shownCoupons}
+        renderItem={renderCoupon}
+        onRefresh={sync}
+        empty={
+          <EmptyState
+            icon={TicketIcon}
+            title={t('coupons.empty')}
+            body={t(isOwnTab ? 'coupons.emptyOwnBody' : 'coupons.emptyPartnerBody', { name })}
+            actionLabel={t('coupons.offerFirst')}
+            onAction={() => (isOwnTab ? startNewCoupon({}) : setGiverId(user.id))}
+          />
+        }
+        ListFooterComponent={
+          isOwnTab ? (
+            <CouponSuggestions ownCoupons={shownCoupons} onSelect={startNewCoupon} />
+          ) : null
+        }
+      >
+        {!isOwnTab && <BalanceCard balance={balance} caption={t('coupons.balanceCaption')} />}
+        {owed.length > 0 && (
+          <>
+            <Section title={t('coupons.owed')}>
+              {owed.map((redemption) => (
+                <Ticket
+                  key={redemption.id}
+                  offer={redemption}
+                  tone="violet"
+                  caption={t(
+                    redemption.redeemerId === user.id
+                      ? 'coupons.owedToSelf'
+                      : 'coupons.owedToPartner',
+                    { name },
+                  )}
+                  onPress={() => setSelectedId(redemption.id)}
+                />
+              ))}
+            </Section>
+            <Section title={t('coupons.onOffer')} />
+          </>
+        )}
+      </ListScreen>
+      {newOffer && <CouponSheet offer={newOffer} onClose={() => setNewOffer(null)} />}
+      {selectedCoupon && <SelectedCouponSheet offer={selectedCoupon} onClose={clearSelection} />}
+      {selectedRedemption && <OwedSheet offer={selectedRedemption} onClose={clearSelection} />}
+    </>
+  );
+}

@@ -1,0 +1,10 @@
+export { couponOutcomes, createCouponsQuery, createOwedQuery } from './couponQueries.js';
+export {
+  applyUnsentCouponWrites,
+  applyUnsentRedemptionWrites,
+  createCouponAddWrite,
+  createCouponDeleteWrite,
+  createCouponUpdateWrite,
+  createRedeemWrite,
+  createRedemptionEndWrite,
+} from './couponWrites.js';

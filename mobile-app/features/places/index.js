@@ -1,0 +1,2 @@
+export { PlaceChips } from './components/PlaceChips.jsx';
+export { SavedPlacesScreen } from './screens/SavedPlacesScreen.jsx';

@@ -1,0 +1,42 @@
+import { millisBetween, MINUTE_MS, SECOND_MS } from '@kissmile/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card, Text } from '../../../components/index.js';
+import { GUTTER } from '../../../constants/theme.js';
+import { useFormat } from '../../../context/LocaleContext.jsx';
+import { useNow } from '../../../hooks/useNow.js';
+import { useMe } from '../../profile/index.js';
+import { getNextStop } from '../services/nextStop.js';
+
+const STALE_AFTER_MS = 2 * MINUTE_MS;
+
+/** Tells the requester how far the helper's last point is from the next stop, and how old it is. */
+export function HelperDistance({ task, points, lastPointAt }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { couple } = useMe();
+  const ageMs = Math.max(0, millisBetween(lastPointAt, useNow(SECOND_MS)));
+  const { end, distanceM } = getNextStop(task, points);
+
+  return (
+    <Card accessible tone={ageMs > STALE_AFTER_MS ? 'warning' : 'accent'} style={styles.card}>
+      <Text aria-hidden style={styles.car}>
+        {couple.carEmoji[task.helperId]}
+      </Text>
+      <View style={styles.text}>
+        <Text variant="strong">
+          {t(`pickup.distanceFrom.${end}`, { distance: format.distance(distanceM) })}
+        </Text>
+        <Text variant="small" tone="soft">
+          {t('pickup.positionAge', { age: format.age(ageMs) })}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: GUTTER },
+  car: { fontSize: 26, lineHeight: 34 },
+  text: { flex: 1 },
+});

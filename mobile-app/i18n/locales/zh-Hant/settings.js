@@ -1,0 +1,67 @@
+export const settingsMessages = {
+  settings: {
+    account: '帳號',
+    cycleLog: '經期紀錄',
+    phone: '這支手機',
+    data: '你的資料',
+    privacyHint: '儲存了什麼，誰看得到',
+    appearance: '外觀',
+    language: '語言',
+    followPhone: '跟隨手機',
+    light: '淺色',
+    dark: '深色',
+  },
+  changeAddress: {
+    title: '改用新的帳號',
+    intro: '我們會寄驗證碼過去。之後就不能再用舊的登入。',
+    submit: '確認變更',
+    unchanged: '你已經是用這個帳號登入。',
+    changed: '現在請用 {{address}} 登入',
+  },
+  notificationSettings: {
+    blocked: '這支手機不允許 Kissmile 傳送通知。',
+    footnote: '關閉的項目仍會顯示在「動態」中。',
+    switches: {
+      pickups: { label: '接送', hint: '請求和每個步驟' },
+      shopping: { label: '代買', hint: '請求和每個步驟' },
+      wishList: { label: '想買清單', hint: '有項目被勾掉時' },
+      cards: { label: '卡片', hint: '卡片和漂流瓶' },
+      coupons: { label: '兌換券', hint: '兌換、兌現或取消' },
+      nudges: { label: '小提示', hint: '例如「我在外面了」' },
+      calendar: { label: '行事曆變動', hint: '新增、修改或刪除行程' },
+      eventReminders: { label: '行程提醒', hint: '在行程開始之前' },
+      cycleReminders: { label: '經期提醒', hint: '提前兩天，用詞低調' },
+    },
+  },
+  permissions: {
+    allow: '允許',
+    statuses: {
+      granted: '已允許',
+      requestable: '尚未允許',
+      denied: '已拒絕',
+      approximate: '大概位置',
+      off: '已關閉',
+    },
+    kinds: {
+      notifications: { label: '通知', purpose: '在 App 關閉時告訴你有請求、卡片和提醒。' },
+      location: {
+        label: '位置',
+        purpose: '用來標記上車地點，以及在你開車時記錄路線。記錄路線需要精確位置。',
+      },
+      camera: { label: '相機', purpose: '用來為代買請求加上照片。' },
+      alarms: {
+        label: '鬧鐘與提醒',
+        purpose: '沒有這項權限，Android 的行程提醒最多可能晚一小時。',
+      },
+    },
+  },
+  appLock: {
+    setting: 'App 鎖定',
+    settingHint: '臉部、指紋或密碼',
+    noPasscode: '請先在手機設定中啟用螢幕鎖定。',
+    prompt: '請確認是你本人',
+    title: 'Kissmile 已鎖定',
+    body: '請用臉部、指紋或密碼開啟。',
+    unlock: '解鎖',
+  },
+};

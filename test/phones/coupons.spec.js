@@ -1,0 +1,47 @@
+import { expect, test } from './support/fixtures.js';
+import { openDrawerEntry } from './support/journeys.js';
+
+test('takes a coupon from a suggestion to the coin history', async ({
+  sampleCouple: { maya, theo },
+}) => {
+  await openDrawerEntry(theo, 'Coupons');
+  await theo.tap('From me', 'tab');
+  await theo.tap(/A back massage/);
+  await theo.type('Price in kiss coins', ' 15');
+  await theo.tap('Offer it');
+
+  await maya.tap(/Coupons, 1 owed$/, 'link');
+  await maya.tap(/^A back massage/);
+  await maya.tap('Spend 15 kiss coins');
+  await maya.sees('Theo owes you this');
+  await expect(theo.banner).toContainText('Maya redeemed “A back massage”');
+
+  await theo.tap(/You owe Maya this/);
+  await theo.tap('Mark as given');
+  await expect(maya.text('Theo owes you this')).toBeHidden();
+  await openDrawerEntry(maya, 'Achievements');
+  await maya.sees('Redeemed “A back massage”');
+  await maya.sees('−15');
+});
+
+test('returns the coins of a coupon that is called off', async ({
+  sampleCouple: { maya, theo },
+}) => {
+  await openDrawerEntry(theo, 'Achievements');
+  const balance = parseInt(await theo.text(/^\d+ kiss coins$/).innerText());
+  await openDrawerEntry(maya, 'Coupons');
+  await maya.tap(/You owe Theo this/);
+  await maya.tap('Call it off');
+  await theo.sees('Refund for “You pick the film”');
+  await theo.sees(`${balance + 20} kiss coins`);
+});
+
+test('does not let the same coins be spent twice offline', async ({ sampleCouple: { theo } }) => {
+  await openDrawerEntry(theo, 'Coupons');
+  await theo.tap(/^A back massage/);
+  await theo.choose('Network', 'Airplane mode');
+  await theo.tap('Spend 50 kiss coins');
+  await theo.sees('Will send when online');
+  await theo.tap(/^A back massage.*more to go/);
+  await expect(theo.find('button', 'Spend 50 kiss coins')).toBeDisabled();
+});

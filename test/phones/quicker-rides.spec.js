@@ -1,0 +1,73 @@
+import { expect, test } from './support/fixtures.js';
+import {
+  acceptAndStart,
+  fillPickup,
+  openHomeEntry,
+  openSetting,
+  setClock,
+} from './support/journeys.js';
+
+/** Fixes 20 s apart that approach the sample request's pickup point, at 45.018, from the south. */
+const createApproachFixes = (latitudes) =>
+  latitudes.map((lat, index) => ({ t: index * 20_000, lat, lng: 10.017, accuracyM: 8 }));
+
+test('asks for a usual ride in three taps from Home', async ({ sampleCouple: { maya, theo } }) => {
+  await openHomeEntry(theo, 'Pick-up');
+  await theo.tap('Central Station → Home');
+  await theo.tap('Ask Maya');
+  await expect(maya.find('button', /^Pick up Theo.*Central Station.*Home/)).toBeVisible();
+});
+
+test('offers a place that was saved offline for the next ride', async ({ couple: { ana } }) => {
+  await ana.choose('Network', 'Airplane mode');
+  await fillPickup(ana);
+  await ana.find('group', 'Destination').getByRole('button', { name: 'Save this place' }).click();
+  await ana.tap('Work');
+  await ana.tap('Save');
+  await ana.tap('Ask Ben');
+
+  await openHomeEntry(ana, 'Pick-up');
+  await ana.find('group', 'Pick-up point').getByRole('radio', { name: 'Work' }).click();
+  await expect(ana.find('textbox', 'Pick-up point')).toHaveValue('Work');
+  await ana.sees(/^Pinned at/);
+});
+
+test('removes a saved place', async ({ sampleCouple: { maya } }) => {
+  await openSetting(maya, 'Saved places');
+  await maya.tap('Remove Work');
+  await maya.tap('Delete');
+  await expect(maya.find('button', /^Remove /)).toHaveAccessibleName('Remove Home');
+});
+
+test("shows the helper's distance and its age", async ({ page, sampleCouple: { maya, theo } }) => {
+  await maya.tap(/^Your pick-up/);
+  await theo.tap(/^Pick up Maya/);
+  await acceptAndStart(theo);
+  await theo.sees('Sharing your location with Maya');
+  await theo.drive(createApproachFixes([45, 45.003, 45.006]));
+  await maya.sees('1.3 km from the pick-up point');
+  await setClock(page, '2027-03-10T12:30');
+  await maya.sees(/^In a straight line, 2\d min ago$/);
+});
+
+test('says once that the helper is almost there', async ({ sampleCouple: { maya, theo } }) => {
+  await maya.press('Lock the phone');
+  await theo.tap(/^Pick up Maya/);
+  await acceptAndStart(theo);
+  await theo.sees('Sharing your location with Maya');
+  await theo.drive(createApproachFixes([45.009, 45.012, 45.015, 45.017]));
+  await expect(maya.lockScreen.filter({ hasText: 'almost there' })).toHaveCount(1);
+});
+
+test('reminds the helper, who hands the pin to the maps app', async ({
+  page,
+  sampleCouple: { maya, theo },
+}) => {
+  await theo.tap(/^Pick up Maya/);
+  await theo.tap('Accept');
+  await maya.sees('Accepted');
+  await setClock(page, '2027-03-10T12:08');
+  await expect(theo.banner).toContainText('It’s nearly time to pick up Maya');
+  await theo.tap('Open in your maps app: Pick-up point');
+  await expect(theo.snackbar).toHaveText('Maps app: The office');
+});

@@ -1,0 +1,25 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { getNextStop } from '@kissmile/mobile-app/features/tasks/services/nextStop.js';
+import { latAfter, PICKUP } from '../support/rides.js';
+
+// The destination is 3,336 m north of the pickup point.
+const getStopAfter = (offsetsM) =>
+  getNextStop(
+    PICKUP,
+    offsetsM.map((offsetM) => ({ lat: latAfter(offsetM), lng: 10 })),
+  );
+
+describe("the helper's next stop", () => {
+  it('is the pickup point until the route has reached it', () => {
+    assert.deepEqual(getStopAfter([-2000, -1204]), { end: 'pickup', distanceM: 1200 });
+  });
+
+  it('stays the pickup point while the helper waits there', () => {
+    assert.deepEqual(getStopAfter([-2000, -40, -40]), { end: 'pickup', distanceM: 40 });
+  });
+
+  it('is the destination once the helper has left the pickup point', () => {
+    assert.deepEqual(getStopAfter([-2000, -40, 336]), { end: 'destination', distanceM: 3000 });
+  });
+});
