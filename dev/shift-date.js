@@ -1,4 +1,5 @@
 const RealDate = Date;
+const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 
 /** Replaces the global `Date` with one that runs `offsetMs()` ahead of the real time. */
 export function shiftDate(offsetMs) {
@@ -10,6 +11,15 @@ export function shiftDate(offsetMs) {
   });
 }
 
+// Node runs a timeout above MAX_TIMEOUT_MS after 1 ms. When the clock moves back by more than
+// that, graphile-worker's cron loop would request one such timeout after another.
+function clampTimeouts() {
+  globalThis.setTimeout = new Proxy(setTimeout, {
+    apply: (target, _, [callback, delayMs = 0, ...values]) =>
+      target(callback, Math.min(delayMs, MAX_TIMEOUT_MS), ...values),
+  });
+}
+
 export function createMovableClock() {
   const clock = {
     offsetMs: 0,
@@ -18,5 +28,6 @@ export function createMovableClock() {
     reset: () => (clock.offsetMs = 0),
   };
   shiftDate(() => clock.offsetMs);
+  clampTimeouts();
   return clock;
 }

@@ -78,6 +78,7 @@ export function createFormat({ timeZone, uses24hourClock }) {
     monthName: createFormatter({ month: 'long' }),
     year: createFormatter({ year: 'numeric' }),
     weekday: createFormatter({ weekday: 'short' }),
+    list: (texts) => texts.join(t('format.listSeparator')),
     coordinates,
     place: formatPlace,
     trip: ({ pickup, destination }) => `${formatPlace(pickup)} → ${formatPlace(destination)}`,
@@ -103,7 +104,7 @@ export function createFormat({ timeZone, uses24hourClock }) {
 
     age: (ageMs) =>
       ageMs < MINUTE_MS
-        ? t('format.seconds', { seconds: Math.floor(ageMs / SECOND_MS) })
+        ? t('format.seconds', { seconds: Math.max(1, Math.floor(ageMs / SECOND_MS)) })
         : formatMinutes(Math.floor(ageMs / MINUTE_MS)),
     duration: (seconds) => formatMinutes(Math.max(1, Math.round(seconds / 60))),
     timeUntil: (instant, now) => formatMinutes(Math.ceil(millisBetween(now, instant) / MINUTE_MS)),

@@ -64,7 +64,9 @@ export function EventDetails({ occurrence }) {
         {event.reminders.length > 0 && (
           <DetailRow icon={Bell} label={t('eventForm.reminders')}>
             {t('event.remindersBefore', {
-              offsets: event.reminders.map((offset) => t(`eventForm.offsets.${offset}`)).join(', '),
+              offsets: format.list(
+                event.reminders.map((offset) => t(`eventForm.offsets.${offset}`)),
+              ),
             })}
           </DetailRow>
         )}

@@ -26,6 +26,7 @@ export const generalMessages = {
     yesterday: 'Ayer',
     dayAndTime: '{{day}}, {{time}}',
     labelled: '{{label}}: {{value}}',
+    listSeparator: ', ',
     metres: '{{metres, number}} m',
     number: '{{figure, number}}',
     kilometres: '{{kilometres, number(minimumFractionDigits: 1)}} km',
