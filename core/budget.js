@@ -28,7 +28,9 @@ function isCurrencyLabel(label, currency) {
   return [currency, CURRENCY_WORDS[currency], ...symbols].includes(label);
 }
 
-const hasMinorUnit = (currency) => !currency || formatZero(currency, 'code').includes('.');
+// Intl gives TWD two decimals, but prices in Taiwan have none.
+const hasMinorUnit = (currency) =>
+  !currency || (currency !== 'TWD' && formatZero(currency, 'code').includes('.'));
 
 /** Returns `number` as a decimal string with two places, or null if its separators are invalid. */
 function normalizeDecimal(number) {

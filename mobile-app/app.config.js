@@ -69,7 +69,8 @@ export default function appConfig() {
       'expo-background-task',
       [
         'expo-localization',
-        { supportsRTL: false, supportedLocales: Object.keys(PERMISSION_REASONS) },
+        // On Android this list would reorder the phone's locales, and so change its region and currency.
+        { supportsRTL: false, supportedLocales: { ios: Object.keys(PERMISSION_REASONS) } },
       ],
       '@react-native-community/datetimepicker',
       // Both plugins write the same Info.plist key.

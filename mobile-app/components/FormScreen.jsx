@@ -1,7 +1,9 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button.jsx';
 import { ConfirmSheet } from './ConfirmSheet.jsx';
+import { IconButton } from './IconButton.jsx';
 import { Screen } from './Screen.jsx';
 import { Text } from './Text.jsx';
 import { TopBar } from './TopBar.jsx';
@@ -35,10 +37,9 @@ function ResetButton({ onReset }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button
-        small
-        variant="plain"
-        title={t('common.reset')}
+      <IconButton
+        icon={RotateCcw}
+        label={t('common.reset')}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

@@ -6,6 +6,7 @@ import {
   SECOND_MS,
 } from '@kissmile/core';
 import { i18n, t } from './index.js';
+import { formatNumber } from './numberFormat.js';
 
 const NEAR_DAYS = { '-1': 'format.yesterday', 0: 'format.today', 1: 'format.tomorrow' };
 
@@ -28,7 +29,11 @@ export function createFormat({ timeZone, uses24hourClock }) {
   // All formatters run in UTC on wall-clock values, so that one serves every time zone.
   function createFormatter(options) {
     const formatter = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
-    return (utcValue) => formatter.format(new Date(utcValue));
+    const formatValue = (utcValue) => formatter.format(new Date(utcValue));
+    // French writes "1er mars", for which Intl has no option.
+    const hasOrdinalFirst = options.day && locale.startsWith('fr');
+    if (hasOrdinalFirst) return (date) => formatValue(date).replace(/\b1(?=\s)/, '1er');
+    return formatValue;
   }
   const shortDateOptions = { weekday: 'short', day: 'numeric', month: 'short' };
   const formatShortDate = createFormatter(shortDateOptions);
@@ -88,7 +93,7 @@ export function createFormat({ timeZone, uses24hourClock }) {
       const digits = Number.isInteger(Number(amount)) ? 0 : 2;
       const options = { minimumFractionDigits: digits, maximumFractionDigits: digits };
       if (currency) Object.assign(options, { style: 'currency', currency });
-      return new Intl.NumberFormat(locale, options).format(Number(amount));
+      return formatNumber(Number(amount), locale, options);
     },
 
     // Rounded down, so that "3.0 km" always means three kilometres' worth of coins.

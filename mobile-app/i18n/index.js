@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { CATALOGS } from './locales/index.js';
+import { formatNumber } from './numberFormat.js';
 
 export const i18n = createInstance();
 
@@ -15,6 +16,11 @@ i18n.init({
   // Nothing here becomes HTML.
   interpolation: { escapeValue: false },
 });
+
+// The built-in `number` format creates and keeps one formatter for each distinct value.
+i18n.services.formatter.add('number', (value, locale, { minimumFractionDigits }) =>
+  formatNumber(value, locale, { minimumFractionDigits }),
+);
 
 /** For code that runs with no screen. Components call `useTranslation`. */
 export const t = i18n.t;

@@ -43,7 +43,8 @@ describe('parseBudget', () => {
   });
 
   it('parses "1,000" as a thousand in a currency without cents', () => {
-    assert.deepEqual(parseBudget('1,000', 'JPY'), { amount: '1000.00' });
+    for (const currency of ['JPY', 'TWD'])
+      assert.deepEqual(parseBudget('1,000', currency), { amount: '1000.00' });
   });
 
   it('parses any amount as any locale formats it', () => {

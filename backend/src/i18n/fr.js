@@ -154,7 +154,7 @@ export const fr = {
     coupon_changed: 'Le texte de ce bon a changé, rien n’a donc été débité.',
     not_enough_coins:
       'Pas assez de bisous : il en faut {{price, number}} et tu en as {{balance, number}}.',
-    already_given: 'Déjà offert',
+    already_given: 'Déjà honoré',
     too_many_coupons: 'Tu peux proposer {{max, number}} bons au plus.',
     no_such_place: 'Ce lieu n’est plus enregistré.',
     too_many_places: 'Tu peux enregistrer {{max, number}} lieux au plus.',

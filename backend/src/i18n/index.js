@@ -11,6 +11,8 @@ export const CATALOGS = { en, es, fr, 'zh-Hant': zhHant };
 const i18n = createInstance();
 await i18n.init({
   fallbackLng: 'en',
+  // The cache would keep one formatter for each distinct value.
+  cacheInBuiltFormats: false,
   // Everything made here is plain text, never HTML.
   interpolation: { escapeValue: false },
 });

@@ -56,7 +56,7 @@ export const accountMessages = {
     theirCode: 'O escribe el código de tu pareja',
     incomplete: 'El código tiene 6 letras y cifras.',
     submit: 'Vincularnos',
-    ended: 'El vínculo ha terminado. Puedes exportar el historial compartido hasta: {{when}}',
+    ended: 'El vínculo ha terminado. Fecha límite para exportar el historial compartido: {{when}}',
   },
   theme: {
     intro: 'Lo que elijas aquí se ve en los dos teléfonos.',

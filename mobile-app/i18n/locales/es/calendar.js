@@ -7,7 +7,7 @@ export const calendarMessages = {
     month: 'Mes',
     agenda: 'Agenda',
     addEntry: 'Añadir un evento',
-    addEntryHint: 'Cita, aniversario o aviso',
+    addEntryHint: 'Cita, aniversario o recordatorio',
     allDay: 'Todo el día',
     anniversary_zero: 'El día que empezamos',
     anniversary_one: 'Nuestro primer aniversario',
@@ -25,7 +25,12 @@ export const calendarMessages = {
     showAfter: 'Ver después del {{date}}',
   },
   event: {
-    types: { date: 'Cita', anniversary: 'Aniversario', reminder: 'Aviso', birthday: 'Cumpleaños' },
+    types: {
+      date: 'Cita',
+      anniversary: 'Aniversario',
+      reminder: 'Recordatorio',
+      birthday: 'Cumpleaños',
+    },
     repeats: { daily: 'Cada día', weekly: 'Cada semana', monthly: 'Cada mes', yearly: 'Cada año' },
     repeatUntil: '{{repeat}} hasta el {{date}}',
     remindersBefore: '{{offsets}} antes',

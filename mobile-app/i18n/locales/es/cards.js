@@ -14,7 +14,7 @@ export const cardMessages = {
   },
   cards: {
     names: {
-      thanks: 'Tarjeta de gracias',
+      thanks: 'Agradecimiento',
       bottle: 'Botella al mar',
       valentines: 'San Valentín',
       birthday: 'Cumpleaños',

@@ -7,7 +7,7 @@ export const generalMessages = {
     cancel: 'Cancelar',
     save: 'Guardar cambios',
     saveShort: 'Guardar',
-    reset: 'Borrar',
+    reset: 'Reiniciar',
     undo: 'Deshacer',
     delete: 'Eliminar',
     keep: 'Conservar',

@@ -1,6 +1,6 @@
 export const notificationMessages = {
   nudges: {
-    outside: 'Estoy fuera',
+    outside: 'En la puerta',
     running_late: 'Llego tarde',
     thinking_of_you: 'Pienso en ti',
     heading_to_shop: 'Voy a la tienda',
@@ -34,7 +34,7 @@ export const notificationMessages = {
     shopping_cancelled_subject: '{{name}} ya no necesita «{{subject}}»',
     wish_done: '{{name}} tachó algo de la lista de deseos',
     wish_done_subject: '{{name}} tachó «{{subject}}»',
-    card_thanks: '{{name}} te envió una tarjeta de gracias',
+    card_thanks: '{{name}} te envió una tarjeta de agradecimiento',
     card_holiday: '{{name}} te envió una tarjeta festiva',
     card_bottle: 'Una botella ha llegado a la orilla',
     coupon_redeemed: '{{name}} canjeó un vale',
@@ -55,7 +55,7 @@ export const notificationMessages = {
     event_reminder_subject: 'Recordatorio: {{subject}}',
     cycle_reminder: 'Tienes un recordatorio',
     heading_to_shop: '{{name}} va a la tienda. Añade ya lo que necesites',
-    outside: '{{name}} está fuera',
+    outside: '{{name}} ya está en la puerta',
     running_late: '{{name}} llega tarde',
     thinking_of_you: '{{name}} está pensando en ti',
   },

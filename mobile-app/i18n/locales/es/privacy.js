@@ -107,7 +107,7 @@ export const privacyMessages = {
       },
       partner: {
         title: 'Tu vínculo termina',
-        body: 'Tu pareja conserva su registro y sus besitos, y tiene 30 días para exportar lo que añadió.',
+        body: 'Tu pareja conserva su registro menstrual y sus besitos, y tiene 30 días para exportar lo que añadió.',
       },
     },
     word: 'ELIMINAR',

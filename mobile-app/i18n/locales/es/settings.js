@@ -27,7 +27,7 @@ export const settingsMessages = {
       wishList: { label: 'Deseos', hint: 'Cuando se tacha algo' },
       cards: { label: 'Tarjetas', hint: 'Tarjetas y botellas' },
       coupons: { label: 'Vales', hint: 'Canjeados, cumplidos o anulados' },
-      nudges: { label: 'Toques', hint: 'Como «Estoy fuera»' },
+      nudges: { label: 'Toques', hint: 'Como «En la puerta»' },
       calendar: { label: 'Calendario', hint: 'Eventos nuevos, cambiados o eliminados' },
       eventReminders: { label: 'Recordatorios de eventos', hint: 'Antes de que empiecen' },
       cycleReminders: {

@@ -7,7 +7,7 @@ export const calendarMessages = {
     month: 'Mois',
     agenda: 'À venir',
     addEntry: 'Ajouter un événement',
-    addEntryHint: 'Sortie, anniversaire ou rappel',
+    addEntryHint: 'Sortie, date clé ou rappel',
     allDay: 'Toute la journée',
     anniversary_zero: 'Notre premier jour',
     anniversary_one: 'Notre premier anniversaire',
@@ -27,7 +27,7 @@ export const calendarMessages = {
   event: {
     types: {
       date: 'Sortie',
-      anniversary: 'Anniversaire',
+      anniversary: 'Date clé',
       reminder: 'Rappel',
       birthday: 'Anniversaire',
     },

@@ -14,7 +14,7 @@ export const cardMessages = {
   },
   cards: {
     names: {
-      thanks: 'Carte merci',
+      thanks: 'Remerciement',
       bottle: 'Bouteille à la mer',
       valentines: 'Saint-Valentin',
       birthday: 'Anniversaire',

@@ -43,12 +43,12 @@ export const cycleMessages = {
     loggedByPartner: 'Noté par {{name}}',
     loggedByFormerPartner: 'Noté par quelqu’un d’autre',
     flow: 'Flux',
-    flows: { none: 'Aucun', light: 'Léger', medium: 'Moyen', heavy: 'Fort' },
+    flows: { none: 'Aucun', light: 'Léger', medium: 'Moyen', heavy: 'Abondant' },
     flowSummaries: {
       none: 'Pas de flux',
       light: 'Flux léger',
       medium: 'Flux moyen',
-      heavy: 'Flux fort',
+      heavy: 'Flux abondant',
     },
     symptomsLabel: 'Symptômes',
     symptoms: {
@@ -89,7 +89,7 @@ export const cycleMessages = {
     suppliesTitle: 'Besoin de quelque chose ?',
     suppliesHint: 'Un geste, et {{name}} reçoit une demande d’achat.',
     supplies: {
-      pads: 'Serviettes',
+      pads: 'Serviettes hygiéniques',
       tampons: 'Tampons',
       painkillers: 'Antidouleurs',
       chocolate: 'Chocolat',

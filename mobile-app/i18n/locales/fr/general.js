@@ -7,7 +7,7 @@ export const generalMessages = {
     cancel: 'Annuler',
     save: 'Enregistrer',
     saveShort: 'Enregistrer',
-    reset: 'Effacer',
+    reset: 'Réinitialiser',
     undo: 'Annuler',
     delete: 'Supprimer',
     keep: 'Garder',

@@ -104,7 +104,7 @@ export const privacyMessages = {
       },
       created: {
         title: 'Ce que tu as ajouté aussi',
-        body: 'Tes demandes, photos, envies, cartes, événements et bons, et les tracés de tes trajets, y compris dans tes liens précédents.',
+        body: 'Tes demandes, photos, envies, cartes, événements et bons, et les tracés des trajets où tu conduisais, y compris dans tes liens précédents.',
       },
       partner: {
         title: 'Ton lien prend fin',

@@ -103,7 +103,7 @@ export const generalMessages = {
     coupons_zero: '兌換券',
     coupons_other: '兌換券，{{count}} 張待兌現',
     partnerTime: '{{name}} 那邊是 {{time}}',
-    nudge: '想你',
+    nudge: '小提示',
     openTasks: '進行中的任務',
     empty: '還沒有任務，請對方幫個忙吧',
   },

@@ -12,10 +12,10 @@ export const settingsMessages = {
     dark: '深色',
   },
   changeAddress: {
-    title: '改用新的帳號',
+    title: '改用新的信箱或號碼',
     intro: '我們會寄驗證碼過去。之後就不能再用舊的登入。',
     submit: '確認變更',
-    unchanged: '你已經是用這個帳號登入。',
+    unchanged: '你目前就是用這個信箱或號碼登入。',
     changed: '現在請用 {{address}} 登入',
   },
   notificationSettings: {

@@ -2,7 +2,7 @@ export const taskMessages = {
   tasks: {
     ask: '請對方來接',
     askHint: '{{name}} 可以賺到親親幣',
-    askAgain: '再請一次',
+    askAgain: '再拜託一次',
     title: '請求',
     edit: '編輯請求',
     send: '拜託 {{name}}',
