@@ -7,7 +7,9 @@ import { ROOT } from '../../dev/server/expo.js';
 import { startStack } from '../../dev/server/stack.js';
 import { createTestDatabase, queryDatabase } from '../support/database.js';
 
-describe('a database of release 0.1.0, after migration', () => {
+const LAST_MIGRATION_BY_RELEASE = { '0.1.0': 3, '0.2.0': 5 };
+
+describe('a database with rows of every release, after migration', () => {
   let database;
   let stack;
   let ben;
@@ -15,18 +17,22 @@ describe('a database of release 0.1.0, after migration', () => {
   before(async () => {
     database = await createTestDatabase();
     const options = { databaseUrl: database.url };
-    await runner({
-      ...options,
-      dir: `${ROOT}backend/migrations`,
-      direction: 'up',
-      count: 3,
-      migrationsTable: 'migrations',
-      log: () => {},
-    });
-    await queryDatabase(
-      { options },
-      await readFile(new URL('rows-0.1.0.sql', import.meta.url), 'utf8'),
-    );
+    let appliedCount = 0;
+    for (const [release, lastMigration] of Object.entries(LAST_MIGRATION_BY_RELEASE)) {
+      await runner({
+        ...options,
+        dir: `${ROOT}backend/migrations`,
+        direction: 'up',
+        count: lastMigration - appliedCount,
+        migrationsTable: 'migrations',
+        log: () => {},
+      });
+      appliedCount = lastMigration;
+      await queryDatabase(
+        { options },
+        await readFile(new URL(`rows-${release}.sql`, import.meta.url), 'utf8'),
+      );
+    }
     stack = await startStack(options);
     ben = await signIn(stack, 'ben@example.com');
   });
@@ -47,6 +53,19 @@ describe('a database of release 0.1.0, after migration', () => {
 
   it('keeps its notifications', async () => {
     assert.equal((await ben.get('/notifications')).items[0].kind, 'pickup_requested');
+  });
+
+  it('keeps its wish items', async () => {
+    assert.equal((await ben.get('/wish-items')).items[0].text, 'Tea');
+  });
+
+  it('keeps its cards', async () => {
+    assert.equal((await ben.get('/cards')).items[0].body, 'Thank you');
+  });
+
+  it('keeps its events', async () => {
+    const [{ title, skippedDates }] = (await ben.get('/events')).items;
+    assert.deepEqual([title, skippedDates], ['Dinner', ['2027-01-16']]);
   });
 
   it('starts with partner viewing and every notification on', async () => {
