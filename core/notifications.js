@@ -1,3 +1,5 @@
+import { MINUTE_MS } from './time.js';
+
 export const NUDGE_KINDS = ['outside', 'running_late', 'thinking_of_you', 'heading_to_shop'];
 
 /** Each key is one of a user's `notificationSwitches`, and lists the kinds that it controls. */
@@ -44,6 +46,13 @@ export function isNotificationEnabled(user, kind) {
   const switchName = NOTIFICATION_SWITCHES.find((name) => KINDS_BY_SWITCH[name].includes(kind));
   return getNotificationSwitches(user)[switchName];
 }
+
+// These kinds describe the present moment, and would mislead if they were shown later.
+const TIME_TO_LIVE_MS_BY_KIND = { pickup_almost_there: 10 * MINUTE_MS, pickup_due: 30 * MINUTE_MS };
+
+/** Returns the time in ms from which a notification is only listed, or Infinity if there is none. */
+export const getNotificationExpiryMs = ({ kind, createdAt }) =>
+  Date.parse(createdAt) + (TIME_TO_LIVE_MS_BY_KIND[kind] ?? Infinity);
 
 /** The WebSocket close code with which the server says that the token is no longer good. */
 export const LIVE_SIGNED_OUT = 4401;

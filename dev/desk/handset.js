@@ -19,7 +19,8 @@ function downloadFile(file) {
 
 /** Draws a phone: the app in a frame, under a status bar, lock screen, banners and snackbars. */
 export function mountHandset(name) {
-  const phone = createPhone((localStorage[`push token of ${name}`] ??= crypto.randomUUID()));
+  const pushToken = (localStorage[`push token of ${name}`] ??= crypto.randomUUID());
+  const phone = createPhone(pushToken, () => clock.now());
   const { state } = phone;
   const element = Object.assign(fromTemplate('phone'), { ariaLabel: name });
   const part = (selector) => element.querySelector(selector);

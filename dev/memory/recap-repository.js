@@ -18,7 +18,9 @@ export const createRecapRepository = ({ tasks, wishItems, cards, coinEntries }) 
     );
   },
   async sumWishItems(couple, boundaries) {
-    const rows = await wishItems.all({ coupleId: couple.id, done: true });
+    const rows = await wishItems.all(
+      (item) => item.coupleId === couple.id && item.done && item.doneBy !== item.addedBy,
+    );
     return assignBuckets(rows, 'doneAt', boundaries, () => ({ wishes: 1 }));
   },
   async sumCards(couple, boundaries, deliveredBy) {

@@ -5,7 +5,7 @@ import { createEmitter } from './emitter.js';
  * A pretend phone: the switches, sensors and notification tray that outlive the app. The preview
  * page and the tests work it, and `createStandInDevice` connects one run of the app to it.
  */
-export function createPhone(pushToken) {
+export function createPhone(pushToken, getNowMs = () => Date.now()) {
   const events = createEmitter();
   const state = {
     /** 'online', 'airplane', or 'hanging': connected as far as the phone knows, with no answers. */
@@ -51,6 +51,7 @@ export function createPhone(pushToken) {
   async function receivePush(push) {
     if (!push.tokens.includes(pushToken)) return;
     if (state.network !== 'online') return void heldPushes.push(push);
+    if (push.expiration * 1000 < getNowMs()) return;
     const notification = { title: push.title, body: push.message, data: push.data.body };
     const [shows] = app && state.isAppInFront ? await app.emit('push', notification.data) : [true];
     const kept = state.tray.filter(({ data }) => data.id !== push.collapse_id);

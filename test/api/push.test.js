@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@kissmile/core';
 import { queryDatabase } from '../support/database.js';
 import { eventually } from '../support/eventually.js';
 import { startFakeService } from '../support/fake-service.js';
-import { PICKUP } from '../support/rides.js';
+import { latAfter, PICKUP, pointAt, startedRide } from '../support/rides.js';
 import { clock, newCouple, newPerson, stackForSuite } from '../support/stack.js';
 
 const relayReport = (...errors) => [
@@ -74,6 +74,27 @@ describe('pushes through the relay', () => {
         },
       },
     ]);
+  });
+
+  async function getAlmostTherePush(platform) {
+    const couple = await newCouple(stack);
+    const task = await startedRide(couple);
+    await runPushJobs();
+    await couple.ana.put('/push-token', { token: 'anas-phone', platform });
+    const point = { ...pointAt(0, latAfter(100)), t: new Date().toISOString() };
+    await couple.ben.post(`/routes/${task.id}/points`, { points: [point] });
+    clock.advance(MINUTE_MS);
+    await eventually(() => assert.equal(relay.calls.length, 1));
+    return relay.calls[0].body.notifications[0];
+  }
+
+  it('tells APNs to drop "almost there" after ten minutes', async () => {
+    const { expiration } = await getAlmostTherePush('ios');
+    assert.equal(Math.round((expiration * 1000 - Date.now()) / MINUTE_MS), 9);
+  });
+
+  it('tells FCM to drop "almost there" after ten minutes', async () => {
+    assert.match((await getAlmostTherePush('android')).android.ttl, /^5[1-4]\ds$/);
   });
 
   it('retries until the relay delivers, then stops', async () => {

@@ -99,6 +99,13 @@ describe('the recap', () => {
     assert.equal((await ben.get('/recap')).totals.coins, 100);
   });
 
+  it('does not count a wish item that its own author ticked', async () => {
+    const { ana } = await newCouple(stack);
+    const { id } = await ana.post('/wish-items', { text: 'Tea' });
+    await ana.patch(`/wish-items/${id}`, { done: true });
+    assert.equal((await ana.get('/recap')).totals.wishes, 0);
+  });
+
   it('holds nothing from an earlier couple', async () => {
     const { ben } = await createCoupleWithCoupon(stack);
     await ben.delete('/pair');

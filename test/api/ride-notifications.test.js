@@ -58,6 +58,14 @@ describe('ride notifications', () => {
       assert.equal(await countNotifications(couple.ben, 'pickup_due'), 1);
     });
 
+    it('reaches a helper who accepted at 12:16 at 12:25', async () => {
+      const couple = await newCouple(stack);
+      clock.set('2027-03-10T12:16:00Z');
+      await acceptedRide(couple);
+      await runJobsDueAt(stack, '2027-03-10T12:25:00Z');
+      assert.equal(await countNotifications(couple.ben, 'pickup_due'), 1);
+    });
+
     for (const action of ['start', 'decline']) {
       it(`is not sent after the step "${action}"`, async () => {
         const couple = await newCouple(stack);

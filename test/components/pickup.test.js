@@ -47,7 +47,7 @@ test('a phone that is not recording the ride can take it over', async () => {
 });
 
 test('the form names what is wrong, keeps the text, and queues only once it is right', async () => {
-  const { queued } = await openApp();
+  const { phone, queued } = await openApp();
   await tap('Ask for a pick-up');
   const note = screen.getByLabelText('Note (optional)');
   fireEvent.changeText(note, '💖'.repeat(1001));
@@ -58,6 +58,7 @@ test('the form names what is wrong, keeps the text, and queues only once it is r
   expect(queued()).toEqual([]);
 
   await tap('Use my location as the pick-up point');
+  phone.state.position = { lat: 45.02, lng: 10 };
   await tap('Use my location as the destination');
   fireEvent.changeText(note, ` ${'💖'.repeat(1000)} `);
   await tap('Ask Ana');

@@ -13,6 +13,7 @@ jest.mock('expo-file-system', () => {
   class Entry {
     static downloadFileAsync = jest.fn();
     create = jest.fn();
+    exists = true;
     constructor(parent, name) {
       this.uri = `${parent.uri}/${name}`;
     }

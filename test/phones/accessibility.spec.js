@@ -115,6 +115,7 @@ for (const scheme of ['light', 'dark']) {
     await page.getByRole('button', { name: 'Sign in a sample couple' }).click();
 
     await openDrawerEntry(ana, 'Coupons');
+    await ana.tap(/^From me/, 'tab');
     await openHomeEntry(ben, 'Pick-up');
     await checkBothPhones('You owe Theo this', 'Ask again');
 

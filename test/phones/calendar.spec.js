@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.js';
-import { openHomeEntry, pickDate, setClock } from './support/journeys.js';
+import { openHomeEntry, openSetting, pickDate, setClock } from './support/journeys.js';
 
 // Ana, in Rome, adds a weekly event at 19:00 from Wednesday 10 March to 24 March 2027.
 test.beforeEach(async ({ couple: { ana, ben } }) => {
@@ -81,7 +81,7 @@ test('Home counts down to the next occurrence', async ({ page, ben }) => {
 });
 
 test("a birthday appears on the partner's calendar", async ({ ana, ben }) => {
-  await ana.tap('Profile', 'link');
+  await openSetting(ana, /^Profile/);
   await pickDate(ana, 'Birthday', '1996-03-28');
   await ana.tap('Save changes');
   await ben.tap('Agenda', 'tab');

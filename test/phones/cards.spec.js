@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.js';
-import { openHomeEntry, pickDate, sendCard, setClock } from './support/journeys.js';
+import { openHomeEntry, openSetting, pickDate, sendCard, setClock } from './support/journeys.js';
 
 test('a draft survives the app being killed', async ({ couple: { ana } }) => {
   await openHomeEntry(ana, 'Mailbox');
@@ -19,7 +19,7 @@ test('a holiday draft is not sent for another occasion once its own has ended', 
   page,
   couple: { ana, ben },
 }) => {
-  await ben.tap('Profile', 'link');
+  await openSetting(ben, /^Profile/);
   await pickDate(ben, 'Birthday', '1994-02-18');
   await ben.tap('Save changes');
   await setClock(page, '2027-02-14T23:00');

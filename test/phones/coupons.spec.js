@@ -30,6 +30,7 @@ test('returns the coins of a coupon that is called off', async ({
   await openDrawerEntry(theo, 'Achievements');
   const balance = parseInt(await theo.text(/^\d+ kiss coins$/).innerText());
   await openDrawerEntry(maya, 'Coupons');
+  await maya.tap('From me · 1 owed', 'tab');
   await maya.tap(/You owe Theo this/);
   await maya.tap('Call it off');
   await theo.sees('Refund for “You pick the film”');
@@ -44,4 +45,27 @@ test('does not let the same coins be spent twice offline', async ({ sampleCouple
   await theo.sees('Will send when online');
   await theo.tap(/^A back massage.*more to go/);
   await expect(theo.find('button', 'Spend 50 kiss coins')).toBeDisabled();
+});
+
+test('leads from a raised price back to the coupon', async ({
+  page,
+  sampleCouple: { maya, theo },
+}) => {
+  await openDrawerEntry(maya, 'Coupons');
+  await maya.tap(/^I do the dishes/);
+  await maya.choose('Network', 'Airplane mode');
+  await maya.tap('Spend 30 kiss coins');
+  await maya.tap('Home', 'link');
+  await openDrawerEntry(theo, 'Coupons');
+  await theo.tap('From me', 'tab');
+  await theo.tap(/^I do the dishes/);
+  await theo.type('Price in kiss coins', '60');
+  const savedResponse = page.waitForResponse(/\/coupons\/[\w-]+$/);
+  await theo.tap(/^Save/);
+  await savedResponse;
+
+  await maya.choose('Network', 'Online');
+  await maya.tap('See the coupon');
+  await maya.tap(/^I do the dishes/);
+  await expect(maya.find('button', 'Spend 60 kiss coins')).toBeEnabled();
 });

@@ -11,11 +11,25 @@ import {
 const createApproachFixes = (latitudes) =>
   latitudes.map((lat, index) => ({ t: index * 20_000, lat, lng: 10.017, accuracyM: 8 }));
 
+const selectSavedPlace = (phone, fieldLabel, placeLabel) =>
+  phone.find('group', fieldLabel).getByRole('radio', { name: placeLabel }).click();
+
 test('asks for a usual ride in three taps from Home', async ({ sampleCouple: { maya, theo } }) => {
   await openHomeEntry(theo, 'Pick-up');
   await theo.tap('Central Station → Home');
   await theo.tap('Ask Maya');
   await expect(maya.find('button', /^Pick up Theo.*Central Station.*Home/)).toBeVisible();
+});
+
+test('does not open Add with the second tap of a double tap', async ({ page, couple: { ana } }) => {
+  await fillPickup(ana);
+  const { x, y, width, height } = await ana.find('button', 'Ask Ben').boundingBox();
+  const clickCenter = () => page.mouse.click(x + width / 2, y + height / 2);
+  await clickCenter();
+  await page.waitForTimeout(200);
+  await clickCenter();
+  await ana.sees('Your pick-up');
+  await expect(ana.text('Ask or send')).toBeHidden();
 });
 
 test('offers a place that was saved offline for the next ride', async ({ couple: { ana } }) => {
@@ -27,9 +41,25 @@ test('offers a place that was saved offline for the next ride', async ({ couple:
   await ana.tap('Ask Ben');
 
   await openHomeEntry(ana, 'Pick-up');
-  await ana.find('group', 'Pick-up point').getByRole('radio', { name: 'Work' }).click();
+  await selectSavedPlace(ana, 'Pick-up point', 'Work');
   await expect(ana.find('textbox', 'Pick-up point')).toHaveValue('Work');
   await ana.sees(/^Pinned at/);
+});
+
+test("drops a saved place's name when its pin moves away", async ({ sampleCouple: { maya } }) => {
+  await openHomeEntry(maya, 'Pick-up');
+  await selectSavedPlace(maya, 'Pick-up point', 'Work');
+  await selectSavedPlace(maya, 'Destination', 'Home');
+  await maya.find('img', 'Map. Tap to place a pin.').click({ position: { x: 280, y: 60 } });
+  await expect(maya.find('textbox', 'Destination')).toHaveValue('');
+});
+
+test('refuses a ride that ends where it starts', async ({ sampleCouple: { maya } }) => {
+  await openHomeEntry(maya, 'Pick-up');
+  await selectSavedPlace(maya, 'Pick-up point', 'Work');
+  await selectSavedPlace(maya, 'Destination', 'Work');
+  await maya.tap('Ask Theo');
+  await maya.sees('This is the same as the pick-up point.');
 });
 
 test('removes a saved place', async ({ sampleCouple: { maya } }) => {
@@ -47,7 +77,7 @@ test("shows the helper's distance and its age", async ({ page, sampleCouple: { m
   await theo.drive(createApproachFixes([45, 45.003, 45.006]));
   await maya.sees('1.3 km from the pick-up point');
   await setClock(page, '2027-03-10T12:30');
-  await maya.sees(/^In a straight line, 2\d min ago$/);
+  await maya.sees(/^Straight line, updated 2\d min ago$/);
 });
 
 test('says once that the helper is almost there', async ({ sampleCouple: { maya, theo } }) => {

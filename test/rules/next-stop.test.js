@@ -19,6 +19,10 @@ describe("the helper's next stop", () => {
     assert.deepEqual(getStopAfter([-2000, -40, -40]), { end: 'pickup', distanceM: 40 });
   });
 
+  it('is the destination after a stop some way from the pin', () => {
+    assert.equal(getStopAfter([2000, 190, 2200]).end, 'destination');
+  });
+
   it('is the destination once the helper has left the pickup point', () => {
     assert.deepEqual(getStopAfter([-2000, -40, 336]), { end: 'destination', distanceM: 3000 });
   });

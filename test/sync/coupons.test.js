@@ -29,6 +29,14 @@ describe('a redemption that waits offline', () => {
     assert.deepEqual(phone.refusals(), ['The price has gone up to 90, so nothing was charged.']);
   });
 
+  it('keeps the lower balance if the signal drops right after the response', async (t) => {
+    const { phone } = await queueRedemption(t);
+    t.mock.method(phone.account().api, 'get', () => Promise.reject(new Error('offline')));
+    phone.set({ network: 'online' });
+    await phone.allSent();
+    assert.equal(phone.me().user.coinBalance, 20);
+  });
+
   it('can be called off and redeemed again with the same coins', async (t) => {
     const { ben, coupon, phone, redemptionId } = await queueRedemption(t);
     await phone.account().outbox.add(createRedemptionEndWrite(phone.me(), redemptionId, 'cancel'));

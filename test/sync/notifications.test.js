@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { MINUTE_MS } from '@kissmile/core';
 import { eventually } from '../support/eventually.js';
 import { phoneOf } from '../support/headless-phone.js';
-import { notificationKinds, PICKUP } from '../support/rides.js';
+import { latAfter, notificationKinds, PICKUP, pointAt, startedRide } from '../support/rides.js';
 import { clock, newCouple, stackForSuite } from '../support/stack.js';
 
 const ASKS = 'Ana asks for a pick-up';
@@ -34,6 +35,27 @@ describe('a notification shows once', () => {
     await phone.receivePush({ tokens: [phone.pushToken], data: { body: data } });
     assert.deepEqual(phone.banners(), [ASKS]);
   });
+
+  for (const [name, server] of Object.entries({
+    'without a relay': stack,
+    'with a relay': stackWithRelay,
+  })) {
+    it(`unless it is an expired "almost there", ${name}`, async (t) => {
+      const couple = await newCouple(server);
+      const task = await startedRide(couple);
+      const phone = await phoneOf(t, server, couple.ana);
+      server.catchers.events.on('push', phone.receivePush);
+      phone.set({ network: 'airplane' });
+      const point = { ...pointAt(0, latAfter(100)), t: new Date().toISOString() };
+      await couple.ben.post(`/routes/${task.id}/points`, { points: [point] });
+      assert.ok((await notificationKinds(couple.ana)).includes('pickup_almost_there'));
+
+      clock.advance(11 * MINUTE_MS);
+      phone.set({ network: 'online' });
+      await phone.account().sync();
+      assert.doesNotMatch(phone.banners().join(), /almost there/);
+    });
+  }
 
   it('after being offline', async (t) => {
     const { phone, ask } = await bensPhone(t);

@@ -1,8 +1,11 @@
+import { SECOND_MS } from '@kissmile/core';
 import { DeliveryError } from '../support/delivery-error.js';
 import { callService } from './call-service.js';
 
 // How APNs and FCM, through Gorush's log, say that a token will never work again.
 const DEAD_TOKEN = /unregistered|not.?registered|BadDeviceToken|entity was not found/i;
+
+const toSeconds = (timeMs) => Math.max(0, Math.floor(timeMs / SECOND_MS));
 
 /**
  * Sends through Gorush, in the shapes that expo-notifications reads. The notification's id is
@@ -11,21 +14,25 @@ const DEAD_TOKEN = /unregistered|not.?registered|BadDeviceToken|entity was not f
 export function createPushRelay(relayUrl, bundleId) {
   const url = `${relayUrl.replace(/(\/api\/push)?\/*$/, '')}/api/push`;
   const shapes = {
-    ios: ({ title, message, data, shouldWakeApp }) => ({
+    ios: ({ title, message, data, expiryMs, shouldWakeApp }) => ({
       platform: 1,
       topic: bundleId,
       push_type: 'alert',
       collapse_id: data.id,
       // Android needs no such flag, because every data message runs the app's push task.
       content_available: shouldWakeApp,
+      expiration: Number.isFinite(expiryMs) ? toSeconds(expiryMs) : undefined,
       sound: 'default',
       title,
       message,
       data: { body: data },
     }),
-    android: ({ title, message, data }) => ({
+    android: ({ title, message, data, expiryMs }) => ({
       platform: 2,
       priority: 'high',
+      android: Number.isFinite(expiryMs)
+        ? { ttl: `${toSeconds(expiryMs - Date.now())}s` }
+        : undefined,
       data: { title, message, channelId: 'partner', tag: data.id, body: JSON.stringify(data) },
     }),
   };

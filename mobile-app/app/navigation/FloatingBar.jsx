@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
 import Plus from 'lucide-react-native/icons/plus';
@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Row, Text, Touchable } from '../../components/index.js';
+import { DoubleTapGuard, Row, Text, Touchable, useIsSheetOpen } from '../../components/index.js';
 import { GUTTER, radii, spacing } from '../../constants/theme.js';
 import { useTheme } from '../../context/ThemeContext.jsx';
 import { AddSheet } from './AddSheet.jsx';
@@ -18,6 +18,9 @@ export function FloatingBar({ current }) {
   const insets = useSafeAreaInsets();
   const sideMargin = useWindowDimensions().width < 360 ? spacing.sm : spacing.md;
   const [isAdding, setIsAdding] = useState(false);
+  // The bar lies below the main button of forms and sheets, and must not get a double tap's second.
+  const isFocused = useIsFocused();
+  const isSheetOpen = useIsSheetOpen();
   const link = (name) => <BarLink name={name} isCurrent={name === current} />;
 
   return (
@@ -45,18 +48,21 @@ export function FloatingBar({ current }) {
             {link('Home')}
             {link('History')}
           </Row>
-          <Touchable
-            aria-label={t('navigation.add')}
-            onPress={() => setIsAdding(true)}
-            style={[styles.add, { backgroundColor: colors.accent }]}
-          >
-            <Plus size={24} color={colors.onAccent} />
-          </Touchable>
+          <DoubleTapGuard stage={isFocused}>
+            <Touchable
+              aria-label={t('navigation.add')}
+              onPress={() => setIsAdding(true)}
+              style={[styles.add, { backgroundColor: colors.accent }]}
+            >
+              <Plus size={24} color={colors.onAccent} />
+            </Touchable>
+          </DoubleTapGuard>
           <Row gap={0} style={styles.half}>
             {link('Activity')}
             {link('Settings')}
           </Row>
         </Row>
+        {isSheetOpen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
         {isAdding && <AddSheet onClose={() => setIsAdding(false)} />}
       </View>
     </>

@@ -98,7 +98,7 @@ async function* visitCardsAndCalendar({ t, type, tapKey, tapText, goBack, openSc
   await goBack();
 }
 
-async function* visitPeriodAndCoupons({ tapKey, tapText, closeSheet, openScreen }) {
+async function* visitPeriodAndCoupons({ t, tapKey, tapText, closeSheet, openScreen }) {
   await openScreen('Period');
   yield 'Period';
   await tapKey('cycle.logToday');
@@ -107,12 +107,13 @@ async function* visitPeriodAndCoupons({ tapKey, tapText, closeSheet, openScreen 
   await closeSheet();
   await openScreen('Coupons');
   yield 'Coupons';
-  for (const title of ['I do the dishes', 'You pick the film']) {
-    await tapText(title);
-    yield title;
-    await closeSheet();
-  }
-  await tapKey('coupons.fromMe', 'tab');
+  await tapText('I do the dishes');
+  yield 'Redeem';
+  await closeSheet();
+  await tapText(t('coupons.fromMe'), 'tab');
+  await tapText(t('coupons.owedToPartner', { name: 'Theo' }));
+  yield 'Owed coupon';
+  await closeSheet();
   await tapText('lasagne');
   yield 'Coupon form';
   await closeSheet();

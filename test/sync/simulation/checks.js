@@ -11,6 +11,7 @@ const NEWS_OF_ACTION = {
   cancel: 'pickup_cancelled',
 };
 
+const isAboutWrite = ({ kind }) => !['pickup_almost_there', 'pickup_due'].includes(kind);
 const byId = (rows) => rows.toSorted((a, b) => a.id.localeCompare(b.id));
 const listOf = async (person, path) => (await person.get(`${path}?limit=200`)).items;
 
@@ -24,13 +25,16 @@ async function assertEachWriteLandedOnce(player, partner) {
       ({ rowId, request }) =>
         `${rowId} ${NEWS_OF_ACTION[request.data.action] ?? 'pickup_requested'}`,
     );
-  const news = await listOf(partner.person, '/notifications');
+  const notifications = await listOf(partner.person, '/notifications');
+  const news = notifications.filter(isAboutWrite);
   assert.deepEqual(news.map(({ taskId, kind }) => `${taskId} ${kind}`).sort(), expected.sort());
 
   // One shown at the instant of a crash comes again, and a real tray replaces it by its id.
-  const shown = partner.phone.state.tray.map(({ data }) => data.id);
+  const shown = partner.phone.state.tray
+    .filter(({ data }) => isAboutWrite(data))
+    .map(({ data }) => data.id);
   assert.ok(shown.length <= news.length + partner.crashCount());
-  const isBacklog = news.length > 10;
+  const isBacklog = notifications.length > 10;
   if (!isBacklog) assert.deepEqual([...new Set(shown)].sort(), news.map(({ id }) => id).sort());
 }
 

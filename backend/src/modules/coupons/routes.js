@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { pageOf, pageQuery } from '../../support/paging.js';
 import { input, output } from '../../support/schemas.js';
 import { write } from '../writes/index.js';
+import { balanceOf } from '../rewards/index.js';
 import { endRedemption, listRedemptions, redeemCoupon } from './redemptions.js';
 import {
   couponChangesSchema,
@@ -10,6 +11,7 @@ import {
   newRedemptionSchema,
   redemptionActionSchema,
   redemptionSchema,
+  savedRedemptionSchema,
 } from './schemas.js';
 import { createCoupon, deleteCoupon, listCoupons, updateCoupon } from './service.js';
 
@@ -56,11 +58,12 @@ export async function registerCouponRoutes(app, { store }) {
       summary: "Spend coins on one of the partner's coupons",
       params,
       body: newRedemptionSchema,
-      response: { 201: redemptionSchema },
+      response: { 201: savedRedemptionSchema },
     },
-    handler: write(201, (db, { caller, params: { id }, body }) =>
-      redeemCoupon(db, caller, id, body),
-    ),
+    handler: write(201, async (db, { caller, params: { id }, body }) => ({
+      ...(await redeemCoupon(db, caller, id, body)),
+      coinBalance: await balanceOf(db, caller.id),
+    })),
   });
 
   app.get('/redemptions', {
@@ -77,10 +80,11 @@ export async function registerCouponRoutes(app, { store }) {
       summary: 'As either partner, mark an owed redemption as given, or cancel it for a refund',
       params,
       body: redemptionActionSchema,
-      response: { 200: redemptionSchema },
+      response: { 200: savedRedemptionSchema },
     },
-    handler: write(200, (db, { caller, params: { id }, body }) =>
-      endRedemption(db, caller, id, body.action),
-    ),
+    handler: write(200, async (db, { caller, params: { id }, body }) => ({
+      ...(await endRedemption(db, caller, id, body.action)),
+      coinBalance: await balanceOf(db, caller.id),
+    })),
   });
 }

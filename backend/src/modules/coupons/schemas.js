@@ -46,3 +46,7 @@ export const redemptionSchema = offerSchema.extend({
   redeemedAt: output.instant,
   endedAt: output.instant.nullable(),
 });
+
+export const savedRedemptionSchema = redemptionSchema.extend({
+  coinBalance: z.number().describe("The caller's balance after this write"),
+});

@@ -1,4 +1,9 @@
-import { isNotificationEnabled, resolveLanguage, SECOND_MS } from '@kissmile/core';
+import {
+  getNotificationExpiryMs,
+  isNotificationEnabled,
+  resolveLanguage,
+  SECOND_MS,
+} from '@kissmile/core';
 import { v4 as createId } from 'uuid';
 import { getTranslator } from '../../i18n/index.js';
 import { fromNow, now } from '../../support/clock.js';
@@ -32,12 +37,13 @@ export const scheduleAccountChangePush = (db, user) =>
 export const cancelPushes = (db, subjects) => db.jobs.remove(subjects.map(getJobKey));
 
 /** Returns whether a phone was reached. Throws, so that the job is retried, if none was but may be. */
-async function pushToPhones({ store, push }, user, { kind, id }) {
+async function pushToPhones({ store, push }, user, { kind, id, expiryMs = Infinity }) {
   const t = getTranslator(resolveLanguage([user.locale]));
   const content = {
     title: t('push.title'),
     message: t(`push.${kind}`),
     data: { kind, id },
+    expiryMs,
     shouldWakeApp: WAKING_KINDS.includes(kind),
   };
   let isDelivered = false;
@@ -59,6 +65,9 @@ export async function pushNotification({ store, push }, { notificationId }) {
   const notification = push && (await store.notifications.find(notificationId));
   if (!notification || notification.deliveredAt) return;
 
+  const expiryMs = getNotificationExpiryMs(notification);
+  if (expiryMs <= Date.now()) return;
+
   const { id, userId } = notification;
   const user = await store.people.findUser(userId);
   // The switch may have been turned off while the push waited for a retry.
@@ -66,7 +75,7 @@ export async function pushNotification({ store, push }, { notificationId }) {
 
   // The relay, Apple and Google can read a push, so a cycle reminder looks like any other reminder.
   const kind = notification.kind === 'cycle_reminder' ? 'event_reminder' : notification.kind;
-  if (await pushToPhones({ store, push }, user, { kind, id }))
+  if (await pushToPhones({ store, push }, user, { kind, id, expiryMs }))
     await store.notifications.stamp(userId, [id], { deliveredAt: now(), readAt: null });
 }
 

@@ -16,7 +16,7 @@ export const createRecapRepository = (sql) => ({
   sumWishItems: (couple, boundaries) => sql.rows`
     SELECT width_bucket(done_at, ${boundaries}::timestamptz[]) AS bucket_number, count(*) AS wishes
     FROM wish_items
-    WHERE couple_id = ${couple.id} AND done
+    WHERE couple_id = ${couple.id} AND done AND done_by <> added_by
       AND done_at >= ${boundaries[0]} AND done_at < ${boundaries.at(-1)}
     GROUP BY 1`,
 

@@ -3,16 +3,17 @@ import { v5 as createNameBasedId } from 'uuid';
 import { now } from '../../support/clock.js';
 import { notifyUser } from '../notifications/index.js';
 
-const LEAD_TIME_MS = 15 * MINUTE_MS;
+const LEAD_TIMES_MS = [15 * MINUTE_MS, 5 * MINUTE_MS];
 // After an outage, the reminder is still sent until this long after `wantedAt`.
 const GRACE_PERIOD_MS = HOUR_MS;
 
 const getJobKey = (task) => `ride-reminder/${task.id}`;
 
-/** A ride that is accepted within `LEAD_TIME_MS` of its `wantedAt` gets no reminder. */
+/** Schedules one reminder, at the longest of `LEAD_TIMES_MS` before `wantedAt` that has not passed. */
 export async function scheduleRideReminder(db, task) {
-  const runAt = toInstant(Date.parse(task.wantedAt) - LEAD_TIME_MS);
-  if (runAt > now())
+  const instants = LEAD_TIMES_MS.map((leadMs) => toInstant(Date.parse(task.wantedAt) - leadMs));
+  const runAt = instants.find((instant) => instant > now());
+  if (runAt)
     await db.jobs.add('sendRideReminder', { taskId: task.id }, { runAt, key: getJobKey(task) });
 }
 

@@ -1,8 +1,8 @@
-import { getItemKey } from '@kissmile/core';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, MenuRow } from '../../../components/index.js';
 import { useTheme } from '../../../context/ThemeContext.jsx';
+import { isTranslationOf } from '../../../i18n/index.js';
 
 const SUGGESTIONS = [
   { name: 'film', emoji: '🎬', price: 20 },
@@ -16,11 +16,12 @@ const SUGGESTIONS = [
 export function CouponSuggestions({ ownCoupons, onSelect }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
-  const offeredKeys = ownCoupons.map(({ title }) => getItemKey(title));
-  const offers = SUGGESTIONS.map(({ name, ...offer }) => ({
+  const isUnused = ({ name }) =>
+    !ownCoupons.some(({ title }) => isTranslationOf(title, `coupons.suggestions.${name}`));
+  const offers = SUGGESTIONS.filter(isUnused).map(({ name, ...offer }) => ({
     ...offer,
     title: t(`coupons.suggestions.${name}`),
-  })).filter(({ title }) => !offeredKeys.includes(getItemKey(title)));
+  }));
   if (offers.length === 0) return null;
 
   return (

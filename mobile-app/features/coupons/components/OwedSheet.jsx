@@ -7,7 +7,7 @@ import { useQueueWrite } from '../../../hooks/useQueueWrite.js';
 import { useMe } from '../../profile/index.js';
 import { createRedemptionEndWrite } from '../services/index.js';
 
-export function OwedSheet({ offer, onClose }) {
+export function OwedSheet({ title, offer, onClose }) {
   const { t } = useTranslation();
   const me = useMe();
   const queueWrite = useQueueWrite();
@@ -20,7 +20,7 @@ export function OwedSheet({ offer, onClose }) {
   }
 
   return (
-    <Sheet title={t('coupons.owed')} onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <Text variant="heading">{`${offer.emoji} ${offer.title}`}</Text>
       <Text tone="soft">{t(bodyKey, { name: me.partnerName, count: offer.price })}</Text>
       <DoubleTapGuard stage={offer.id} style={styles.actions}>

@@ -20,18 +20,25 @@ import { RedeemSheet } from '../components/RedeemSheet.jsx';
 import { Ticket } from '../components/Ticket.jsx';
 import { useCoupons, useRedemptions } from '../hooks/useCoupons.js';
 
-export function CouponsScreen() {
+export function CouponsScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { sync } = useAccount();
   const { user, partner, partnerName: name } = useMe();
   const { query, coupons } = useCoupons();
   const { owed, balance } = useRedemptions();
-  const [giverId, setGiverId] = useState(partner.id);
   const [selectedId, setSelectedId] = useState(null);
   const [newOffer, setNewOffer] = useState(null);
   useMarkNotificationsRead(({ kind }) => kind.startsWith('coupon_'));
 
-  const isOwnTab = giverId === user.id;
+  const tab = route.params?.tab ?? 'forMe';
+  const selectTab = (newTab) => navigation.setParams({ tab: newTab });
+  const isOwnTab = tab === 'fromMe';
+  const giverId = isOwnTab ? user.id : partner.id;
+  const owedByTab = {
+    forMe: owed.filter(({ redeemerId }) => redeemerId === user.id),
+    fromMe: owed.filter(({ redeemerId }) => redeemerId !== user.id),
+  };
+  const owedCaption = t(isOwnTab ? 'coupons.owedToPartner' : 'coupons.owedToSelf', { name });
   const shownCoupons = coupons.filter((coupon) => coupon.giverId === giverId);
   // Looked up at each render, so that an open sheet follows the partner's changes.
   const selectedCoupon = coupons.find(({ id }) => id === selectedId);
@@ -40,8 +47,14 @@ export function CouponsScreen() {
   const clearSelection = () => setSelectedId(null);
 
   function startNewCoupon(offer) {
-    setGiverId(user.id);
+    selectTab('fromMe');
     setNewOffer(offer);
+  }
+
+  function getTabLabel(tabName) {
+    const label = t(`coupons.${tabName}`);
+    const owedCount = owedByTab[tabName].length;
+    return owedCount > 0 ? t('coupons.tabWithOwed', { tab: label, owedCount }) : label;
   }
 
   function getCaption({ price }) {
@@ -73,9 +86,9 @@ export function CouponsScreen() {
         }
         toolbar={
           <Tabs
-            labels={{ [partner.id]: t('coupons.forMe'), [user.id]: t('coupons.fromMe') }}
-            value={giverId}
-            onChange={setGiverId}
+            labels={{ forMe: getTabLabel('forMe'), fromMe: getTabLabel('fromMe') }}
+            value={tab}
+            onChange={selectTab}
           />
         }
         query={query}
@@ -88,7 +101,7 @@ export function CouponsScreen() {
             title={t('coupons.empty')}
             body={t(isOwnTab ? 'coupons.emptyOwnBody' : 'coupons.emptyPartnerBody', { name })}
             actionLabel={t('coupons.offerFirst')}
-            onAction={() => (isOwnTab ? startNewCoupon({}) : setGiverId(user.id))}
+            onAction={() => (isOwnTab ? startNewCoupon({}) : selectTab('fromMe'))}
           />
         }
         ListFooterComponent={
@@ -98,20 +111,15 @@ export function CouponsScreen() {
         }
       >
         {!isOwnTab && <BalanceCard balance={balance} caption={t('coupons.balanceCaption')} />}
-        {owed.length > 0 && (
+        {owedByTab[tab].length > 0 && (
           <>
             <Section title={t('coupons.owed')}>
-              {owed.map((redemption) => (
+              {owedByTab[tab].map((redemption) => (
                 <Ticket
                   key={redemption.id}
                   offer={redemption}
                   tone="violet"
-                  caption={t(
-                    redemption.redeemerId === user.id
-                      ? 'coupons.owedToSelf'
-                      : 'coupons.owedToPartner',
-                    { name },
-                  )}
+                  caption={owedCaption}
                   onPress={() => setSelectedId(redemption.id)}
                 />
               ))}
@@ -122,7 +130,9 @@ export function CouponsScreen() {
       </ListScreen>
       {newOffer && <CouponSheet offer={newOffer} onClose={() => setNewOffer(null)} />}
       {selectedCoupon && <SelectedCouponSheet offer={selectedCoupon} onClose={clearSelection} />}
-      {selectedRedemption && <OwedSheet offer={selectedRedemption} onClose={clearSelection} />}
+      {selectedRedemption && (
+        <OwedSheet title={owedCaption} offer={selectedRedemption} onClose={clearSelection} />
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { cacheSavedRow, removeCachedRow } from '../../../services/cachedRows.js';
 import { fetchAllPages } from '../../../services/queryCache.js';
+import { ME_KEY } from '../../profile/services/index.js';
 
 const OFFERS_KEY = ['coupons', 'offers'];
 const OWED_KEY = ['coupons', 'owed'];
@@ -16,9 +17,14 @@ export const createOwedQuery = (api) => ({
 
 const cacheSavedCoupon = (cache, saved) => cacheSavedRow(cache, OFFERS_KEY, saved);
 
-async function cacheSavedRedemption(cache, saved) {
-  if (saved.state === 'owed') await cacheSavedRow(cache, OWED_KEY, saved);
-  else await removeCachedRow(cache, OWED_KEY, saved.id);
+async function cacheSavedRedemption(cache, { coinBalance, ...saved }) {
+  // Updated together, because the displayed balance is computed from both.
+  await Promise.all([
+    cache.put(ME_KEY, (me) => me && { ...me, user: { ...me.user, coinBalance } }),
+    saved.state === 'owed'
+      ? cacheSavedRow(cache, OWED_KEY, saved)
+      : removeCachedRow(cache, OWED_KEY, saved.id),
+  ]);
   cache.refresh('me');
   cache.refresh('rewards');
 }

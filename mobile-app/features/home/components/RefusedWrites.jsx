@@ -19,7 +19,12 @@ export function RefusedWrites() {
   const navigation = useNavigation();
   const kept = useOutbox((state) => state.refused).filter(({ typed }) => typed);
 
-  return kept.map(({ id, typed, refusal, request }) => (
+  function openCoupons(entryId) {
+    outbox.discard(entryId);
+    navigation.navigate('Coupons', { tab: 'forMe' });
+  }
+
+  return kept.map(({ id, kind, typed, refusal, request }) => (
     <Notice
       key={id}
       icon={CircleAlert}
@@ -32,6 +37,14 @@ export function RefusedWrites() {
         {typed.text}
       </Text>
       <Row wraps gap={spacing.sm}>
+        {kind === 'redemption.add' && (
+          <Button
+            small
+            variant="raised"
+            title={t('coupons.view')}
+            onPress={() => openCoupons(id)}
+          />
+        )}
         {typed.form && (
           <Button
             small

@@ -1,3 +1,4 @@
+import { getNotificationExpiryMs } from '@kissmile/core';
 import pLimit from 'p-limit';
 import { t } from '../../../i18n/index.js';
 import { itemsOf } from '../../../services/queryCache.js';
@@ -70,7 +71,8 @@ export async function openInbox({
 
   async function showWhatIsWaiting() {
     const { items } = await api.get('/notifications');
-    await inTurn(show, items.filter(({ deliveredAt }) => !deliveredAt).reverse());
+    const isPending = (item) => !item.deliveredAt && getNotificationExpiryMs(item) > Date.now();
+    await inTurn(show, items.filter(isPending).reverse());
   }
 
   const subscriptions = [

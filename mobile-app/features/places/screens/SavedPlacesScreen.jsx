@@ -9,6 +9,7 @@ import {
   ListRow,
   QueryStatus,
   Screen,
+  Text,
   TopBar,
 } from '../../../components/index.js';
 import { GUTTER } from '../../../constants/theme.js';
@@ -46,6 +47,11 @@ export function SavedPlacesScreen() {
           />
         </ListRow>
       ))}
+      {places.length > 0 && (
+        <Text variant="small" tone="soft" centred>
+          {t('places.emptyBody')}
+        </Text>
+      )}
       {query.data && places.length === 0 && (
         <EmptyState icon={MapPin} title={t('places.empty')} body={t('places.emptyBody')} />
       )}

@@ -9,6 +9,8 @@ import { useMe } from '../../profile/index.js';
 import { getNextStop } from '../services/nextStop.js';
 
 const STALE_AFTER_MS = 2 * MINUTE_MS;
+// Below this, the distance is within the error of a position.
+const AT_STOP_RADIUS_M = 30;
 
 /** Tells the requester how far the helper's last point is from the next stop, and how old it is. */
 export function HelperDistance({ task, points, lastPointAt }) {
@@ -25,7 +27,9 @@ export function HelperDistance({ task, points, lastPointAt }) {
       </Text>
       <View style={styles.text}>
         <Text variant="strong">
-          {t(`pickup.distanceFrom.${end}`, { distance: format.distance(distanceM) })}
+          {distanceM < AT_STOP_RADIUS_M
+            ? t(`pickup.atStop.${end}`)
+            : t(`pickup.distanceFrom.${end}`, { distance: format.distance(distanceM) })}
         </Text>
         <Text variant="small" tone="soft">
           {t('pickup.positionAge', { age: format.age(ageMs) })}

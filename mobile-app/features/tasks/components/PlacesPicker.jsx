@@ -1,3 +1,4 @@
+import { metresBetween } from '@kissmile/core';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,9 +16,14 @@ import { RideMap } from './RideMap.jsx';
 import { PLACE_LOOKS } from './taskLooks.js';
 
 const OTHER_END = { pickup: 'destination', destination: 'pickup' };
+// A pin that moves less than this, such as to another entrance, is still the same place.
+const SAME_PLACE_RADIUS_M = 200;
 
-/** A map and a field for each end of the ride. A tap on the map pins the marked field's place. */
-export function PlacesPicker({ form: { values, errors, change }, offersRecentTrips }) {
+/**
+ * A map and a field for each end of the ride, below `children`. A tap on the map pins the marked
+ * field's place.
+ */
+export function PlacesPicker({ form: { values, errors, change }, offersRecentTrips, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [view, setView] = useStartingView([values.pickup, values.destination].filter(isPinned));
@@ -25,11 +31,17 @@ export function PlacesPicker({ form: { values, errors, change }, offersRecentTri
     isPinned(values.pickup) && !isPinned(values.destination) ? 'destination' : 'pickup',
   );
 
+  // For each end, the saved place or earlier trip's place that its label was copied from.
+  const [sourcePlaces, setSourcePlaces] = useState({});
+
   const changePlace = (end, changes) =>
     change((latest) => ({ [end]: { ...latest[end], ...changes } }));
 
   function pin(end, position) {
-    changePlace(end, position);
+    const source = sourcePlaces[end];
+    const isLabelStale =
+      source?.label === values[end].label && metresBetween(source, position) > SAME_PLACE_RADIUS_M;
+    changePlace(end, isLabelStale ? { label: '', ...position } : position);
     setMarked(isPinned(values[OTHER_END[end]]) ? end : OTHER_END[end]);
   }
 
@@ -51,17 +63,20 @@ export function PlacesPicker({ form: { values, errors, change }, offersRecentTri
   function selectSavedPlace(end, place) {
     locators[end].reset();
     pinAndShow(end)(place);
+    setSourcePlaces({ ...sourcePlaces, [end]: place });
   }
 
   function repeatTrip({ pickup, destination }) {
     Object.values(locators).forEach((locator) => locator.reset());
     change({ pickup, destination });
+    setSourcePlaces({ pickup, destination });
     setView(viewAround([pickup, destination]));
   }
 
   return (
     <>
       {offersRecentTrips && <RecentRequestChips kind="pickup" onSelect={repeatTrip} />}
+      {children}
       <RideMap label={t('pickupForm.map')} places={values} view={view} onPick={pickOnMap}>
         {!isPinned(values[marked]) && (
           <View style={styles.hint}>

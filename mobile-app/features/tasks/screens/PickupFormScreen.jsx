@@ -21,8 +21,9 @@ function PickupForm({ task, refused, onDone }) {
       title={t(task ? 'pickupForm.editTitle' : 'pickupForm.newTitle')}
       submitLabel={task ? t('common.save') : t('tasks.send', { name })}
     >
-      <PlacesPicker key={form.resets} form={form} offersRecentTrips={!task} />
-      <WantedTime form={form} />
+      <PlacesPicker key={form.resets} form={form} offersRecentTrips={!task}>
+        <WantedTime form={form} />
+      </PlacesPicker>
       <TextField
         multiline
         label={t('pickupForm.note')}

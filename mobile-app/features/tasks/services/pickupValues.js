@@ -40,9 +40,10 @@ export function pickupErrors({ pickup, destination, time, customAt, note }, task
   const placeError = (place) =>
     isPinned(place) ? textError(place.label, TEXT_RULES.label) : t('pickupForm.pinMissing');
   const isNewTime = time === 'custom' && customAt !== task?.wantedAt;
+  const isSamePin = pickup.lat === destination.lat && pickup.lng === destination.lng;
   return {
     pickup: placeError(pickup),
-    destination: placeError(destination),
+    destination: placeError(destination) || (isSamePin && t('pickupForm.samePin')),
     time: isNewTime && millisBetween(customAt, now) > GRACE_MS && t('pickupForm.timePassed'),
     note: textError(note, TEXT_RULES.note),
   };

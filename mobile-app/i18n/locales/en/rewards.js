@@ -50,6 +50,8 @@ export const rewardMessages = {
   },
   coupons: {
     forMe: 'For me',
+    tabWithOwed: '{{tab}} · {{owedCount}} owed',
+    view: 'See the coupon',
     fromMe: 'From me',
     balanceCaption: 'Yours to spend',
     owed: 'Still owed',

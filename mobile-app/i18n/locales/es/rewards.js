@@ -55,6 +55,8 @@ export const rewardMessages = {
   },
   coupons: {
     forMe: 'Para mí',
+    tabWithOwed: '{{tab}} · {{owedCount}}',
+    view: 'Ver el vale',
     fromMe: 'De mi parte',
     balanceCaption: 'Para gastar como quieras',
     owed: 'Por cumplir',

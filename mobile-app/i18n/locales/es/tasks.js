@@ -41,6 +41,7 @@ export const taskMessages = {
       placeholder: 'P. ej., «Casa»',
       locate: 'Usar mi ubicación como destino',
     },
+    samePin: 'Es el mismo punto que la recogida.',
     pinMissing: 'Márcalo en el mapa o usa tu ubicación.',
     pinnedAt: 'Marcado en {{coordinates}}',
     notLocated: {
@@ -80,6 +81,7 @@ export const taskMessages = {
       cancelled: 'Cancelaste este viaje',
       declined: '{{name}} no puede ir',
     },
+    atStop: { pickup: 'En el punto de recogida', destination: 'En el destino' },
     distanceFrom: {
       pickup: 'A {{distance}} de la recogida',
       destination: 'A {{distance}} del destino',
@@ -89,7 +91,7 @@ export const taskMessages = {
     noMapsApp: 'Este teléfono no tiene una app de mapas para abrirlo.',
     elapsed: 'Tiempo',
     note: 'Nota',
-    distance: 'Distancia',
+    distance: 'Recorrido',
     accept: 'Aceptar',
     start: 'Empezar',
     arrive: 'Llegamos al destino',

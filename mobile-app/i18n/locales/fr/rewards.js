@@ -50,6 +50,8 @@ export const rewardMessages = {
   },
   coupons: {
     forMe: 'Pour moi',
+    tabWithOwed: '{{tab}} · {{owedCount}}',
+    view: 'Voir le bon',
     fromMe: 'De ma part',
     balanceCaption: 'À toi de les dépenser',
     owed: 'À honorer',

@@ -41,6 +41,7 @@ export const taskMessages = {
       placeholder: 'Par ex. « Maison »',
       locate: 'Utiliser ma position comme arrivée',
     },
+    samePin: 'C’est le même endroit que le départ.',
     pinMissing: 'Place un repère sur la carte, ou utilise ta position.',
     pinnedAt: 'Repère : {{coordinates}}',
     notLocated: {
@@ -80,6 +81,7 @@ export const taskMessages = {
       cancelled: 'Tu as annulé ce trajet',
       declined: '{{name}} ne peut pas venir',
     },
+    atStop: { pickup: 'Au point de départ', destination: 'À l’arrivée' },
     distanceFrom: {
       pickup: 'À {{distance}} du point de départ',
       destination: 'À {{distance}} de l’arrivée',
@@ -89,7 +91,7 @@ export const taskMessages = {
     noMapsApp: 'Ce téléphone n’a pas d’app de cartes pour l’ouvrir.',
     elapsed: 'Durée',
     note: 'Note',
-    distance: 'Distance',
+    distance: 'Parcouru',
     accept: 'Accepter',
     start: 'Démarrer',
     arrive: 'Nous sommes à destination',

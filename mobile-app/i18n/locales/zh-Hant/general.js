@@ -86,7 +86,7 @@ export const generalMessages = {
     Calendar: '行事曆',
     Period: '經期',
     Coupons: '兌換券',
-    Recap: '我們的這個月',
+    Recap: '每月回顧',
     Settings: '設定',
     SavedPlaces: '常用地點',
     ChangeAddress: '登入帳號',

@@ -49,6 +49,8 @@ export const rewardMessages = {
   },
   coupons: {
     forMe: '給我的',
+    tabWithOwed: '{{tab}} · {{owedCount}} 待兌現',
+    view: '查看兌換券',
     fromMe: '我提供的',
     balanceCaption: '隨你花用',
     owed: '待兌現',
@@ -94,7 +96,7 @@ export const rewardMessages = {
     withdrawConfirm: '確定下架',
   },
   recap: {
-    yearTitle: '我們的這一年',
+    yearTitle: '年度回顧',
     year: '年',
     activities_other: '件為彼此做的貼心事',
     fullest: {
