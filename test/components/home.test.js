@@ -5,8 +5,12 @@ const EMPTY = 'No tasks yet — ask for something';
 
 test('Home shows both balances, the days together and the empty state', async () => {
   await openApp();
-  for (const label of ['Ben: 1,234 kiss coins', 'Ana: 1 kiss coin', 'days together: 10'])
-    expect(screen.getByLabelText(label, { exact: false })).toBeOnTheScreen();
+  for (const label of [
+    'Ben: 1,234 kiss coins, Coupons',
+    'Ana: 1 kiss coin',
+    'days together: 10, Our month',
+  ])
+    expect(screen.getByLabelText(label)).toBeOnTheScreen();
   expect(screen.getByText(EMPTY)).toBeOnTheScreen();
 });
 

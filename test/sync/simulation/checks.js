@@ -38,6 +38,13 @@ async function assertEachWriteLandedOnce(player, partner) {
   if (!isBacklog) assert.deepEqual([...new Set(shown)].sort(), news.map(({ id }) => id).sort());
 }
 
+async function assertRideAlertsSentOnce({ person }) {
+  const alertKeys = (await listOf(person, '/notifications'))
+    .filter((notification) => !isAboutWrite(notification))
+    .map(({ taskId, kind }) => `${taskId} ${kind}`);
+  assert.deepEqual(alertKeys, [...new Set(alertKeys)]);
+}
+
 async function assertRidesPaidInFull({ person, writes }, tasks) {
   const driven = tasks.filter(
     ({ state, helperId }) => state === 'completed' && helperId === person.id,
@@ -73,6 +80,7 @@ export async function assertInStepWithServer(...players) {
   for (const [player, partner] of [players, players.toReversed()]) {
     await assertShowsServerState(player, tasks);
     await assertEachWriteLandedOnce(player, partner);
+    await assertRideAlertsSentOnce(player);
     await assertRidesPaidInFull(player, tasks);
   }
   return tasks;
