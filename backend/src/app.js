@@ -1,9 +1,8 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import websocket from '@fastify/websocket';
 import { LIMITS } from '@kissmile/core';
 import Fastify from 'fastify';
-import { serializerCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { runJobs } from './jobs.js';
 import { registerAccountDeletionRoutes } from './modules/account-deletion/index.js';
 import { guardRoutes, registerAuthRoutes } from './modules/auth/index.js';
@@ -29,6 +28,7 @@ import { registerWishItemRoutes } from './modules/wish-items/index.js';
 import { sendErrorResponse, describeError } from './support/errors.js';
 import { createRateLimits } from './support/rate-limits.js';
 import { Refusal } from './support/refusal.js';
+import { compileSerializer } from './support/serialization.js';
 import { compileValidator } from './support/validation.js';
 
 const ROUTES = [
@@ -73,14 +73,17 @@ export function buildApp({ settings, store, mail, sms, push }) {
     },
   });
   app.setValidatorCompiler(compileValidator);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendErrorResponse);
   app.setNotFoundHandler(() => {
     throw new Refusal(404, 'no_such_route');
   });
   app.decorate('store', store);
 
-  app.register(helmet);
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, done),
+  );
   app.register(cors, { origin: settings.CORS_ORIGIN ?? false, methods: '*', maxAge: 7200 });
   app.register(websocket, { options: { maxPayload: 1024 } });
   describeRoutes(app);

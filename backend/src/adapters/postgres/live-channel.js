@@ -6,7 +6,7 @@ const RECONNECT_PAUSE_MS = 500;
 
 /** NOTIFY inside a transaction reaches every server process at commit, and in commit order. */
 export const createLivePublisher = (sql) => ({
-  publish: (event) => sql.rows`SELECT pg_notify(${CHANNEL}, ${JSON.stringify(event)})`,
+  publish: (event) => sql.execute`SELECT pg_notify(${CHANNEL}, ${JSON.stringify(event)})`,
 });
 
 /** Resolves once listening. `onGap` says that events may have been missed while reconnecting. */

@@ -12,10 +12,10 @@ types.setTypeParser(INT8, Number);
 // Without a listener the same event would end the process.
 const leaveToQueries = () => {};
 
-export function createPool(connectionString, max) {
+export function createPool(connectionString, options) {
   return new pg.Pool({
+    ...options,
     connectionString,
-    max,
     types,
     keepAlive: true,
     connectionTimeoutMillis: 5000,

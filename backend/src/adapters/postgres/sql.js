@@ -1,59 +1,76 @@
 import { camelCase, snakeCase } from 'change-case';
+import memoize from 'memoize';
 import pg from 'pg';
 import { StoreUnavailableError } from '../../support/errors.js';
 
 // SQLSTATE classes: connection lost, transaction rolled back, out of resources, shut down.
-const PASSING_FAULT = /^(08|40|53|57)/;
-const statementNames = new Map();
+const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
+
+// The source code, not the input, determines these keys, so the caches are bounded.
+let statementCount = 0;
+const getStatementName = memoize(() => `kissmile_${statementCount++}`);
+const getFieldName = memoize(camelCase);
+const getColumnName = memoize((fieldName) => pg.escapeIdentifier(snakeCase(fieldName)));
+const getTemplateText = memoize((strings) =>
+  strings.reduce((text, part, index) => `${text}$${index}${part}`),
+);
+
+function convertToObjects({ fields, rows }) {
+  const fieldNames = fields.map(({ name }) => getFieldName(name));
+  // V8 may allocate pg's `rows` array in the old generation. Unless it is emptied, it then keeps
+  // every row until the next full collection, which adds 100 MiB to the heap under load.
+  return rows.splice(0).map((values) => {
+    const row = {};
+    for (let index = 0; index < fieldNames.length; index++) row[fieldNames[index]] = values[index];
+    return row;
+  });
+}
+
+function describeColumns(row) {
+  const fieldNames = Object.keys(row);
+  return {
+    columns: fieldNames.map((fieldName) => getColumnName(fieldName)).join(),
+    placeholders: fieldNames.map((_, index) => `$${index + 1}`).join(),
+    values: Object.values(row),
+  };
+}
+
+/** Resolves to the rows, with their columns in camel case. `text` is prepared once per connection. */
+export function runStatement(connection, text, values) {
+  const config = { name: getStatementName(text), text, values, rowMode: 'array' };
+  // With pg's own promise, every query and its result would be promoted to the old generation.
+  return new Promise((resolve, reject) => {
+    connection.query(config, (error, result) => (error ? reject(error) : resolve(result)));
+  }).then(convertToObjects, rethrowStoreError);
+}
 
 /**
- * What repositories query with. `rows` and `row` are template tags whose values travel as
- * parameters; columns come back in camel case. Every statement is prepared once per connection.
+ * What repositories query with. `rows`, `row` and `execute` are template tags whose values travel
+ * as parameters. `execute` has no result, so a transaction does not wait for it.
  */
-export function createSql(connection) {
-  async function query(text, values) {
-    if (!statementNames.has(text)) statementNames.set(text, `kissmile_${statementNames.size}`);
-    const { fields, rows } = await connection
-      .query({ name: statementNames.get(text), text, values, rowMode: 'array' })
-      .catch(rethrowStoreError);
-    const names = fields.map(({ name }) => camelCase(name));
-    return rows.map((row) => Object.fromEntries(names.map((name, index) => [name, row[index]])));
-  }
-
-  const rows = (strings, ...values) =>
-    query(
-      strings.reduce((text, part, index) => `${text}$${index}${part}`),
-      values,
-    );
-
-  function columnsOf(row) {
-    const fields = Object.keys(row);
-    return {
-      columns: fields.map((field) => pg.escapeIdentifier(snakeCase(field))).join(),
-      slots: fields.map((_, index) => `$${index + 1}`).join(),
-      values: Object.values(row),
-    };
-  }
-
+export function createSql({ query, execute }) {
   return {
-    rows,
-    row: async (...statement) => (await rows(...statement))[0] ?? null,
+    rows: (strings, ...values) => query(getTemplateText(strings), values),
+
+    row: async (strings, ...values) => (await query(getTemplateText(strings), values))[0] ?? null,
+
+    execute: (strings, ...values) => execute(getTemplateText(strings), values),
 
     async insert(table, row) {
-      const { columns, slots, values } = columnsOf(row);
-      await query(`INSERT INTO ${table} (${columns}) VALUES (${slots})`, values);
+      const { columns, placeholders, values } = describeColumns(row);
+      await execute(`INSERT INTO ${table} (${columns}) VALUES (${placeholders})`, values);
     },
 
     /** Returns false where a unique key is taken, after waiting for whoever is taking it. */
     async insertIfNew(table, row) {
-      const { columns, slots, values } = columnsOf(row);
-      const text = `INSERT INTO ${table} (${columns}) VALUES (${slots}) ON CONFLICT DO NOTHING RETURNING 1`;
+      const { columns, placeholders, values } = describeColumns(row);
+      const text = `INSERT INTO ${table} (${columns}) VALUES (${placeholders}) ON CONFLICT DO NOTHING RETURNING 1`;
       return (await query(text, values)).length > 0;
     },
 
     async update(table, id, changes) {
-      const { columns, slots, values } = columnsOf({ id, ...changes });
-      const text = `UPDATE ${table} SET (${columns}) = ROW(${slots}) WHERE id = $1 RETURNING *`;
+      const { columns, placeholders, values } = describeColumns({ id, ...changes });
+      const text = `UPDATE ${table} SET (${columns}) = ROW(${placeholders}) WHERE id = $1 RETURNING *`;
       return (await query(text, values))[0] ?? null;
     },
   };
@@ -64,6 +81,6 @@ export function rethrowStoreError(error) {
   const isStatementFault =
     error instanceof pg.DatabaseError &&
     error.severity !== 'FATAL' &&
-    !PASSING_FAULT.test(error.code);
+    !TRANSIENT_SQLSTATE.test(error.code);
   throw isStatementFault ? error : new StoreUnavailableError(error.message || error.code);
 }

@@ -20,7 +20,8 @@ import { createJobQueue, startWorker } from './job-queue.js';
 import { createLivePublisher, listen } from './live-channel.js';
 import { migrate } from './migrate.js';
 import { createPool } from './pool.js';
-import { createSql, rethrowStoreError } from './sql.js';
+import { createSql, rethrowStoreError, runStatement } from './sql.js';
+import { runTransaction } from './transaction.js';
 
 const repositoriesOver = (sql) => ({
   auth: createAuthRepository(sql),
@@ -47,12 +48,13 @@ const repositoriesOver = (sql) => ({
 
 /** Migrates the database and returns the repositories, on their own and inside `transaction`. */
 export async function createPostgresStore(url) {
-  const pool = createPool(url, 10);
+  const pool = createPool(url, { max: 10, pipeline: true });
   // Rate limits are spent while a transaction holds a connection. From one pool, a burst of
   // such transactions would take every connection and then wait for another.
-  const sidePool = createPool(url, 8);
+  const sidePool = createPool(url, { max: 8 });
   const closing = new AbortController();
-  const sql = createSql(pool);
+  const runOnPool = (text, values) => runStatement(pool, text, values);
+  const sql = createSql({ query: runOnPool, execute: runOnPool });
   let worker;
 
   await migrate(pool);
@@ -60,20 +62,8 @@ export async function createPostgresStore(url) {
   return {
     ...repositoriesOver(sql),
 
-    async transaction(work) {
-      const client = await pool.connect().catch(rethrowStoreError);
-      try {
-        await client.query('BEGIN').catch(rethrowStoreError);
-        const result = await work(repositoriesOver(createSql(client)));
-        await client.query('COMMIT').catch(rethrowStoreError);
-        return result;
-      } catch (error) {
-        await client.query('ROLLBACK').catch(rethrowStoreError);
-        throw error;
-      } finally {
-        client.release();
-      }
-    },
+    transaction: (work) =>
+      runTransaction(pool, (transactionSql) => work(repositoriesOver(transactionSql))),
 
     ping: () => sql.rows`SELECT 1`,
 

@@ -1,5 +1,5 @@
 export const createItemCategoryRepository = (sql) => ({
-  upsert: ({ id, coupleId, chosenBy, itemKey, category, chosenAt }) => sql.rows`
+  upsert: ({ id, coupleId, chosenBy, itemKey, category, chosenAt }) => sql.execute`
     INSERT INTO item_categories (id, couple_id, chosen_by, item_key, category, chosen_at)
     VALUES (${id}, ${coupleId}, ${chosenBy}, ${itemKey}, ${category}, ${chosenAt})
     ON CONFLICT (id) DO UPDATE SET (chosen_by, category, chosen_at) =

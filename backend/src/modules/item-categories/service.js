@@ -1,13 +1,12 @@
 import { DEFAULT_CATEGORY, getItemKey } from '@kissmile/core';
 import { v5 as createNameBasedId } from 'uuid';
-import { announceToCouple } from '../../support/announce.js';
 import { now } from '../../support/clock.js';
 import { cursorBy, toPage } from '../../support/paging.js';
 
 const getRowId = (coupleId, text) => createNameBasedId(getItemKey(text), coupleId);
 
+/** The caller must announce 'item-categories'. */
 export async function saveItemCategory(db, caller, text, category) {
-  await announceToCouple(db, caller, ['item-categories']);
   await db.itemCategories.upsert({
     id: getRowId(caller.coupleId, text),
     coupleId: caller.coupleId,

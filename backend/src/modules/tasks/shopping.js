@@ -1,4 +1,5 @@
 import { createShoppingTask } from '@kissmile/core';
+import { announceToCouple } from '../../support/announce.js';
 import { saveItemCategory } from '../item-categories/index.js';
 import { replaceAttachedPhoto } from '../photos/index.js';
 import { rewardPurchase } from '../rewards/index.js';
@@ -20,6 +21,7 @@ export const shoppingKind = {
     if (step.action === 'request' || step.action === 'edit') {
       await replaceAttachedPhoto(db, caller, previousTask?.photoId ?? null, task.photoId);
       await saveItemCategory(db, caller, task.item, task.category);
+      await announceToCouple(db, caller, ['item-categories']);
     }
     return {};
   },

@@ -10,7 +10,7 @@ export const createWishItemRepository = (sql) => ({
   delete: (id) => sql.rows`DELETE FROM wish_items WHERE id = ${id}`,
 
   findLast: (coupleId) => sql.row`
-    SELECT * FROM wish_items WHERE couple_id = ${coupleId} ORDER BY "order" DESC, id DESC LIMIT 1`,
+    SELECT "order" FROM wish_items WHERE couple_id = ${coupleId} ORDER BY "order" DESC LIMIT 1`,
 
   shiftOrdersAfter: (coupleId, { order, id }, distance) => sql.rows`
     UPDATE wish_items SET "order" = "order" + ${distance}, version = version + 1

@@ -38,7 +38,7 @@ export async function addWishItem(db, caller, { id = createId(), text, category 
     return requireRepeatedCreate(caller, await db.wishItems.find(id), 'addedBy');
 
   if (category) await saveItemCategory(db, caller, text, category);
-  await announceToCouple(db, caller, ['wish-items']);
+  await announceToCouple(db, caller, category ? ['wish-items', 'item-categories'] : ['wish-items']);
   return item;
 }
 
@@ -58,7 +58,7 @@ export async function updateWishItem(db, caller, id, request) {
     version: item.version + 1,
   });
   if (isEdited) await saveItemCategory(db, caller, text, category);
-  await announceToCouple(db, caller, ['wish-items']);
+  await announceToCouple(db, caller, isEdited ? ['wish-items', 'item-categories'] : ['wish-items']);
   if (doneChanges.done === true)
     await notifyPartner(db, caller, { kind: 'wish_done', refId: id, subject: text });
   if (doneChanges.done === false) await deleteNotificationsAbout(db, caller, id);

@@ -3,7 +3,7 @@ export const createReceiptRepository = (sql) => ({
 
   find: (userId, key) => sql.row`SELECT * FROM receipts WHERE user_id = ${userId} AND key = ${key}`,
 
-  saveAnswer: (userId, key, answer) => sql.rows`
+  saveAnswer: (userId, key, answer) => sql.execute`
     UPDATE receipts SET answer = ${answer} WHERE user_id = ${userId} AND key = ${key}`,
 
   // The receipt for POST /pair predates the couple that its answer describes.
