@@ -1,15 +1,9 @@
 import assert from 'node:assert/strict';
-import { tmpdir } from 'node:os';
 import { describe, it } from 'node:test';
-import { execaNode } from 'execa';
 import getPort from 'get-port';
-import { ROOT } from '../../dev/server/expo.js';
 import { createTestDatabase } from '../support/database.js';
 import { eventually } from '../support/eventually.js';
-
-// Run from elsewhere, so that a developer's own .env plays no part.
-const startServer = (env) =>
-  execaNode(`${ROOT}backend/src/main.js`, { env, cwd: tmpdir(), reject: false });
+import { spawnServer } from '../support/server-process.js';
 
 const SETTINGS = {
   DATABASE_URL: `postgres://pat:secret@127.0.0.1:${await getPort()}/kissmile`,
@@ -30,7 +24,7 @@ describe('the production server', () => {
   ];
   for (const [mistake, sentence] of mistakes) {
     it(`stops with one sentence about ${Object.keys(mistake)[0] ?? 'an unreachable database'}`, async () => {
-      const { exitCode, stdout, stderr } = await startServer({ ...SETTINGS, ...mistake });
+      const { exitCode, stdout, stderr } = await spawnServer({ ...SETTINGS, ...mistake });
       assert.deepEqual([exitCode, stdout], [1, '']);
       assert.match(stderr, sentence);
       assert.doesNotMatch(stderr, /secret/);
@@ -42,7 +36,7 @@ describe('the production server', () => {
     context.after(database.drop);
     async function run() {
       const PORT = String(await getPort());
-      const server = startServer({
+      const server = spawnServer({
         ...SETTINGS,
         DATABASE_URL: database.url,
         HOST: '127.0.0.1',

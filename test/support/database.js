@@ -42,3 +42,11 @@ export async function queryDatabase(stack, text, values) {
   const { rows } = await client.query(text, values).finally(() => client.end());
   return rows;
 }
+
+/** Ends every other client connection to the stack's database, as a PostgreSQL restart does. */
+export const terminateConnections = (stack) =>
+  queryDatabase(
+    stack,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()`,
+  );

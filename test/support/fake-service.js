@@ -4,11 +4,14 @@ import Fastify from 'fastify';
 export async function startFakeService(answer) {
   const server = Fastify({ forceCloseConnections: true });
   const service = { calls: [], answer, close: () => server.close() };
-  server.all('/*', ({ url, body }, reply) => {
+  server.all('/*', async ({ url, body }, reply) => {
     service.calls.push({ url, body });
-    const [status, payload] = service.answer(body);
-    reply.code(status).send(payload);
+    const [status, payload] = await service.answer(body);
+    return reply.code(status).send(payload);
   });
   service.url = await server.listen({ host: '127.0.0.1', port: 0 });
   return service;
 }
+
+/** An `answer` for a service that accepts requests and never responds. */
+export const neverAnswer = () => new Promise(() => {});

@@ -1,36 +1,19 @@
-import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { maintainSession } from './session.js';
 
 const CHANNEL = 'kissmile_live';
-const RECONNECT_PAUSE_MS = 500;
 
 /** NOTIFY inside a transaction reaches every server process at commit, and in commit order. */
 export const createLivePublisher = (sql) => ({
   publish: (event) => sql.execute`SELECT pg_notify(${CHANNEL}, ${JSON.stringify(event)})`,
 });
 
-/** Resolves once listening. `onGap` says that events may have been missed while reconnecting. */
+/** Resolves once listening. `onGap` says that events before that call may have been missed. */
 export async function listen(pool, { onEvent, onGap }, signal) {
-  async function connect() {
-    const client = await pool.connect();
-    const ended = once(client, 'end', { signal })
-      .catch(() => {})
-      .then(() => client.release(true));
+  async function subscribeClient(client) {
     client.on('notification', ({ payload }) => onEvent(JSON.parse(payload)));
     await client.query(`LISTEN ${CHANNEL}`);
-    ended.then(reconnect);
+    onGap();
   }
 
-  async function reconnect() {
-    while (!signal.aborted) {
-      try {
-        await connect();
-        return onGap();
-      } catch {
-        await sleep(RECONNECT_PAUSE_MS);
-      }
-    }
-  }
-
-  await connect();
+  await maintainSession(pool, subscribeClient, signal);
 }

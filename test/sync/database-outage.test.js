@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import { sendDueBottle, waitForBottles } from '../support/bottles.js';
+import { startDatabaseProxy } from '../support/database-proxy.js';
+import { terminateConnections } from '../support/database.js';
+import { assertRefused } from '../support/refusals.js';
+import { createDeployment } from '../support/server-process.js';
+import { newCouple } from '../support/stack.js';
+import { lockTable } from '../support/table-lock.js';
+import { assertWritesSurvive } from '../support/write-load.js';
+
+async function startServerBehindProxy(t) {
+  const { databaseUrl, startServer } = await createDeployment(t);
+  const proxy = await startDatabaseProxy(t, databaseUrl);
+  return { proxy, server: await startServer({ DATABASE_URL: proxy.url }) };
+}
+
+/** A pool cannot end while a client is checked out, so a leak makes the shutdown time out. */
+async function assertNoLeakedClients(server) {
+  assert.equal(await server.kill('SIGTERM'), 0);
+}
+
+describe('a server process that loses its database', () => {
+  it('stores each write once when its connections are terminated under load', async (t) => {
+    const server = await (await createDeployment(t)).startServer();
+    await assertWritesSurvive(t, server, () => terminateConnections(server));
+    await assertNoLeakedClients(server);
+  });
+
+  it('delivers, after the outage, the bottle that it was delivering', async (t) => {
+    const { proxy, server } = await startServerBehindProxy(t);
+    const { ana, ben } = await newCouple(server);
+    const lock = await lockTable(server, 'notifications');
+    const bottle = await sendDueBottle(ana);
+    await lock.waitForBlockedWrite();
+    proxy.refuseConnections();
+    await lock.release();
+    await assertRefused(ana.send('GET', '/me'), 503, /cannot reach its database/);
+    await proxy.acceptConnections();
+    await waitForBottles(ben, [bottle]);
+    await assertNoLeakedClients(server);
+  });
+});
