@@ -1,10 +1,10 @@
-import closeWithGrace from 'close-with-grace';
 import { config as loadEnvFile } from 'dotenv';
 import { createPostgresStore } from './adapters/postgres/store.js';
 import { createSenders } from './adapters/senders.js';
 import { buildApp } from './app.js';
 import { readSettings } from './settings.js';
 import { exitOnSetupError, SetupError } from './setup-error.js';
+import { installShutdownHandlers } from './shutdown.js';
 
 async function main() {
   loadEnvFile({ quiet: true });
@@ -17,10 +17,7 @@ async function main() {
       `Cannot listen on ${settings.HOST}:${settings.PORT} (${cause.code}): set HOST and PORT to a free address.`,
     );
   });
-  closeWithGrace({ logger: app.log }, async ({ err }) => {
-    if (err) app.log.error({ err }, 'Stopping after an uncaught error');
-    await app.close();
-  });
+  installShutdownHandlers(app);
 }
 
 await main().catch(exitOnSetupError);
