@@ -27,6 +27,14 @@ describe('a server process that loses its database', () => {
     await assertNoLeakedClients(server);
   });
 
+  it('stores each write once, and runs jobs again, when its connections go silent', async (t) => {
+    const { proxy, server } = await startServerBehindProxy(t);
+    const { ana, ben } = await newCouple(server);
+    await assertWritesSurvive(t, server, proxy.freezeConnections);
+    await waitForBottles(ben, [await sendDueBottle(ana)]);
+    await assertNoLeakedClients(server);
+  });
+
   it('delivers, after the outage, the bottle that it was delivering', async (t) => {
     const { proxy, server } = await startServerBehindProxy(t);
     const { ana, ben } = await newCouple(server);
