@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DeliveryError } from '../support/delivery-error.js';
-import { callService } from './call-service.js';
+import { callService, DELIVERY_TIMEOUT_MS } from './call-service.js';
 
 const BUSY = 503;
 const NO_ROUTE = 412;
@@ -13,10 +13,11 @@ export function createSmsGateway(template) {
       const url = template.replace(/\{(to|text)\}/g, (_, field) =>
         encodeURIComponent(message[field]),
       );
-      let answer = await callService('SMS gateway', url);
+      const signal = AbortSignal.timeout(DELIVERY_TIMEOUT_MS);
+      let answer = await callService('SMS gateway', url, { signal });
       if (answer.status === BUSY) {
         await sleep(BUSY_PAUSE_MS);
-        answer = await callService('SMS gateway', url);
+        answer = await callService('SMS gateway', url, { signal });
       }
       if (answer.ok && !answer.text.startsWith('Error')) return;
       throw new DeliveryError(`SMS gateway refused with status ${answer.status}`, {

@@ -48,7 +48,7 @@ async function pushToPhones({ store, push }, user, { kind, id, expiryMs = Infini
   };
   let isDelivered = false;
   let failure;
-  for (const target of await pushTargetsOf(store, user.id)) {
+  async function sendToTarget(target) {
     try {
       await push.send(target, content);
       isDelivered = true;
@@ -57,6 +57,8 @@ async function pushToPhones({ store, push }, user, { kind, id, expiryMs = Infini
       else failure = error;
     }
   }
+  // In parallel, so that a shutdown waits for one relay timeout, not for one a phone.
+  await Promise.all((await pushTargetsOf(store, user.id)).map(sendToTarget));
   if (failure && !isDelivered) throw failure;
   return isDelivered;
 }
