@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { pairUp } from '../../dev/server/api-user.js';
 import { startStack } from '../../dev/server/stack.js';
+import { BAD_JSON_TEXTS, BAD_VALUES } from '../support/bad-values.js';
 import { queryDatabase } from '../support/database.js';
 import { eventually } from '../support/eventually.js';
 import { listenAs, openSocket } from '../support/live.js';
@@ -50,6 +51,45 @@ describe('the live connection', () => {
     await pat.post('/auth/sign-out');
     assert.equal(await connection.closeCode, 4401);
   });
+
+  it('admits no greeting that holds a bad value', async () => {
+    const greetings = [
+      ...BAD_JSON_TEXTS,
+      ...BAD_VALUES.flatMap((value) => [[value], { token: value }]).map((value) =>
+        JSON.stringify(value),
+      ),
+      'null',
+      Buffer.from([0xff, 0x00]),
+    ];
+    for (const greeting of greetings) {
+      const { messages, closeCode } = await openSocket(stack, greeting);
+      assert.ok([1006, 1008, 1009, 4401].includes(await closeCode));
+      assert.deepEqual(messages, []);
+    }
+  });
+
+  it('answers any short message after the greeting as a ping', async () => {
+    const { socket, messages } = await listenAs(stack, await newPerson(stack));
+    const badMessages = ['', '{', '\0', Buffer.from([0xff])];
+    badMessages.forEach((message) => socket.send(message));
+    await eventually(() =>
+      assert.deepEqual(
+        messages,
+        badMessages.map(() => ({ type: 'pong' })),
+      ),
+    );
+  });
+
+  for (const [description, data, expectedCode] of [
+    ['over 1 KB', 'x'.repeat(1025), 1009],
+    ['that is not UTF-8', Buffer.from([0xff]), 1007],
+  ]) {
+    it(`closes on a text message ${description}`, async () => {
+      const { socket, closeCode } = await listenAs(stack, await newPerson(stack));
+      socket.send(data, { binary: false });
+      assert.equal(await closeCode, expectedCode);
+    });
+  }
 
   it('makes phones reconnect after losing the database, and carries on', async () => {
     const { ana, ben } = await newCouple(stack);
