@@ -1,4 +1,5 @@
 import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, run } from 'graphile-worker';
 import { maintainSession } from './session.js';
 
@@ -7,6 +8,8 @@ const RELAY_TASK_NAMES = ['push', 'pushAccountChange'];
 const UNLOCK_INTERVAL_MS = 5000;
 // Keeps a lasting error, such as a full disk, from restarting the workers in a tight loop.
 const RESTART_DELAY_MS = 10_000;
+// Longer than a job waits for the push relay.
+const STOP_TIMEOUT_MS = 8000;
 
 export const createJobQueue = (sql) => ({
   add: (name, payload, { runAt, key = null, maxAttempts = null }) => sql.rows`
@@ -57,9 +60,14 @@ function startRunner({ pgPool, taskList, events, log }) {
   });
 }
 
-// `stop` rejects if the runner has stopped itself after an error.
-const stopRunners = (runners) =>
-  Promise.allSettled(runners.flatMap((runner) => [runner.stop(), runner.promise]));
+/**
+ * `stop` rejects if a runner has stopped itself. In graphile-worker 0.17.3 it never settles if more
+ * results followed a batch that failed, although the workers have stopped and hold no connection.
+ */
+function stopRunners(runners) {
+  const stopped = Promise.allSettled(runners.flatMap((runner) => [runner.stop(), runner.promise]));
+  return Promise.race([stopped, sleep(STOP_TIMEOUT_MS, undefined, { ref: false })]);
+}
 
 /** Runs the jobs of `taskList` until `stop` is called. A job may run more than once. */
 export async function startWorker(pgPool, taskList, log) {
