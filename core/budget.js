@@ -46,10 +46,11 @@ function normalizeDecimal(number) {
  * string such as "12.50" or null for blank text, or `{ problem }`, a message key.
  */
 export function parseBudget(typed, currency) {
+  if (typed.trim().length > LIMITS.budgetTextLength) return { problem: 'budgetInvalid' };
   const text = normalizeDigits(typed).replace(NO_CENTS_SUFFIX, '$1');
   if (text === '') return { amount: null };
 
-  const match = text.length <= LIMITS.budgetTextLength && NUMBER_WITH_AFFIXES.exec(text);
+  const match = NUMBER_WITH_AFFIXES.exec(text);
   if (!match || !/\d/.test(text)) return { problem: 'budgetInvalid' };
   const number = match[2].trim();
   const label = `${match[1]}${match[3]}`.trim().toUpperCase();

@@ -22,8 +22,9 @@ export const countCodePoints = (text) => [...text].length;
 /** Returns 'required', 'tooLong', 'unreadable' or null. Lengths count code points. */
 export function textProblem(typed, { max, required }) {
   const text = typed.trim();
-  if (required && plainForm(text) === '') return 'required';
+  // Checked first, because NFKC takes quadratic time on a long run of combining marks.
   if (countCodePoints(text) > max) return 'tooLong';
+  if (required && plainForm(text) === '') return 'required';
   return UNSTORABLE.test(text) ? 'unreadable' : null;
 }
 
