@@ -33,6 +33,10 @@ export function applyEventChanges(event, { skipDate, restoreDate, ...fields }) {
   return { ...changed, allDay, skippedDates: [...skippedDates].sort() };
 }
 
+/** Changes with every create, edit and delete. The server computes the same sum in SQL. */
+export const getEventsChecksum = (events) =>
+  events.reduce((sum, { id, version }) => sum + (parseInt(id.slice(-7), 16) + 1) * version, 0);
+
 /** Returns the birthdays and the couple's anniversary, as yearly events that are not stored. */
 export function listDerivedEvents({ user, partner, couple }) {
   const birthdays = [user, partner].map(({ id, birthday }) => ({

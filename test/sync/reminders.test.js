@@ -127,7 +127,11 @@ describe("a phone's pending reminders", () => {
 
   it('include an event whose time zone the phone does not know', async (t) => {
     const { event, phone } = await createSyncedEvent(t, { reminders: [] });
-    await stack.store.events.update(event.id, { timeZone: 'Future/Zone', reminders: [60] });
+    await stack.store.events.update(event.id, {
+      timeZone: 'Future/Zone',
+      reminders: [60],
+      version: 2,
+    });
     await phone.account().sync();
     assert.deepEqual(listDueTimes(phone), [DUE_AT]);
   });

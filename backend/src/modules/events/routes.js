@@ -1,10 +1,15 @@
 import { LIMITS } from '@kissmile/core';
 import { z } from 'zod';
-import { pageOf, pageQuery } from '../../support/paging.js';
 import { input, output } from '../../support/schemas.js';
 import { setLocalReminderIds } from '../auth/index.js';
 import { write } from '../writes/index.js';
-import { eventChangesSchema, eventSchema, newEventSchema } from './schemas.js';
+import {
+  eventChangesSchema,
+  eventPageSchema,
+  eventQuery,
+  eventSchema,
+  newEventSchema,
+} from './schemas.js';
 import { createEvent, deleteEvent, listEvents, updateEvent } from './service.js';
 
 const params = z.object({ id: input.id });
@@ -13,8 +18,8 @@ export async function registerEventRoutes(app, { store }) {
   app.get('/events', {
     schema: {
       summary: "The couple's events, the last created first. A series is one event",
-      querystring: pageQuery,
-      response: { 200: pageOf(eventSchema) },
+      querystring: eventQuery,
+      response: { 200: eventPageSchema },
     },
     handler: ({ caller, query }) => listEvents(store, caller, query),
   });

@@ -1,5 +1,12 @@
-import { EVENT_REPEATS, EVENT_TYPES, REMINDER_OFFSETS_MINUTES, TEXT_RULES } from '@kissmile/core';
+import {
+  EVENT_REPEATS,
+  EVENT_TYPES,
+  LIMITS,
+  REMINDER_OFFSETS_MINUTES,
+  TEXT_RULES,
+} from '@kissmile/core';
 import { z } from 'zod';
+import { pageOf, pageQuery } from '../../support/paging.js';
 import { input, output } from '../../support/schemas.js';
 import { encodeProblem } from '../../support/validation.js';
 
@@ -16,6 +23,7 @@ const eventFields = z
     repeatUntil: input.date.nullable().describe('The last date on which it may occur'),
     reminders: z
       .array(z.literal(REMINDER_OFFSETS_MINUTES))
+      .max(LIMITS.maxPageSize)
       .transform((offsets) => REMINDER_OFFSETS_MINUTES.filter((offset) => offsets.includes(offset)))
       .describe('Minutes before the start'),
     note: input.text(TEXT_RULES.note),
@@ -47,4 +55,17 @@ export const eventSchema = z.object({
   updatedBy: output.id.nullable(),
   updatedAt: output.instant,
   version: z.number().describe('Grows with every change'),
+});
+
+export const eventQuery = pageQuery.extend({
+  updatedAfter: input.instant.optional().describe('Lists only the events updated after this'),
+});
+
+export const eventPageSchema = pageOf(eventSchema).extend({
+  checksum: z
+    .number()
+    .optional()
+    .describe(
+      'With updatedAfter: the sum over all events of (last 7 hex digits of id + 1) × version',
+    ),
 });

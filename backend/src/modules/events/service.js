@@ -33,8 +33,10 @@ async function publishEventChange(db, caller, event, notificationKind) {
   });
 }
 
-export async function listEvents(db, caller, page) {
-  return toPage(await db.events.list(caller.coupleId, page), page.limit, cursorBy('createdAt'));
+export async function listEvents(db, caller, query) {
+  const events = await db.events.list(caller.coupleId, query);
+  const page = toPage(events, query.limit, cursorBy('createdAt'));
+  return query.updatedAfter ? { ...page, ...(await db.events.getChecksum(caller.coupleId)) } : page;
 }
 
 export async function createEvent(db, caller, request) {
