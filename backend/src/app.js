@@ -28,6 +28,7 @@ import { registerWishItemRoutes } from './modules/wish-items/index.js';
 import { sendErrorResponse, describeError } from './support/errors.js';
 import { createRateLimits } from './support/rate-limits.js';
 import { Refusal } from './support/refusal.js';
+import { RequestLogController } from './support/request-log.js';
 import { compileSerializer } from './support/serialization.js';
 import { compileValidator } from './support/validation.js';
 
@@ -64,6 +65,7 @@ export function buildApp({ settings, store, mail, sms, push }) {
     bodyLimit: LIMITS.jsonBytes,
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     frameworkErrors: sendErrorResponse,
+    logController: new RequestLogController(),
     logger: {
       level: settings.LOG_LEVEL,
       serializers: {

@@ -138,7 +138,7 @@ const receipts = ({ receipts: table }) => ({
 const rewards = ({ coinEntries, medals, rideTotals }) => ({
   addEntry: coinEntries.insert,
   listEntries: (userId, page) => coinEntries.newestFirst({ userId }, 'at', page),
-  sumEntries: async (userId) => ({
+  findBalance: async (userId) => ({
     balance: (await coinEntries.all({ userId })).reduce((sum, { amount }) => sum + amount, 0),
   }),
   addMedal: medals.insert,

@@ -30,13 +30,15 @@ export function createWishItemRepository({ wishItems }) {
   }
 
   return {
-    addIfNew: wishItems.insertIfNew,
+    async appendIfNew(item, gap) {
+      const lastItem = (await wishItems.listAscending({ coupleId: item.coupleId }, 'order')).at(-1);
+      const order = lastItem ? lastItem.order + gap : 0;
+      return (await wishItems.insertIfNew({ ...item, order })) ? { order } : null;
+    },
     find: (id) => wishItems.find({ id }),
     lock: (id) => wishItems.find({ id }),
     update: (id, changes) => wishItems.update({ id }, changes),
     delete: (id) => wishItems.remove({ id }),
-    findLast: async (coupleId) =>
-      (await wishItems.listAscending({ coupleId }, 'order')).at(-1) ?? null,
     shiftOrdersAfter: (coupleId, cursor, distance) =>
       wishItems.update(
         (item) => item.coupleId === coupleId && isAfterCursor(item, cursor),

@@ -58,8 +58,10 @@ async function walk(stack) {
 }
 
 describe('the in-memory store and PostgreSQL', () => {
-  const postgres = stackForSuite();
-  const memory = stackForSuite({ inMemory: true });
+  // A push would set `deliveredAt` at a moment that depends on the machine's speed.
+  const env = { PUSH_RELAY_URL: '' };
+  const postgres = stackForSuite({ env });
+  const memory = stackForSuite({ inMemory: true, env });
 
   it('answer alike on a walk through every route', async () => {
     assert.deepEqual(await walk(memory), await walk(postgres));

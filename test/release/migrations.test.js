@@ -7,7 +7,7 @@ import { ROOT } from '../../dev/server/expo.js';
 import { startStack } from '../../dev/server/stack.js';
 import { createTestDatabase, queryDatabase } from '../support/database.js';
 
-const LAST_MIGRATION_BY_RELEASE = { '0.1.0': 3, '0.2.0': 5 };
+const LAST_MIGRATION_BY_RELEASE = { '0.1.0': 3, '0.2.0': 5, '0.3.0': 7 };
 
 describe('a database with rows of every release, after migration', () => {
   let database;
@@ -48,7 +48,24 @@ describe('a database with rows of every release, after migration', () => {
   });
 
   it('keeps its coins', async () => {
-    assert.equal((await ben.get('/coins')).balance, 36);
+    assert.equal((await ben.get('/coins')).balance, 16 + 20 - 10);
+  });
+
+  it('keeps its period log', async () => {
+    const { partner } = await ben.get('/me');
+    assert.equal((await ben.get(`/cycle-days?ownerId=${partner.id}`)).items[0].note, 'Tired');
+  });
+
+  it('keeps its coupons', async () => {
+    assert.equal((await ben.get('/coupons')).items[0].title, 'Breakfast');
+  });
+
+  it('keeps its redemptions', async () => {
+    assert.equal((await ben.get('/redemptions')).items[0].state, 'owed');
+  });
+
+  it('keeps its saved places', async () => {
+    assert.equal((await ben.get('/places')).items[0].label, 'Office');
   });
 
   it('keeps its notifications', async () => {

@@ -12,11 +12,11 @@ const RESTART_DELAY_MS = 10_000;
 const STOP_TIMEOUT_MS = 8000;
 
 export const createJobQueue = (sql) => ({
-  add: (name, payload, { runAt, key = null, maxAttempts = null }) => sql.rows`
+  add: (name, payload, { runAt, key = null, maxAttempts = null }) => sql.execute`
     SELECT 1 FROM graphile_worker.add_job(
       ${name}, ${payload}, run_at => ${runAt}, job_key => ${key}, max_attempts => ${maxAttempts})`,
 
-  remove: (keys) => sql.rows`
+  remove: (keys) => sql.execute`
     SELECT count(*) FROM unnest(${keys}::text[]) AS job_key, graphile_worker.remove_job(job_key)`,
 });
 

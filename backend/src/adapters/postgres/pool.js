@@ -18,7 +18,10 @@ export function createPool(connectionString, options) {
     connectionString,
     types,
     keepAlive: true,
+    pipeline: true,
     connectionTimeoutMillis: 5000,
+    // Releases the row locks of a transaction whose client has gone silent.
+    idle_in_transaction_session_timeout: 10_000,
   })
     .on('error', leaveToQueries)
     .on('connect', (client) => client.on('error', leaveToQueries));

@@ -20,10 +20,10 @@ import { createJobQueue, startWorker } from './job-queue.js';
 import { createLivePublisher, listen } from './live-channel.js';
 import { migrate } from './migrate.js';
 import { createPool } from './pool.js';
-import { createSql, rethrowStoreError, runStatement } from './sql.js';
-import { runTransaction } from './transaction.js';
+import { createSql } from './sql.js';
+import { QUERY_TIMEOUT_MS, rethrowStoreError, runStatement, runTransaction } from './statements.js';
 
-const repositoriesOver = (sql) => ({
+const createRepositories = (sql) => ({
   auth: createAuthRepository(sql),
   cards: createCardRepository(sql),
   coupons: createCouponRepository(sql),
@@ -48,22 +48,22 @@ const repositoriesOver = (sql) => ({
 
 /** Migrates the database and returns the repositories, on their own and inside `transaction`. */
 export async function createPostgresStore(url) {
-  const pool = createPool(url, { max: 10, pipeline: true });
+  const pool = createPool(url, { max: 10 });
   // Rate limits are spent while a transaction holds a connection. From one pool, a burst of
   // such transactions would take every connection and then wait for another.
-  const sidePool = createPool(url, { max: 8 });
+  const sidePool = createPool(url, { max: 8, query_timeout: QUERY_TIMEOUT_MS });
   const closing = new AbortController();
-  const runOnPool = (text, values) => runStatement(pool, text, values);
+  const runOnPool = (statement) => runStatement(pool, statement);
   const sql = createSql({ query: runOnPool, execute: runOnPool });
   let worker;
 
   await migrate(pool);
 
   return {
-    ...repositoriesOver(sql),
+    ...createRepositories(sql),
 
     transaction: (work) =>
-      runTransaction(pool, (transactionSql) => work(repositoriesOver(transactionSql))),
+      runTransaction(pool, (pipeline) => work(createRepositories(createSql(pipeline)))),
 
     ping: () => sql.rows`SELECT 1`,
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { pageOf, pageQuery } from '../../support/paging.js';
 import { input, output } from '../../support/schemas.js';
 import { write } from '../writes/index.js';
-import { balanceOf } from '../rewards/index.js';
+import { getBalance } from '../rewards/index.js';
 import { endRedemption, listRedemptions, redeemCoupon } from './redemptions.js';
 import {
   couponChangesSchema,
@@ -62,7 +62,7 @@ export async function registerCouponRoutes(app, { store }) {
     },
     handler: write(201, async (db, { caller, params: { id }, body }) => ({
       ...(await redeemCoupon(db, caller, id, body)),
-      coinBalance: await balanceOf(db, caller.id),
+      coinBalance: await getBalance(db, caller.id),
     })),
   });
 
@@ -84,7 +84,7 @@ export async function registerCouponRoutes(app, { store }) {
     },
     handler: write(200, async (db, { caller, params: { id }, body }) => ({
       ...(await endRedemption(db, caller, id, body.action)),
-      coinBalance: await balanceOf(db, caller.id),
+      coinBalance: await getBalance(db, caller.id),
     })),
   });
 }

@@ -1,4 +1,4 @@
-import { FLOWS, SYMPTOMS, TEXT_RULES } from '@kissmile/core';
+import { FLOWS, LIMITS, SYMPTOMS, TEXT_RULES } from '@kissmile/core';
 import { z } from 'zod';
 import { pageOf, pageQuery } from '../../support/paging.js';
 import { input, output } from '../../support/schemas.js';
@@ -10,6 +10,7 @@ export const ownerSchema = z.object({
 export const cycleLogQuery = ownerSchema.extend({
   limit: pageQuery.shape.limit,
   cursor: input.date.optional(),
+  withForecast: z.stringbool().default(true).describe('The forecast reads the whole log'),
   changedAfter: z.coerce
     .number()
     .pipe(z.int32())
@@ -21,6 +22,7 @@ const dayFieldsSchema = z.object({
   flow: input.keyword(FLOWS).optional(),
   symptoms: z
     .array(input.keyword(SYMPTOMS))
+    .max(LIMITS.maxPageSize)
     .transform((symptoms) => SYMPTOMS.filter((symptom) => symptoms.includes(symptom)))
     .optional(),
   note: input.text(TEXT_RULES.note).optional(),
@@ -59,12 +61,14 @@ export const cycleDaySchema = z.object({
 export const cycleLogSchema = pageOf(cycleDaySchema).extend({
   version: z.number(),
   dayCount: z.number().describe('In the whole log'),
-  forecast: z.object({
-    nextStart: output.date.nullable(),
-    ovulation: output.date.nullable(),
-    cycleLength: z.number(),
-    cycleCount: z.number().describe('How many cycles the mean uses. 0 means the default length'),
-    periodLength: z.number(),
-    marginDays: z.number().describe('The likely range on either side of nextStart'),
-  }),
+  forecast: z
+    .object({
+      nextStart: output.date.nullable(),
+      ovulation: output.date.nullable(),
+      cycleLength: z.number(),
+      cycleCount: z.number().describe('How many cycles the mean uses. 0 means the default length'),
+      periodLength: z.number(),
+      marginDays: z.number().describe('The likely range on either side of nextStart'),
+    })
+    .optional(),
 });

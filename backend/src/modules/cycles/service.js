@@ -24,7 +24,7 @@ export async function listCycleDays(db, viewer, owner, { cursor, changedAfter = 
   return toPage(items, limit, ({ date }) => date);
 }
 
-export async function getCycleLog(db, caller, { ownerId, ...page }) {
+export async function getCycleLog(db, caller, { ownerId, withForecast, ...page }) {
   // Read first, so that the days are at least as new as the `version` returned with them.
   const owner = await db.people.findUser(ownerId);
   assertCanView(caller, owner);
@@ -32,7 +32,7 @@ export async function getCycleLog(db, caller, { ownerId, ...page }) {
     ...(await listCycleDays(db, caller, owner, page)),
     ...(await db.cycleDays.count(ownerId)),
     version: owner.cycleLogVersion,
-    forecast: await loadForecast(db, owner),
+    forecast: withForecast ? await loadForecast(db, owner) : undefined,
   };
 }
 

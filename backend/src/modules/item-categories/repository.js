@@ -7,7 +7,8 @@ export const createItemCategoryRepository = (sql) => ({
 
   find: (id) => sql.row`SELECT * FROM item_categories WHERE id = ${id}`,
 
-  deleteByCouple: (coupleId) => sql.rows`DELETE FROM item_categories WHERE couple_id = ${coupleId}`,
+  deleteByCouple: (coupleId) =>
+    sql.bulkRows`DELETE FROM item_categories WHERE couple_id = ${coupleId}`,
 
   list: (coupleId, { cursor, limit }) => sql.rows`
     SELECT * FROM item_categories

@@ -16,7 +16,7 @@ export const createNotificationRepository = (sql) => ({
     sql.rows`DELETE FROM notifications WHERE ref_id = ${refId} AND couple_id = ${coupleId}`,
 
   /** Returns the ids of those that were not delivered yet. */
-  deleteByCouple: (coupleId) => sql.rows`
+  deleteByCouple: (coupleId) => sql.bulkRows`
     WITH deleted AS (DELETE FROM notifications WHERE couple_id = ${coupleId} RETURNING *)
     SELECT id FROM deleted WHERE delivered_at IS NULL`,
 

@@ -9,5 +9,5 @@ export const createInviteRepository = (sql) => ({
   spendAllOf: (userIds) =>
     sql.rows`UPDATE invites SET is_spent = true WHERE user_id = ANY(${userIds})`,
 
-  deleteBefore: (instant) => sql.rows`DELETE FROM invites WHERE expires_at < ${instant}`,
+  deleteBefore: (instant) => sql.bulkRows`DELETE FROM invites WHERE expires_at < ${instant}`,
 });

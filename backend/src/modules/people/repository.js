@@ -17,7 +17,7 @@ export const createPeopleRepository = (sql) => ({
 
   updateUser: (id, changes) => sql.update('users', id, changes),
 
-  deleteUser: (id) => sql.rows`DELETE FROM users WHERE id = ${id}`,
+  deleteUser: (id) => sql.bulkRows`DELETE FROM users WHERE id = ${id}`,
 
   addCouple: (couple) => sql.insert('couples', couple),
 
@@ -33,7 +33,7 @@ export const createPeopleRepository = (sql) => ({
 
   updateCouple: (id, changes) => sql.update('couples', id, changes),
 
-  deleteCouple: (id) => sql.rows`DELETE FROM couples WHERE id = ${id}`,
+  deleteCouple: (id) => sql.bulkRows`DELETE FROM couples WHERE id = ${id}`,
 
   addFormerMember: (member) => sql.insert('former_members', member),
 

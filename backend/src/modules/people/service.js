@@ -9,7 +9,7 @@ import {
 import { v7 as newId } from 'uuid';
 import { announceToCouple } from '../../support/announce.js';
 import { now } from '../../support/clock.js';
-import { balanceOf } from '../rewards/index.js';
+import { getBalance } from '../rewards/index.js';
 
 export async function findOrAddUser(db, authId) {
   await db.people.addUserIfNew({
@@ -48,7 +48,7 @@ async function listExportableCouples(db, userId) {
 }
 
 export async function describeAccount(db, person) {
-  const addBalance = async (user) => ({ ...user, coinBalance: await balanceOf(db, user.id) });
+  const addBalance = async (user) => ({ ...user, coinBalance: await getBalance(db, user.id) });
   const user = {
     ...(await addBalance(person)),
     notificationSwitches: getNotificationSwitches(person),

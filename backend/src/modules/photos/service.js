@@ -3,7 +3,6 @@ import { fromNow, now } from '../../support/clock.js';
 import { ownRow } from '../../support/membership.js';
 import { spend } from '../../support/rate-limits.js';
 import { Refusal } from '../../support/refusal.js';
-import { encodePhoto } from './encoding.js';
 
 const UNATTACHED_LIFETIME_MS = DAY_MS;
 
@@ -13,6 +12,8 @@ export const findPhoto = async (db, caller, id) =>
 /** Photos are immutable: a repeated upload of `id` keeps the first image. */
 export async function savePhoto(db, limits, caller, id, upload) {
   await spend(limits.photosPerPerson(caller.id));
+  // Loaded on first use, because libvips takes about 15 MiB.
+  const { encodePhoto } = await import('./encoding.js');
   const photo = {
     id,
     coupleId: caller.coupleId,

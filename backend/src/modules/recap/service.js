@@ -10,17 +10,17 @@ export async function getRecap(db, caller, { period, timeZone = caller.timeZone 
     ...(await db.people.findCouple(caller.coupleId)),
     memberIds: [caller.id, caller.partnerId],
   };
-  const rows = [
-    ...(await db.recap.sumTasks(couple, boundaries)),
-    ...(await db.recap.sumWishItems(couple, boundaries)),
+  const rowsByTable = await Promise.all([
+    db.recap.sumTasks(couple, boundaries),
+    db.recap.sumWishItems(couple, boundaries),
     // A bottle in flight must not show in its recipient's count.
-    ...(await db.recap.sumCards(couple, boundaries, now())),
-    ...(await db.recap.sumEarnedCoins(couple, boundaries)),
-  ];
+    db.recap.sumCards(couple, boundaries, now()),
+    db.recap.sumEarnedCoins(couple, boundaries),
+  ]);
 
   const totals = { ...EMPTY_TOTALS };
   const buckets = dates.slice(0, -1).map((date) => ({ date, ...EMPTY_TOTALS }));
-  for (const { bucketNumber, ...sums } of rows) {
+  for (const { bucketNumber, ...sums } of rowsByTable.flat()) {
     for (const [name, sum] of Object.entries(sums)) {
       buckets[bucketNumber - 1][name] += sum;
       totals[name] += sum;

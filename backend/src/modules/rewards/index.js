@@ -1,7 +1,7 @@
 export { createRewardRepository } from './repository.js';
 export { coinEntrySchema, registerRewardRoutes } from './routes.js';
 export {
-  balanceOf,
+  getBalance,
   chargeRedemption,
   listCoins,
   listMedals,

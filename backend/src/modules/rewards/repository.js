@@ -5,8 +5,7 @@ export const createRewardRepository = (sql) => ({
     SELECT * FROM coin_entries WHERE user_id = ${userId} AND (at, id) < (${cursor.at}, ${cursor.id})
     ORDER BY at DESC, id DESC LIMIT ${limit + 1}`,
 
-  sumEntries: (userId) => sql.row`
-    SELECT coalesce(sum(amount), 0) AS balance FROM coin_entries WHERE user_id = ${userId}`,
+  findBalance: (userId) => sql.row`SELECT balance FROM coin_balances WHERE user_id = ${userId}`,
 
   addMedal: (medal) => sql.insert('medals', medal),
 

@@ -6,7 +6,8 @@ import { Refusal } from '../../support/refusal.js';
 
 const totalsOf = async (db, userId) => (await db.rewards.findTotals(userId)) ?? NO_RIDES;
 
-export const balanceOf = async (db, userId) => (await db.rewards.sumEntries(userId)).balance;
+export const getBalance = async (db, userId) =>
+  (await db.rewards.findBalance(userId))?.balance ?? 0;
 
 /** Adds a coin entry for `task`'s helper, dated at the task's completion. */
 const creditHelper = (db, task, entry) =>
@@ -41,7 +42,7 @@ const addRedemptionEntry = (db, { id, redeemerId }, entry) =>
 /** The transaction must hold the redeemer's row lock. */
 export async function chargeRedemption(db, redemption) {
   const { redeemerId, price, redeemedAt } = redemption;
-  const balance = await balanceOf(db, redeemerId);
+  const balance = await getBalance(db, redeemerId);
   if (balance < price) throw new Refusal(422, 'not_enough_coins', { price, balance });
   await addRedemptionEntry(db, redemption, { amount: -price, reason: 'coupon', at: redeemedAt });
 }
@@ -69,7 +70,7 @@ export async function listCoins(db, caller, page) {
   }));
   return {
     ...toPage(items, page.limit, cursorBy('at')),
-    balance: await balanceOf(db, caller.id),
+    balance: await getBalance(db, caller.id),
   };
 }
 

@@ -4,7 +4,7 @@ export const createRoutePointRepository = (sql) => ({
     SELECT ${taskId}, * FROM json_to_recordset(${JSON.stringify(points)})
       AS point (seq integer, lat float8, lng float8, t timestamptz, "accuracyM" float8)`,
 
-  deleteRecordedBy: (helperId) => sql.rows`
+  deleteRecordedBy: (helperId) => sql.bulkRows`
     DELETE FROM route_points WHERE task_id IN (SELECT id FROM tasks WHERE helper_id = ${helperId})`,
 
   listAfter: (taskId, seq, limit) => sql.rows`

@@ -4,10 +4,6 @@ import { NIL as NIL_UUID } from 'uuid';
 /** The cursor that sorts before every item. */
 export const LIST_START = { order: Number.MIN_SAFE_INTEGER, id: NIL_UUID };
 
-export async function getAppendOrder(db, coupleId) {
-  return getOrderBetween(await db.wishItems.findLast(coupleId), null);
-}
-
 /**
  * Returns the `order` that puts `item` directly after item `afterId`, or first if that is null.
  * If the partner has deleted item `afterId`, `item` keeps its order.

@@ -1,5 +1,13 @@
 export const createWishItemRepository = (sql) => ({
-  addIfNew: (item) => sql.insertIfNew('wish_items', item),
+  /** Returns `{ order }`, which is `gap` past the couple's highest, or null if the id is taken. */
+  appendIfNew: (
+    { id, coupleId, addedBy, category, text, done, version, createdAt },
+    gap,
+  ) => sql.row`
+    INSERT INTO wish_items (id, couple_id, added_by, category, text, done, version, created_at, "order")
+    VALUES (${id}, ${coupleId}, ${addedBy}, ${category}, ${text}, ${done}, ${version}, ${createdAt},
+      (SELECT coalesce(max("order") + ${gap}, 0) FROM wish_items WHERE couple_id = ${coupleId}))
+    ON CONFLICT DO NOTHING RETURNING "order"`,
 
   find: (id) => sql.row`SELECT * FROM wish_items WHERE id = ${id}`,
 
@@ -8,9 +16,6 @@ export const createWishItemRepository = (sql) => ({
   update: (id, changes) => sql.update('wish_items', id, changes),
 
   delete: (id) => sql.rows`DELETE FROM wish_items WHERE id = ${id}`,
-
-  findLast: (coupleId) => sql.row`
-    SELECT "order" FROM wish_items WHERE couple_id = ${coupleId} ORDER BY "order" DESC LIMIT 1`,
 
   shiftOrdersAfter: (coupleId, { order, id }, distance) => sql.rows`
     UPDATE wish_items SET "order" = "order" + ${distance}, version = version + 1

@@ -1,4 +1,4 @@
-import { clampTapTime, getDoneChanges } from '@kissmile/core';
+import { clampTapTime, getDoneChanges, ORDER_GAP } from '@kissmile/core';
 import { v7 as createId } from 'uuid';
 import { announceToCouple } from '../../support/announce.js';
 import { now } from '../../support/clock.js';
@@ -6,7 +6,7 @@ import { ownRow, requireRepeatedCreate } from '../../support/membership.js';
 import { cursorBy, toPage } from '../../support/paging.js';
 import { findItemCategory, saveItemCategory } from '../item-categories/index.js';
 import { deleteNotificationsAbout, notifyPartner } from '../notifications/index.js';
-import { allocateOrderAfter, getAppendOrder } from './ordering.js';
+import { allocateOrderAfter } from './ordering.js';
 
 const lockWishItem = async (db, caller, id) =>
   ownRow(caller, await db.wishItems.lock(id), 'no_such_wish_item');
@@ -27,19 +27,18 @@ export async function addWishItem(db, caller, { id = createId(), text, category 
     addedBy: caller.id,
     category: category ?? (await findItemCategory(db, caller, text)),
     text,
-    order: await getAppendOrder(db, caller.coupleId),
     done: false,
     doneBy: null,
     doneAt: null,
     version: 1,
     createdAt: now(),
   };
-  if (!(await db.wishItems.addIfNew(item)))
-    return requireRepeatedCreate(caller, await db.wishItems.find(id), 'addedBy');
+  const appended = await db.wishItems.appendIfNew(item, ORDER_GAP);
+  if (!appended) return requireRepeatedCreate(caller, await db.wishItems.find(id), 'addedBy');
 
   if (category) await saveItemCategory(db, caller, text, category);
   await announceToCouple(db, caller, category ? ['wish-items', 'item-categories'] : ['wish-items']);
-  return item;
+  return { ...item, order: appended.order };
 }
 
 export async function updateWishItem(db, caller, id, request) {

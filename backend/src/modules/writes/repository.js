@@ -7,9 +7,9 @@ export const createReceiptRepository = (sql) => ({
     UPDATE receipts SET answer = ${answer} WHERE user_id = ${userId} AND key = ${key}`,
 
   // The receipt for POST /pair predates the couple that its answer describes.
-  deleteByCouple: (coupleId) => sql.rows`
+  deleteByCouple: (coupleId) => sql.bulkRows`
     DELETE FROM receipts
     WHERE couple_id = ${coupleId} OR (couple_id IS NULL AND answer #>> '{couple,id}' = ${coupleId})`,
 
-  deleteBefore: (instant) => sql.rows`DELETE FROM receipts WHERE created_at < ${instant}`,
+  deleteBefore: (instant) => sql.bulkRows`DELETE FROM receipts WHERE created_at < ${instant}`,
 });

@@ -40,10 +40,11 @@ async function lockCallersCouple(db, request) {
   assertCoupleAccess(request);
 }
 
-async function once(db, { caller, headers, method, url, body }, run) {
+async function once(db, { caller, headers, method, url, body, routeOptions }, run) {
   if (!headers['idempotency-key']) return run();
   const key = digest(headers['idempotency-key']);
-  const requestHash = digest(JSON.stringify([method, url, body]));
+  // A body that no schema has checked may be nested too deeply to serialize.
+  const requestHash = digest(JSON.stringify([method, url, routeOptions.schema.body && body]));
 
   // A claim waits for a first call that is still running, and succeeds if that one rolls back.
   const isFirst = await db.receipts.claim({

@@ -25,6 +25,7 @@ async function fetchLog(api, ownerId, knownLog) {
       ...page,
       ownerId,
       changedAfter: knownLog.version,
+      withForecast: false,
     });
     firstPage ??= response;
     return response;
