@@ -61,9 +61,12 @@ export default function appConfig() {
       },
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera before Android 10.
-      blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'READ_MEDIA_IMAGES'].map(
-        (name) => `android.permission.${name}`,
-      ),
+      blockedPermissions: [
+        'ACCESS_WIFI_STATE',
+        'SYSTEM_ALERT_WINDOW',
+        'READ_EXTERNAL_STORAGE',
+        'READ_MEDIA_IMAGES',
+      ].map((name) => `android.permission.${name}`),
     },
     plugins: [
       'expo-background-task',

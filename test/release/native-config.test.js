@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
+import { existsSync, readFileSync } from 'node:fs';
 import { before, describe, it } from 'node:test';
 import { LANGUAGES } from '@kissmile/core';
-import { runExpo } from '../../dev/server/expo.js';
+import { ROOT, runExpo } from '../../dev/server/expo.js';
 
 const SETTINGS = {
   EXPO_NO_DOTENV: '1',
@@ -11,6 +12,18 @@ const SETTINGS = {
 
 const introspect = (env) =>
   runExpo('mobile-app', ['config', '--type', 'introspect', '--json'], { env });
+
+/** Gradle merges each library's manifest into the app's. */
+function listLibraryPermissions() {
+  const { dependencies } = JSON.parse(readFileSync(`${ROOT}mobile-app/package.json`, 'utf8'));
+  return Object.keys(dependencies)
+    .map((name) => `${ROOT}node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter(existsSync)
+    .flatMap((path) => [
+      ...readFileSync(path, 'utf8').matchAll(/<uses-permission[^>]*?name="(.*?)"/g),
+    ])
+    .map(([, permission]) => permission);
+}
 
 describe('the native config', () => {
   let config;
@@ -67,6 +80,22 @@ describe('the native config', () => {
     ]);
     assert.equal(application.$['android:allowBackup'], 'false');
     assert.ok(application['meta-data'].some(({ $ }) => $['android:value'] === 'android-key'));
+  });
+
+  it('takes from the Android libraries only permissions that the app uses', () => {
+    const entries = config._internal.modResults.android.manifest.manifest['uses-permission'];
+    const declaredOrBlocked = entries.map(({ $ }) => $['android:name']);
+    const added = listLibraryPermissions()
+      .filter((permission) => !declaredOrBlocked.includes(permission))
+      .map((permission) => permission.replace('android.permission.', ''));
+    assert.deepEqual(added.sort(), [
+      'ACCESS_NETWORK_STATE',
+      'CAMERA',
+      // expo-screen-capture registers for this when it loads, and would crash without it.
+      'DETECT_SCREEN_CAPTURE',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+    ]);
   });
 
   it('stops with a plain sentence when the map key is missing', async () => {
