@@ -7,7 +7,6 @@ export {
   findCaller,
   forgetPushToken,
   hasLocalReminder,
-  openSession,
   pushTargetsOf,
   setLocalReminderIds,
   setPushToken,
