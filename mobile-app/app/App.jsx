@@ -15,6 +15,7 @@ import { KissmileContext, useKissmile } from '../context/KissmileContext.jsx';
 import { LocaleProvider } from '../context/LocaleContext.jsx';
 import { ThemeProvider } from '../context/ThemeContext.jsx';
 import { SignInScreen } from '../features/auth/index.js';
+import { AccountErrorBoundary, MinimalErrorBoundary } from '../features/recovery/index.js';
 import { createQueryClient } from '../services/queryCache.js';
 import { useLinkSubscription } from './navigation/DeepLinkListener.jsx';
 import { SignedIn } from './SignedIn.jsx';
@@ -48,13 +49,17 @@ export function App({ kissmile }) {
         <LocaleProvider>
           <ThemeProvider>
             <StatusBar style={status === 'signedOut' ? 'light' : 'auto'} />
-            {status === 'signedOut' && <SignedOut />}
-            {status === 'unreadable' && <Unreadable />}
-            {account && (
-              <AccountProvider account={account}>
-                <SignedIn />
-              </AccountProvider>
-            )}
+            <MinimalErrorBoundary>
+              {status === 'signedOut' && <SignedOut />}
+              {status === 'unreadable' && <Unreadable />}
+              {account && (
+                <AccountProvider account={account}>
+                  <AccountErrorBoundary>
+                    <SignedIn />
+                  </AccountErrorBoundary>
+                </AccountProvider>
+              )}
+            </MinimalErrorBoundary>
           </ThemeProvider>
         </LocaleProvider>
       </SafeAreaProvider>
@@ -75,7 +80,7 @@ function Unreadable() {
   const { t } = useTranslation();
   const { start } = useKissmile();
   return (
-    <Screen>
+    <Screen isCentered>
       <EmptyState
         icon={KeyRound}
         title={t('sync.unreadableTitle')}

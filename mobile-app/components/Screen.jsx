@@ -10,6 +10,7 @@ export function Screen({
   footer,
   onRefresh,
   hasFloatingBar,
+  isCentered,
   gap = spacing.md,
   scroller: Scroller = ScrollView,
   ...body
@@ -36,6 +37,7 @@ export function Screen({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.body,
+          isCentered && styles.centered,
           { gap, paddingBottom: footer ? spacing.md : bodyPadding },
         ]}
         refreshControl={
@@ -62,5 +64,6 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   body: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  centered: { flexGrow: 1, justifyContent: 'center' },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: GUTTER, borderTopWidth: 1 },
 });

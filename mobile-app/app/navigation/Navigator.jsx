@@ -11,6 +11,7 @@ import { useTheme } from '../../context/ThemeContext.jsx';
 import { NotificationLink } from '../../features/notifications/index.js';
 import { PairingScreen } from '../../features/pairing/index.js';
 import { useMe } from '../../features/profile/index.js';
+import { ScreenErrorBoundary } from '../../features/recovery/index.js';
 import { DeepLinkListener } from './DeepLinkListener.jsx';
 import { COUPLE_DETAIL_SCREENS, SETTINGS_DETAIL_SCREENS } from './detailScreens.js';
 import { DrawerMenu } from './DrawerMenu.jsx';
@@ -52,7 +53,7 @@ export function Navigator() {
             ))}
           </Drawer.Group>
         ) : (
-          <Drawer.Group screenOptions={{ swipeEnabled: false }}>
+          <Drawer.Group screenLayout={withErrorBoundary} screenOptions={{ swipeEnabled: false }}>
             <Drawer.Screen name="Pairing" component={PairingScreen} />
             <Drawer.Screen name="Settings" component={MAIN_ROUTES.Settings.component} />
           </Drawer.Group>
@@ -70,16 +71,20 @@ export function Navigator() {
   );
 }
 
+const withErrorBoundary = ({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+
 const underFloatingBar = ({ children, route }) => (
   <>
-    {children}
+    <ScreenErrorBoundary hasFloatingBar>{children}</ScreenErrorBoundary>
     <FloatingBar current={route.name} />
   </>
 );
 
 // A drawer keeps its screens mounted, which would carry one task's state over to the next.
 const freshEachVisit = ({ children, route }) => (
-  <WhileFocused key={route.params?.id}>{children}</WhileFocused>
+  <WhileFocused key={route.params?.id}>
+    <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+  </WhileFocused>
 );
 
 const WhileFocused = ({ children }) => useIsFocused() && children;

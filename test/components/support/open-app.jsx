@@ -54,7 +54,7 @@ export async function tap(name, role = 'button') {
 }
 
 /** Renders Ben's app with the phone's own components. Reads are answered, and writes stay queued. */
-export async function openApp({ tasks = [], tasksAnswer } = {}) {
+export async function openApp({ tasks = [], tasksAnswer, MapView = () => null } = {}) {
   jest.useFakeTimers({ now: Date.parse(NOON) });
   async function send({ method, url, params }) {
     if (url === '/me' || url === '/auth/verify')
@@ -74,16 +74,13 @@ export async function openApp({ tasks = [], tasksAnswer } = {}) {
     locale: LOCALE,
     transport: { send, openSocket: () => null },
   });
-  const kissmile = createKissmile(
-    { ...device, SafeAreaProvider, MapView: () => null },
-    () => gateway,
-  );
+  const kissmile = createKissmile({ ...device, SafeAreaProvider, MapView }, () => gateway);
   await kissmile.signIn({}, '');
   render(<App kissmile={kissmile} />);
   await settle();
   await settle();
 
-  const { outbox } = kissmile.session.getState().account;
-  const queued = () => outbox.store.getState().waiting.map(({ request }) => request.data);
-  return { phone, gateway, queued };
+  const { account } = kissmile.session.getState();
+  const queued = () => account.outbox.store.getState().waiting.map(({ request }) => request.data);
+  return { kissmile, account, phone, gateway, queued };
 }

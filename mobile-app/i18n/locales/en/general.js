@@ -73,6 +73,12 @@ export const generalMessages = {
     unreadableTitle: 'Kissmile could not open its storage',
     unreadableBody: 'Nothing is lost. Unlock your phone and try again.',
   },
+  recovery: {
+    title: 'Something went wrong',
+    body: 'Your drafts and unsent changes are safe. If this keeps happening, reload your data.',
+    reload: 'Reload my data',
+    goHome: 'Go to Home',
+  },
   navigation: {
     menu: 'Open menu',
     add: 'Add',

@@ -73,6 +73,12 @@ export const generalMessages = {
     unreadableTitle: 'Kissmile no ha podido abrir su almacenamiento',
     unreadableBody: 'No se ha perdido nada. Desbloquea el teléfono y vuelve a intentarlo.',
   },
+  recovery: {
+    title: 'Algo ha salido mal',
+    body: 'Tus borradores y los cambios sin enviar están a salvo. Si sigue pasando, recarga tus datos.',
+    reload: 'Recargar mis datos',
+    goHome: 'Ir a Inicio',
+  },
   navigation: {
     menu: 'Abrir el menú',
     add: 'Añadir',

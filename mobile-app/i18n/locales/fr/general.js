@@ -73,6 +73,12 @@ export const generalMessages = {
     unreadableTitle: 'Kissmile n’a pas pu ouvrir son stockage',
     unreadableBody: 'Rien n’est perdu. Déverrouille ton téléphone et réessaie.',
   },
+  recovery: {
+    title: 'Un problème est survenu',
+    body: 'Tes brouillons et tes envois en attente sont conservés. Si cela se reproduit, recharge tes données.',
+    reload: 'Recharger mes données',
+    goHome: 'Aller à l’accueil',
+  },
   navigation: {
     menu: 'Ouvrir le menu',
     add: 'Ajouter',

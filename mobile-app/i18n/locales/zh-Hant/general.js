@@ -67,6 +67,12 @@ export const generalMessages = {
     unreadableTitle: 'Kissmile 無法開啟儲存空間',
     unreadableBody: '資料都還在。請解鎖手機後再試一次。',
   },
+  recovery: {
+    title: '發生問題了',
+    body: '草稿和尚未送出的變更都還在。如果一再發生，請重新載入資料。',
+    reload: '重新載入資料',
+    goHome: '回到首頁',
+  },
   navigation: {
     menu: '開啟選單',
     add: '新增',

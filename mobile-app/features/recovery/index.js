@@ -1,0 +1,5 @@
+export {
+  AccountErrorBoundary,
+  MinimalErrorBoundary,
+  ScreenErrorBoundary,
+} from './components/ErrorBoundaries.jsx';
