@@ -29,6 +29,7 @@
           <option value="">Works</option>
           <option value="delay">Answers after 2 s</option>
           <option value="fail">Fails writes with 503</option>
+          <option value="fail-reads">Fails reads with 503</option>
           <option value="drop-reply">Saves writes, drops the reply</option>
           <option value="conflict">Refuses writes with 409</option>
         </select>
@@ -95,6 +96,16 @@
               <option value="accepts">Knows you</option>
               <option value="rejects">Rejects you</option>
               <option value="absent">Not set up</option>
+            </select>
+          </label>
+          <label>
+            Large text
+            <select name="fontScale">
+              <option value="1">Off</option>
+              <option value="1.235">124%</option>
+              <option value="1.5">150%</option>
+              <option value="2">200% (Android)</option>
+              <option value="3.571">357% (iOS)</option>
             </select>
           </label>
           <fieldset>

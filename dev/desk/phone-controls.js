@@ -26,6 +26,7 @@ export function connectPhoneControls({ phone, controls, runApp, killApp }) {
   controls.network.onchange = ({ target }) => phone.set({ network: target.value });
   controls.locationAccess.onchange = ({ target }) => phone.set({ locationAccess: target.value });
   controls.screenLock.onchange = ({ target }) => phone.set({ screenLock: target.value });
+  controls.fontScale.onchange = ({ target }) => phone.set({ fontScale: Number(target.value) });
   controls.allowsNotifications.onchange = ({ target }) =>
     phone.set({ allowsNotifications: target.checked });
   controls.allowsCamera.onchange = ({ target }) => phone.set({ allowsCamera: target.checked });

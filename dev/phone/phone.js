@@ -18,6 +18,7 @@ export function createPhone(pushToken, getNowMs = () => Date.now()) {
     authenticationCount: 0,
     isAppPreviewHidden: false,
     colorScheme: 'system',
+    fontScale: 1,
     /** The File that the app last passed to the share sheet. */
     sharedFile: null,
     /** `{ timeZone, languageTag }`, or null for the browser's own. */

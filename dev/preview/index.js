@@ -1,5 +1,6 @@
 // First, so that everything else loads with the shifted clock.
 import { apiUrl, phone } from './desk.js';
+import './fontScale.js';
 import './nativeLayout.js';
 import { launch } from '@kissmile/mobile-app/app/launch.jsx';
 import { i18n } from '@kissmile/mobile-app/i18n/index.js';

@@ -2,11 +2,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@kissmile/backend/src/support/refusal.js';
 
 const isSignedInWrite = ({ method, caller }) => method !== 'GET' && Boolean(caller);
+const isSignedInRead = ({ method, caller }) => method === 'GET' && Boolean(caller);
+
+const DEFAULT_MATCHERS = { delay: () => true, 'fail-reads': isSignedInRead };
 
 /**
  * Lets tests and the dev page make the API misbehave. `set` takes `kind` ('delay', 'fail',
- * 'drop-reply', 'conflict' or null), which requests it `hits`, and how many `times`.
- * By default a delay hits every call, and the others every signed-in write.
+ * 'fail-reads', 'drop-reply', 'conflict' or null), which requests it `hits`, and how many `times`.
+ * By default a delay hits every call, 'fail-reads' every signed-in read, and the others every
+ * signed-in write.
  */
 export function addFaults(app) {
   const unanswered = new WeakSet();
@@ -17,7 +21,7 @@ export function addFaults(app) {
     if (!kind || fault.times === 0 || !hits(request)) return;
     fault.times -= 1;
     if (kind === 'delay') await sleep(delayMs);
-    if (kind === 'fail') throw new Refusal(503, 'unavailable');
+    if (kind === 'fail' || kind === 'fail-reads') throw new Refusal(503, 'unavailable');
     if (kind === 'conflict') throw new Refusal(409, 'already_accepted');
     if (kind === 'drop-reply') unanswered.add(request);
   });
@@ -36,7 +40,7 @@ export function addFaults(app) {
       kind,
       times = Infinity,
       delayMs = 2000,
-      hits = kind === 'delay' ? () => true : isSignedInWrite,
+      hits = DEFAULT_MATCHERS[kind] ?? isSignedInWrite,
     }) {
       fault = { kind, times, delayMs, hits };
     },
