@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { EmptyState, Screen } from '../components/index.js';
 import { AccountProvider } from '../context/AccountContext.jsx';
+import { FontScaleProvider } from '../context/FontScaleContext.jsx';
 import { KissmileContext, useKissmile } from '../context/KissmileContext.jsx';
 import { LocaleProvider } from '../context/LocaleContext.jsx';
 import { ThemeProvider } from '../context/ThemeContext.jsx';
@@ -49,17 +50,19 @@ export function App({ kissmile }) {
         <LocaleProvider>
           <ThemeProvider>
             <StatusBar style={status === 'signedOut' ? 'light' : 'auto'} />
-            <MinimalErrorBoundary>
-              {status === 'signedOut' && <SignedOut />}
-              {status === 'unreadable' && <Unreadable />}
-              {account && (
-                <AccountProvider account={account}>
-                  <AccountErrorBoundary>
-                    <SignedIn />
-                  </AccountErrorBoundary>
-                </AccountProvider>
-              )}
-            </MinimalErrorBoundary>
+            <FontScaleProvider>
+              <MinimalErrorBoundary>
+                {status === 'signedOut' && <SignedOut />}
+                {status === 'unreadable' && <Unreadable />}
+                {account && (
+                  <AccountProvider account={account}>
+                    <AccountErrorBoundary>
+                      <SignedIn />
+                    </AccountErrorBoundary>
+                  </AccountProvider>
+                )}
+              </MinimalErrorBoundary>
+            </FontScaleProvider>
           </ThemeProvider>
         </LocaleProvider>
       </SafeAreaProvider>

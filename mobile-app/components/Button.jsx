@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radii, spacing, TOUCH_TARGET } from '../constants/theme.js';
+import { useFontScale } from '../context/FontScaleContext.jsx';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
@@ -11,10 +12,12 @@ export function Button({
   small,
   busy,
   disabled,
+  maxFontScale,
   style,
   ...props
 }) {
   const { colors, tones } = useTheme();
+  const { isNarrow } = useFontScale();
   const { tint, ink } = {
     primary: { tint: colors.accent, ink: colors.onAccent },
     soft: tones.accent,
@@ -34,9 +37,14 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={ink} />
       ) : (
-        Icon && <Icon size={18} color={ink} />
+        Icon && !isNarrow && <Icon size={18} color={ink} />
       )}
-      <Text variant={small ? 'label' : 'strong'} centred style={[styles.title, { color: ink }]}>
+      <Text
+        variant={small ? 'label' : 'strong'}
+        centred
+        maxFontScale={maxFontScale}
+        style={[styles.title, { color: ink }]}
+      >
         {title}
       </Text>
     </Touchable>
@@ -46,6 +54,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: 52,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

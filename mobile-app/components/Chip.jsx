@@ -13,7 +13,7 @@ export function Chip({ label, icon: Icon, tone = 'accent', isChecked, style, ...
   return (
     <Touchable aria-checked={isChecked} style={[styles.chip, colorStyle, style]} {...props}>
       {Icon && <Icon size={16} strokeWidth={1.8} color={tones[tone].ink} />}
-      <Text variant="label" tone={isChecked ? tone : 'soft'} numberOfLines={1} style={styles.label}>
+      <Text variant="label" tone={isChecked ? tone : 'soft'} maxLineCount={1} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -37,12 +37,13 @@ export function ChipScroller(props) {
 const styles = StyleSheet.create({
   chip: {
     minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: GUTTER,
-    borderRadius: radii.full,
+    borderRadius: radii.lg,
     borderWidth: 1.5,
   },
   label: { flexShrink: 1 },

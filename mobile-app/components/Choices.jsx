@@ -25,6 +25,6 @@ export function Choices({ label, hidesLabel, options, labelOf, value, onChange, 
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, maxWidth: '100%' },
+  chip: { flexGrow: 1 },
   threePerLine: { minWidth: '28%' },
 });

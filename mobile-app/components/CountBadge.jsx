@@ -9,7 +9,7 @@ export function CountBadge({ count }) {
   if (count === 0) return null;
   return (
     <View style={[styles.badge, { backgroundColor: colors.accent }]}>
-      <Text variant="tag" tone="onAccent" centred maxFontSizeMultiplier={1.2}>
+      <Text variant="tag" tone="onAccent" centred maxFontScale={1.2}>
         {count > 9 ? '9+' : count}
       </Text>
     </View>

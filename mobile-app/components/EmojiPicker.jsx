@@ -8,7 +8,7 @@ export function EmojiPicker({ emojis, ...props }) {
     value: emoji,
     label: emoji,
     picture: (
-      <Text allowFontScaling={false} style={styles.emoji}>
+      <Text maxFontScale={1} style={styles.emoji}>
         {emoji}
       </Text>
     ),

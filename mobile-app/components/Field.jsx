@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../constants/theme.js';
+import { useFontScale } from '../context/FontScaleContext.jsx';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { Row } from './Row.jsx';
@@ -24,6 +25,7 @@ export function Field({ label, error, hint, onLayout, children }) {
 /** The rounded frame that text and date fields share. */
 export function FieldFrame({ icon: Icon, iconTone = 'neutral', isActive, isInvalid, children }) {
   const { colors, tones } = useTheme();
+  const { isNarrow } = useFontScale();
   // Focus is not drawn in the accent, because rose would pass for an error.
   const highlight = (isInvalid && tones.danger.ink) || (isActive && colors.text);
   return (
@@ -34,7 +36,7 @@ export function FieldFrame({ icon: Icon, iconTone = 'neutral', isActive, isInval
         { backgroundColor: colors.field, borderColor: highlight || colors.border },
       ]}
     >
-      {Icon && (
+      {Icon && !isNarrow && (
         <View style={styles.icon}>
           <Icon size={20} strokeWidth={1.8} color={tones[iconTone].ink} />
         </View>

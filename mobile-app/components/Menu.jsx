@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { GUTTER, spacing } from '../constants/theme.js';
+import { useFontScale } from '../context/FontScaleContext.jsx';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { Card } from './Card.jsx';
 import { Text } from './Text.jsx';
@@ -30,9 +31,12 @@ export function MenuGroup({ title, children, ...cardProps }) {
 
 function RowLabel({ icon: Icon, label, hint, tone }) {
   const { tones } = useTheme();
+  const { isNarrow } = useFontScale();
   return (
     <>
-      {Icon && <Icon size={20} strokeWidth={1.8} color={tones[tone ?? 'accent'].ink} />}
+      {Icon && !isNarrow && (
+        <Icon size={20} strokeWidth={1.8} color={tones[tone ?? 'accent'].ink} />
+      )}
       <View style={styles.text}>
         <Text tone={tone}>{label}</Text>
         {Boolean(hint) && (
@@ -62,18 +66,19 @@ export function MenuRow({ icon, label, hint, tone, accessory, ...pressableProps 
 
 export function SwitchRow({ value, onChange, ...labelProps }) {
   const { colors } = useTheme();
+  const { isNarrow } = useFontScale();
   return (
-    <View style={styles.switchRow}>
+    <View style={!isNarrow && styles.switchRow}>
       {/* Enlarges the touch target. Screen readers and keyboards use the switch itself. */}
       <Pressable
         accessible={false}
         tabIndex={-1}
         onPress={() => onChange(!value)}
-        style={[styles.row, styles.text]}
+        style={[styles.row, !isNarrow && styles.text]}
       >
         <RowLabel {...labelProps} />
       </Pressable>
-      <View>
+      <View style={isNarrow && styles.stackedSwitch}>
         <Switch
           // Unlike View, Switch does not translate aria-label for the native side.
           accessibilityLabel={labelProps.label}
@@ -101,5 +106,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   switchRow: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  stackedSwitch: { alignItems: 'flex-start', paddingLeft: spacing.md, paddingBottom: spacing.md },
   text: { flex: 1 },
 });

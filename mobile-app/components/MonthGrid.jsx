@@ -72,7 +72,7 @@ export function MonthGrid({
       />
       <Row aria-hidden gap={0} style={styles.weekdays}>
         {weeks[0].map((date, dayIndex) => (
-          <Text key={dayIndex} variant="tag" tone="soft" maxFontSizeMultiplier={1.2} centred fills>
+          <Text key={dayIndex} variant="tag" tone="soft" maxFontScale={1.2} centred fills>
             {format.weekday(date)}
           </Text>
         ))}
@@ -116,7 +116,7 @@ function DayButton({
         <Text
           variant={isToday || isSelected ? 'strong' : 'body'}
           tone={textTone}
-          maxFontSizeMultiplier={1.4}
+          maxFontScale={1.3}
         >
           {Number(date.slice(8))}
         </Text>

@@ -2,9 +2,13 @@ import { useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_BAR_SPACE, GUTTER, spacing } from '../constants/theme.js';
+import { useFontScale } from '../context/FontScaleContext.jsx';
 import { useTheme } from '../context/ThemeContext.jsx';
 
-/** A scrolling body between a fixed `header` and `footer`, clear of the system bars and keyboard. */
+/**
+ * A scrolling body between a fixed `header` and `footer`, clear of the system bars and keyboard.
+ * Where large text leaves too little height, `footer` scrolls with the body.
+ */
 export function Screen({
   header,
   footer,
@@ -13,10 +17,13 @@ export function Screen({
   isCentered,
   gap = spacing.md,
   scroller: Scroller = ScrollView,
+  children,
   ...body
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { isShort } = useFontScale();
+  const hasFixedFooter = Boolean(footer) && !isShort;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const footPadding = Math.max(insets.bottom, spacing.md);
   const bodyPadding = hasFloatingBar ? FLOATING_BAR_SPACE + spacing.md : footPadding;
@@ -38,7 +45,7 @@ export function Screen({
         contentContainerStyle={[
           styles.body,
           isCentered && styles.centered,
-          { gap, paddingBottom: footer ? spacing.md : bodyPadding },
+          { gap, paddingBottom: hasFixedFooter ? spacing.md : bodyPadding },
         ]}
         refreshControl={
           onRefresh && (
@@ -51,8 +58,11 @@ export function Screen({
           )
         }
         {...body}
-      />
-      {footer && (
+      >
+        {children}
+        {footer && isShort && <View style={styles.scrollingFooter}>{footer}</View>}
+      </Scroller>
+      {hasFixedFooter && (
         <View style={[styles.footer, { borderColor: colors.border, paddingBottom: footPadding }]}>
           {footer}
         </View>
@@ -65,5 +75,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   body: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
   centered: { flexGrow: 1, justifyContent: 'center' },
+  scrollingFooter: { gap: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: GUTTER, borderTopWidth: 1 },
 });

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { GUTTER, radii, SHEET_CLOSING_MS, spacing } from '../constants/theme.js';
+import { useFontScale } from '../context/FontScaleContext.jsx';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { IconButton } from './IconButton.jsx';
 import { OverlayModal } from './OverlayModal.jsx';
@@ -19,11 +20,16 @@ const changeOpenSheetCount = (delta) => useOpenSheetCount.setState((count) => co
 /** A sheet counts as open until its native fade-out has ended. */
 export const useIsSheetOpen = () => useOpenSheetCount() > 0;
 
-/** A bottom sheet, open for as long as it is mounted. `footer` stays in view below `children`. */
+/**
+ * A bottom sheet, open for as long as it is mounted. `title` and `footer` stay in view around
+ * `children`, unless large text leaves too little height.
+ */
 export function Sheet({ title, footer, onClose, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { isShort } = useFontScale();
+  const hasFixedFooter = Boolean(footer) && !isShort;
   const bottomStyle = { paddingBottom: insets.bottom + spacing.md };
   useEffect(() => {
     changeOpenSheetCount(1);
@@ -32,6 +38,11 @@ export function Sheet({ title, footer, onClose, children }) {
     };
   }, []);
 
+  const heading = (
+    <Text variant="title" role="heading">
+      {title}
+    </Text>
+  );
   return (
     <OverlayModal label={title} onClose={onClose}>
       <KeyboardAvoidingView
@@ -40,19 +51,19 @@ export function Sheet({ title, footer, onClose, children }) {
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
         <Rise style={[styles.sheet, { backgroundColor: colors.surface }]}>
-          <Row style={styles.head}>
-            <Text variant="title" role="heading" fills>
-              {title}
-            </Text>
+          <Row style={[styles.head, isShort && styles.shortHead]}>
+            {!isShort && <View style={styles.title}>{heading}</View>}
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.body, footer ? styles.aboveFooter : bottomStyle]}
+            contentContainerStyle={[styles.body, hasFixedFooter ? styles.aboveFooter : bottomStyle]}
           >
+            {isShort && heading}
             {children}
+            {isShort && footer}
           </ScrollView>
-          {footer && <View style={[styles.body, bottomStyle]}>{footer}</View>}
+          {hasFixedFooter && <View style={[styles.body, bottomStyle]}>{footer}</View>}
         </Rise>
       </KeyboardAvoidingView>
     </OverlayModal>
@@ -64,6 +75,8 @@ const styles = StyleSheet.create({
   outside: { flexGrow: 1, minHeight: spacing.lg, outlineStyle: 'solid', outlineWidth: 0 },
   sheet: { flexShrink: 1, borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl },
   head: { padding: spacing.lg, paddingBottom: spacing.xs },
+  shortHead: { justifyContent: 'flex-end', paddingTop: GUTTER },
+  title: { flex: 1 },
   body: { gap: GUTTER, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   aboveFooter: { paddingBottom: spacing.sm },
 });

@@ -23,7 +23,7 @@ export function StatTile({ icon: Icon, tone, label, value }) {
       style={styles.tile}
     >
       <Icon size={22} strokeWidth={1.8} color={tones[tone].ink} />
-      <View>
+      <View style={styles.text}>
         <Text variant="title" style={styles.value}>
           {value}
         </Text>
@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     minWidth: '48%',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -47,5 +48,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: 10,
   },
+  text: { flexShrink: 1 },
   value: { fontVariant: ['tabular-nums'] },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radii, spacing, TOUCH_TARGET } from '../constants/theme.js';
+import { BAR_MAX_FONT_SCALE, radii, spacing, TOUCH_TARGET } from '../constants/theme.js';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { Row } from './Row.jsx';
 import { Text } from './Text.jsx';
@@ -19,7 +19,12 @@ export function Tabs({ labels, value, onChange }) {
           onPress={() => onChange(option)}
           style={[styles.tab, option === value && selectedStyle]}
         >
-          <Text variant="label" tone={option === value ? 'accent' : 'soft'} centred>
+          <Text
+            variant="label"
+            tone={option === value ? 'accent' : 'soft'}
+            centred
+            maxFontScale={BAR_MAX_FONT_SCALE}
+          >
             {label}
           </Text>
         </Touchable>

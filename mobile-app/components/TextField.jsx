@@ -1,13 +1,15 @@
 import { useState } from 'react';
-import { PixelRatio, StyleSheet, TextInput } from 'react-native';
-import { fonts, GUTTER } from '../constants/theme.js';
+import { StyleSheet } from 'react-native';
+import { fonts, GUTTER, MAX_FONT_SCALE } from '../constants/theme.js';
+import { useFontScale } from '../context/FontScaleContext.jsx';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { Field, FieldFrame } from './Field.jsx';
+import { TextInput } from './TextInput.jsx';
 
 const COMPACT_PADDING = 15;
 
 // iOS keeps a multiline input at the height of its previous text when `value` is cleared.
-const getSingleLineStyle = () => ({ height: 2 * COMPACT_PADDING + 20 * PixelRatio.getFontScale() });
+const getSingleLineStyle = (fontScale) => ({ height: 2 * COMPACT_PADDING + 20 * fontScale });
 
 /**
  * `isCode` sets a short code in large, spaced type. `isCompact` makes a multiline input one line
@@ -27,6 +29,7 @@ export function TextField({
   ...input
 }) {
   const { colors } = useTheme();
+  const { fontScale } = useFontScale();
   const [hasFocus, setHasFocus] = useState(false);
   return (
     <Field label={label} error={error} hint={hint}>
@@ -50,7 +53,9 @@ export function TextField({
           style={[
             styles.input,
             input.multiline && (isCompact ? styles.compact : styles.multiline),
-            isCompact && input.value === '' && getSingleLineStyle(),
+            isCompact &&
+              input.value === '' &&
+              getSingleLineStyle(Math.min(fontScale, input.maxFontScale ?? MAX_FONT_SCALE)),
             isCode && styles.code,
             { color: colors.text },
           ]}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../constants/theme.js';
+import { useFontScale } from '../context/FontScaleContext.jsx';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { Field } from './Field.jsx';
 import { Text } from './Text.jsx';
@@ -19,6 +20,9 @@ export function TileGrid({
   error,
 }) {
   const { colors, tones } = useTheme();
+  const { isNarrow } = useFontScale();
+  const columnWidth = `${100 / columnCount}%`;
+  const cellStyle = isNarrow && !hidesOptionLabels ? styles.labelWidthCell : { width: columnWidth };
 
   function getTileColors({ value: optionValue, tone = 'accent' }) {
     return optionValue === value
@@ -30,7 +34,7 @@ export function TileGrid({
     <Field label={label} hint={hint} error={error}>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {options.map((option) => (
-          <View key={option.value} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+          <View key={option.value} style={[styles.cell, cellStyle]}>
             <Touchable
               role="radio"
               aria-label={option.label}
@@ -56,6 +60,7 @@ export function TileGrid({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
   cell: { padding: HALF_GAP },
+  labelWidthCell: { flexGrow: 1, minWidth: '50%' },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Menu from 'lucide-react-native/icons/menu';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../constants/theme.js';
+import { BAR_MAX_FONT_SCALE, spacing } from '../constants/theme.js';
 import { useGoBack } from '../hooks/useGoBack.js';
 import { IconButton } from './IconButton.jsx';
 import { Row } from './Row.jsx';
@@ -27,11 +27,11 @@ export function TopBar({ title, overline, goesBack, children }) {
       )}
       <View style={styles.titles}>
         {overline && (
-          <Text variant="caption" tone="soft">
+          <Text variant="caption" tone="soft" maxFontScale={BAR_MAX_FONT_SCALE}>
             {overline}
           </Text>
         )}
-        <Text variant="title" role="heading" numberOfLines={1}>
+        <Text variant="title" role="heading" maxLineCount={1} maxFontScale={BAR_MAX_FONT_SCALE}>
           {title}
         </Text>
       </View>

@@ -16,6 +16,13 @@ export const fonts = {
   handwriting: 'Caveat_500Medium',
 };
 
+/** The most that the phone's text size enlarges any text: the 200% that WCAG asks for. */
+export const MAX_FONT_SCALE = 2;
+/** For text in bars that stay on screen, which would otherwise leave no room for the content. */
+export const BAR_MAX_FONT_SCALE = 1.2;
+/** Headings are enlarged only to this size, at which a long word still fits a 320-point screen. */
+export const MAX_SCALED_FONT_SIZE = 33;
+
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },

@@ -44,7 +44,11 @@ export function MapView({ view, pins, route, routeColor, isDark, label, onPick, 
     >
       {pins.map(({ id, title, color, emoji, ...position }) => (
         <Marker key={id} coordinate={toCoordinate(position)} title={title} pinColor={color}>
-          {emoji && <Text style={styles.emoji}>{emoji}</Text>}
+          {emoji && (
+            <Text allowFontScaling={false} style={styles.emoji}>
+              {emoji}
+            </Text>
+          )}
         </Marker>
       ))}
       {/* Last, because Android's map loses track of markers when a child is put before them. */}

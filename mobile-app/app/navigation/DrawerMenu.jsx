@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo, Text, Touchable } from '../../components/index.js';
 import { GUTTER, radii, spacing } from '../../constants/theme.js';
+import { useFontScale } from '../../context/FontScaleContext.jsx';
 import { useTheme } from '../../context/ThemeContext.jsx';
 import { SignOutButton } from '../../features/auth/index.js';
 import { MAIN_ROUTES } from './mainRoutes.js';
@@ -57,16 +58,17 @@ export function DrawerMenu({ state, navigation }) {
 
 function MenuRow({ icon: Icon, label, isCurrent, onPress }) {
   const { colors, tones } = useTheme();
+  const { isNarrow } = useFontScale();
   return (
     <Touchable
       onPress={onPress}
       style={[styles.row, isCurrent && { backgroundColor: tones.accent.tint }]}
     >
-      <Icon size={20} strokeWidth={1.8} color={tones.accent.ink} />
+      {!isNarrow && <Icon size={20} strokeWidth={1.8} color={tones.accent.ink} />}
       <Text variant={isCurrent ? 'strong' : 'body'} tone={isCurrent ? 'accent' : 'text'} fills>
         {label}
       </Text>
-      <ChevronRight size={18} color={colors.outline} />
+      {!isNarrow && <ChevronRight size={18} color={colors.outline} />}
     </Touchable>
   );
 }

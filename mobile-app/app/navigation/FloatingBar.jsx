@@ -7,7 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoubleTapGuard, Row, Text, Touchable, useIsSheetOpen } from '../../components/index.js';
-import { GUTTER, radii, spacing } from '../../constants/theme.js';
+import { BAR_MAX_FONT_SCALE, GUTTER, radii, spacing } from '../../constants/theme.js';
+import { useFontScale } from '../../context/FontScaleContext.jsx';
 import { useTheme } from '../../context/ThemeContext.jsx';
 import { AddSheet } from './AddSheet.jsx';
 import { MAIN_ROUTES } from './mainRoutes.js';
@@ -16,12 +17,15 @@ export function FloatingBar({ current }) {
   const { t } = useTranslation();
   const { colors, shadows, isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const sideMargin = useWindowDimensions().width < 360 ? spacing.sm : spacing.md;
+  // Below this width the four labels fill the bar.
+  const isCompact = useWindowDimensions().width < 360;
+  const { isNarrow } = useFontScale();
+  const sideMargin = isCompact || isNarrow ? spacing.sm : spacing.md;
   const [isAdding, setIsAdding] = useState(false);
   // The bar lies below the main button of forms and sheets, and must not get a double tap's second.
   const isFocused = useIsFocused();
   const isSheetOpen = useIsSheetOpen();
-  const link = (name) => <BarLink name={name} isCurrent={name === current} />;
+  const link = (name) => <BarLink name={name} isCurrent={name === current} isCompact={isCompact} />;
 
   return (
     <>
@@ -69,7 +73,7 @@ export function FloatingBar({ current }) {
   );
 }
 
-function BarLink({ name, isCurrent }) {
+function BarLink({ name, isCurrent, isCompact }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const navigation = useNavigation();
@@ -86,7 +90,7 @@ function BarLink({ name, isCurrent }) {
         variant={isCurrent ? 'tag' : 'caption'}
         tone={isCurrent ? 'accent' : 'soft'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
+        maxFontScale={isCompact ? 1 : BAR_MAX_FONT_SCALE}
       >
         {t(`navigation.${name}`)}
       </Text>

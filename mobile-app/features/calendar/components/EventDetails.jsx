@@ -6,7 +6,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
-import { Card, DetailRow, IconBubble, Row, Text } from '../../../components/index.js';
+import { Card, DetailRow, IconBubble, MediaRow, Text } from '../../../components/index.js';
 import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useMe } from '../../profile/index.js';
 import { useEventText } from '../hooks/useEventText.js';
@@ -35,12 +35,11 @@ export function EventDetails({ occurrence }) {
 
   return (
     <>
-      <Row>
-        <IconBubble size={52} {...EVENT_TYPE_STYLES[event.type]} />
-        <Text variant="title" role="heading" selectable fills>
+      <MediaRow leading={<IconBubble size={52} {...EVENT_TYPE_STYLES[event.type]} />}>
+        <Text variant="title" role="heading" selectable>
           {formatTitle(occurrence)}
         </Text>
-      </Row>
+      </MediaRow>
       <Card>
         <DetailRow icon={Calendar} label={t('eventForm.day')}>
           {t('format.weekdayAndDate', {

@@ -2,8 +2,8 @@ import { countDaysBetween, DAY_MS, getWallClock, MINUTE_MS } from '@kissmile/cor
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Badge, Card, IconBubble, Text } from '../../../components/index.js';
+import { StyleSheet } from 'react-native';
+import { Badge, Card, IconBubble, MediaRow, Text } from '../../../components/index.js';
 import { GUTTER, radii, spacing } from '../../../constants/theme.js';
 import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useNow } from '../../../hooks/useNow.js';
@@ -37,27 +37,25 @@ export function NextEventCard() {
 
   return (
     <Card style={styles.card} onPress={() => navigation.navigate('Event', { id: event.id, date })}>
-      <IconBubble size={36} {...typeStyle} />
-      <View style={styles.text}>
-        <Text variant="label" numberOfLines={2}>
+      <MediaRow
+        leading={<IconBubble size={36} {...typeStyle} />}
+        trailing={<Badge tone={typeStyle.tone} label={formatCountdown()} />}
+      >
+        <Text variant="label" maxLineCount={2}>
           {formatTitle(occurrence)}
         </Text>
         <Text variant="caption" tone="soft">
           {event.allDay ? format.calendarDate(localDate) : format.dayAndTime(startAt)}
         </Text>
-      </View>
-      <Badge tone={typeStyle.tone} label={formatCountdown()} />
+      </MediaRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingHorizontal: GUTTER,
     paddingVertical: spacing.sm,
     borderRadius: radii.md,
   },
-  text: { flex: 1 },
 });

@@ -1,12 +1,15 @@
 import { parseOccasionId } from '@kissmile/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Svg } from 'react-native-svg';
-import { Row } from '../../../components/index.js';
-import { fonts, radii, spacing } from '../../../constants/theme.js';
+import { Row, Text, TextInput } from '../../../components/index.js';
+import { fonts, MAX_FONT_SCALE, radii, spacing } from '../../../constants/theme.js';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useMe } from '../../profile/index.js';
 import { CARD_DESIGNS, getDesignName } from '../art/cardDesigns.js';
+
+// Caveat is much smaller than Inter at the same `fontSize`, so it may grow past the usual limit.
+const HEADING_MAX_FONT_SCALE = 1.4;
 
 function getHeadingKey(card) {
   const designName = getDesignName(card);
@@ -35,13 +38,18 @@ export function CardFace({ card, onChangeBody }) {
         </Svg>
       </View>
       <View style={styles.content}>
-        <Text role="heading" style={[styles.heading, { color: headingColor }]}>
+        <Text
+          role="heading"
+          maxFontScale={HEADING_MAX_FONT_SCALE}
+          style={[styles.heading, { color: headingColor }]}
+        >
           {t(getHeadingKey(card))}
         </Text>
         {onChangeBody ? (
           <TextInput
             multiline
             scrollEnabled={false}
+            maxFontScale={MAX_FONT_SCALE}
             aria-label={t('cardForm.message')}
             placeholder={t(`cardForm.placeholders.${card.kind}`)}
             placeholderTextColor={`${textColor}B8`}
@@ -51,15 +59,17 @@ export function CardFace({ card, onChangeBody }) {
             style={[messageStyle, styles.input, { borderColor: `${headingColor}66` }]}
           />
         ) : (
-          <Text selectable style={messageStyle}>
+          <Text selectable maxFontScale={MAX_FONT_SCALE} style={messageStyle}>
             {card.body}
           </Text>
         )}
         <Row style={styles.footer}>
-          <Text style={[styles.signature, { color: headingColor }]}>{signature}</Text>
+          <Text maxFontScale={MAX_FONT_SCALE} style={[styles.signature, { color: headingColor }]}>
+            {signature}
+          </Text>
           {card.sticker && (
             <Text
-              allowFontScaling={false}
+              maxFontScale={1}
               numberOfLines={1}
               style={[styles.sticker, { color: headingColor }]}
             >

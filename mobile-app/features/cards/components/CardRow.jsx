@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Badge, Card, Row, Text } from '../../../components/index.js';
+import { StyleSheet } from 'react-native';
+import { Badge, Card, MediaRow, Row, Text } from '../../../components/index.js';
 import { GUTTER, spacing } from '../../../constants/theme.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { getDesignName } from '../art/cardDesigns.js';
@@ -24,17 +24,22 @@ export const CardRow = memo(function CardRow({ card, isSent }) {
       style={styles.row}
       onPress={() => navigation.navigate('Card', { id: card.id })}
     >
-      {isSealed ? (
-        <WrapperThumbnail kind={card.kind} size={THUMBNAIL_SIZE} />
-      ) : (
-        <SceneThumbnail card={card} size={THUMBNAIL_SIZE} />
-      )}
-      <View style={styles.text}>
-        <Text variant="strong" numberOfLines={2}>
+      <MediaRow
+        textGap={2}
+        leading={
+          isSealed ? (
+            <WrapperThumbnail kind={card.kind} size={THUMBNAIL_SIZE} />
+          ) : (
+            <SceneThumbnail card={card} size={THUMBNAIL_SIZE} />
+          )
+        }
+        trailing={isSealed && <Badge tone="accent" label={t('activity.new')} />}
+      >
+        <Text variant="strong" maxLineCount={2}>
           {card.occasionTitle ?? t(`cards.names.${getDesignName(card)}`)}
         </Text>
         {!isSealed && (
-          <Text variant="small" numberOfLines={1}>
+          <Text variant="small" maxLineCount={1}>
             {card.body}
           </Text>
         )}
@@ -46,14 +51,12 @@ export const CardRow = memo(function CardRow({ card, isSent }) {
             <SentStatusBadge card={card} />
           </Row>
         )}
-      </View>
-      {isSealed && <Badge tone="accent" label={t('activity.new')} />}
+      </MediaRow>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', padding: GUTTER },
-  text: { flex: 1, gap: 2 },
+  row: { padding: GUTTER },
   status: { marginTop: spacing.xs },
 });

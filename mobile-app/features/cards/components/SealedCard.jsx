@@ -79,7 +79,7 @@ export function SealedCard({ kind, onOpened }) {
       <Text variant="title" centred>
         {t(`cards.sealed.${kind}`, { name })}
       </Text>
-      <Text variant="strong" tone="accent">
+      <Text variant="strong" tone="accent" centred>
         {t('cards.tapToOpen')}
       </Text>
     </Pressable>

@@ -2,6 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, ListScreen, Tabs } from '../../../components/index.js';
+import { BAR_MAX_FONT_SCALE } from '../../../constants/theme.js';
 import { useMe } from '../../profile/index.js';
 import { CardRow } from '../components/CardRow.jsx';
 import { OccasionPrompt } from '../components/OccasionPrompt.jsx';
@@ -19,7 +20,15 @@ export function MailboxScreen({ navigation, route }) {
   return (
     <ListScreen
       title={t('navigation.Mailbox')}
-      actions={<Button small icon={Pencil} title={t('mailbox.compose')} onPress={openComposer} />}
+      actions={
+        <Button
+          small
+          maxFontScale={BAR_MAX_FONT_SCALE}
+          icon={Pencil}
+          title={t('mailbox.compose')}
+          onPress={openComposer}
+        />
+      }
       toolbar={
         <Tabs
           labels={{ inbox: t('mailbox.inbox', { count: unreadCount }), sent: t('mailbox.sent') }}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MonthGrid, Row, Text } from '../../../components/index.js';
 import { GUTTER, spacing } from '../../../constants/theme.js';
+import { useFontScale } from '../../../context/FontScaleContext.jsx';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useDayText } from '../hooks/useDayText.js';
 import { listDayMarkers } from '../services/dayMarkers.js';
@@ -21,6 +22,7 @@ function useMarkerStyles() {
 
 export function CycleCalendar({ log, monthDate, onChangeMonth, onOpenDay }) {
   const { t } = useTranslation();
+  const { isNarrow } = useFontScale();
   const markerStyles = useMarkerStyles();
   const { formatSummary, formatAuthor } = useDayText();
 
@@ -52,7 +54,7 @@ export function CycleCalendar({ log, monthDate, onChangeMonth, onOpenDay }) {
     >
       <Row wraps style={styles.legend}>
         {Object.entries(markerStyles).map(([marker, style]) => (
-          <Row key={marker} gap={6} style={styles.legendEntry}>
+          <Row key={marker} gap={6} style={[styles.legendEntry, isNarrow && styles.fullWidthEntry]}>
             <View style={[styles.swatch, style]} />
             <Text variant="caption" tone="soft" fills>
               {t(`cycle.markers.${marker}`)}
@@ -67,5 +69,6 @@ export function CycleCalendar({ log, monthDate, onChangeMonth, onOpenDay }) {
 const styles = StyleSheet.create({
   legend: { rowGap: spacing.sm, padding: spacing.sm, paddingTop: GUTTER },
   legendEntry: { flexBasis: '40%', flexGrow: 1 },
+  fullWidthEntry: { flexBasis: '100%' },
   swatch: { width: 16, height: 16, borderRadius: 6, borderWidth: 1.5, borderColor: 'transparent' },
 });

@@ -28,10 +28,10 @@ export function CycleRing({ dayNumber, cycleLength }) {
           transform={`rotate(-90 ${CENTER} ${CENTER})`}
         />
       </Svg>
-      <Text variant="caption" tone="soft" maxFontSizeMultiplier={1.2}>
+      <Text variant="caption" tone="soft" maxFontScale={1.2}>
         {t('cycle.day')}
       </Text>
-      <Text variant="title" maxFontSizeMultiplier={1.2}>
+      <Text variant="title" maxFontScale={1.2}>
         {dayNumber}
       </Text>
     </View>

@@ -3,7 +3,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, DoubleTapGuard, Row, Text } from '../../../components/index.js';
+import { Button, Card, DoubleTapGuard, MediaRow, Row, Text } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useQueueWrite } from '../../../hooks/useQueueWrite.js';
@@ -83,35 +83,36 @@ function Forecast({ log: { forecast, periods, today } }) {
   const formatOffsetDate = (offset) => format.shortDayAndMonth(addCalendarDays(nextStart, offset));
 
   return (
-    <Row accessible>
-      <View style={styles.text}>
-        <Text variant="label" tone="soft">
-          {t('cycle.nextPeriod')}
-        </Text>
-        <Text variant="title">{format.dayAndMonth(nextStart)}</Text>
-        <Text variant="strong" tone="danger">
-          {daysLeft < 0
-            ? t('cycle.daysLate', { count: -daysLeft })
-            : t('calendar.inDays', { count: daysLeft })}
-        </Text>
-        <Text variant="small" tone="soft">
-          {daysLeft < -marginDays
-            ? t('cycle.overdueHint')
-            : t('cycle.likelyRange', {
-                from: formatOffsetDate(-marginDays),
-                to: formatOffsetDate(marginDays),
-              })}
-        </Text>
-      </View>
-      <CycleRing
-        dayNumber={Math.max(1, countDaysBetween(periods.at(-1).start, today) + 1)}
-        cycleLength={cycleLength}
-      />
-    </Row>
+    <MediaRow
+      accessible
+      trailing={
+        <CycleRing
+          dayNumber={Math.max(1, countDaysBetween(periods.at(-1).start, today) + 1)}
+          cycleLength={cycleLength}
+        />
+      }
+    >
+      <Text variant="label" tone="soft">
+        {t('cycle.nextPeriod')}
+      </Text>
+      <Text variant="title">{format.dayAndMonth(nextStart)}</Text>
+      <Text variant="strong" tone="danger">
+        {daysLeft < 0
+          ? t('cycle.daysLate', { count: -daysLeft })
+          : t('calendar.inDays', { count: daysLeft })}
+      </Text>
+      <Text variant="small" tone="soft">
+        {daysLeft < -marginDays
+          ? t('cycle.overdueHint')
+          : t('cycle.likelyRange', {
+              from: formatOffsetDate(-marginDays),
+              to: formatOffsetDate(marginDays),
+            })}
+      </Text>
+    </MediaRow>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1 },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, CountBadge, KissCoin, Row, Text } from '../../../components/index.js';
 import { GUTTER, spacing } from '../../../constants/theme.js';
+import { useFontScale } from '../../../context/FontScaleContext.jsx';
 import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useNow } from '../../../hooks/useNow.js';
@@ -32,7 +33,7 @@ export function CoupleHeader() {
   );
 
   return (
-    <Row gap={spacing.sm} style={styles.tiles}>
+    <Row wraps gap={spacing.sm} style={styles.tiles}>
       {renderPersonTile({ ...user, coinBalance: balance }, myName, {
         tone: 'warning',
         linkLabel: t('home.coupons', { count: owed.length }),
@@ -66,6 +67,7 @@ function Tile({
 }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
+  const { isNarrow } = useFontScale();
   const label = t('format.labelled', { label: caption, value: spoken });
   return (
     <Card
@@ -74,20 +76,16 @@ function Tile({
       aria-label={onPress ? `${label}, ${linkLabel}` : label}
       onPress={onPress}
       tone={tone}
-      style={styles.tile}
+      style={[styles.tile, isNarrow ? styles.fullWidthTile : styles.columnTile]}
     >
       <View style={styles.picture}>{picture}</View>
       <Row gap={spacing.xs}>
         {unit}
-        <Text
-          variant={figure < 1000 ? 'title' : 'strong'}
-          maxFontSizeMultiplier={1.3}
-          style={styles.figure}
-        >
+        <Text variant={figure < 1000 ? 'title' : 'strong'} style={styles.figure}>
           {t('format.number', { figure })}
         </Text>
       </Row>
-      <Text variant="tag" tone="soft" centred numberOfLines={2}>
+      <Text variant="tag" tone="soft" centred maxLineCount={2}>
         {caption}
       </Text>
       {onPress && (
@@ -102,12 +100,14 @@ function Tile({
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: GUTTER,
+  tile: { alignItems: 'center', paddingVertical: GUTTER },
+  columnTile: { flex: 1, gap: 2, paddingHorizontal: spacing.xs },
+  fullWidthTile: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 0,
+    paddingRight: spacing.lg,
   },
   picture: { minHeight: 36, justifyContent: 'center' },
   chevron: { position: 'absolute', top: 23, right: spacing.sm },

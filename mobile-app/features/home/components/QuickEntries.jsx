@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, CountBadge, Text, Touchable } from '../../../components/index.js';
 import { radii, spacing } from '../../../constants/theme.js';
+import { useFontScale } from '../../../context/FontScaleContext.jsx';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useUnreadCardCount } from '../../cards/index.js';
 import { useNudge } from '../../notifications/index.js';
@@ -44,17 +45,18 @@ export function QuickEntries() {
 function Entry({ icon: Icon, label, count = 0, ...button }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
+  const { isNarrow } = useFontScale();
   return (
     <Touchable
       aria-label={count > 0 ? t('format.labelled', { label, value: count }) : label}
-      style={styles.cell}
+      style={isNarrow ? styles.labelWidthCell : styles.cell}
       {...button}
     >
       <Card style={styles.tile}>
         <Icon size={24} strokeWidth={1.7} color={tones.accent.ink} />
         <CountBadge count={count} />
       </Card>
-      <View style={styles.label}>
+      <View style={!isNarrow && styles.label}>
         <Text variant="caption" centred numberOfLines={1} adjustsFontSizeToFit>
           {label}
         </Text>
@@ -66,6 +68,7 @@ function Entry({ icon: Icon, label, count = 0, ...button }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, marginHorizontal: -spacing.xs },
   cell: { width: '25%', gap: spacing.xs },
+  labelWidthCell: { flexGrow: 1, minWidth: '50%', gap: spacing.xs },
   tile: {
     alignItems: 'center',
     marginHorizontal: spacing.xs,

@@ -19,7 +19,9 @@ export function InviteCard() {
       {code && (
         <Card tone="accent">
           <View style={styles.invite}>
-            <Text variant="label">{t('pairing.myCode')}</Text>
+            <Text variant="label" centred>
+              {t('pairing.myCode')}
+            </Text>
             <Text
               selectable
               variant="display"
@@ -30,7 +32,7 @@ export function InviteCard() {
             >
               {code}
             </Text>
-            <Text variant="caption" tone="soft">
+            <Text variant="caption" tone="soft" centred>
               {t('pairing.validUntil', { when: format.dayAndTime(invite.data.inviteExpiresAt) })}
             </Text>
           </View>

@@ -23,7 +23,7 @@ export function PhotoField({ photoId, picker, onRemove }) {
       error={picker.problem === 'unreadable' && t('photo.unreadable')}
     >
       {photoId ? (
-        <Row>
+        <Row wraps>
           <PhotoThumbnail photoId={photoId} size={88} />
           <Button
             small

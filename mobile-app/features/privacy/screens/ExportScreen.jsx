@@ -11,9 +11,9 @@ import { ActivityIndicator } from 'react-native';
 import {
   Button,
   ErrorNotice,
+  MediaRow,
   Notice,
   PageIntro,
-  Row,
   Screen,
   Text,
   TopBar,
@@ -60,11 +60,12 @@ function ExportControls() {
 
   if (download.isPending) {
     return (
-      <Row>
-        <ActivityIndicator aria-label={t('common.loading')} color={tones.accent.ink} />
-        <Text fills>{byteCount > 0 ? t('export.progress', { size }) : t('export.preparing')}</Text>
-        <Button variant="neutral" title={t('common.cancel')} onPress={cancelDownload} />
-      </Row>
+      <MediaRow
+        leading={<ActivityIndicator aria-label={t('common.loading')} color={tones.accent.ink} />}
+        trailing={<Button variant="neutral" title={t('common.cancel')} onPress={cancelDownload} />}
+      >
+        <Text>{byteCount > 0 ? t('export.progress', { size }) : t('export.preparing')}</Text>
+      </MediaRow>
     );
   }
   if (download.isSuccess) {

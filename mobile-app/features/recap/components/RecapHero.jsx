@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Row, Text } from '../../../components/index.js';
+import { MediaRow, Row, Text } from '../../../components/index.js';
 import { GUTTER, radii, spacing } from '../../../constants/theme.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useTheme } from '../../../context/ThemeContext.jsx';
@@ -40,14 +40,18 @@ export function RecapHero({ recap: { totals, buckets }, unit }) {
 
   return (
     <LinearGradient colors={[colors.accent, colors.accentDeep]} style={styles.hero}>
-      <Row accessible>
-        <Text variant="display" tone="onAccent" maxFontSizeMultiplier={1.2} style={styles.count}>
-          {t('format.number', { figure: count })}
-        </Text>
-        <Text variant="heading" tone="onAccent" fills>
+      <MediaRow
+        accessible
+        leading={
+          <Text variant="display" tone="onAccent" maxFontScale={1.2} style={styles.count}>
+            {t('format.number', { figure: count })}
+          </Text>
+        }
+      >
+        <Text variant="heading" tone="onAccent">
           {t('recap.activities', { count })}
         </Text>
-      </Row>
+      </MediaRow>
       <View accessible role="img" aria-label={chartLabel} style={styles.chart}>
         <Row gap={unit === 'year' ? spacing.sm : 3} style={styles.bars}>
           {buckets.map(renderBar)}

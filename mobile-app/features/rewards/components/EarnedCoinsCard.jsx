@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, KissCoin, Rise, Row, Text } from '../../../components/index.js';
+import { Card, KissCoin, MediaRow, Rise, Text } from '../../../components/index.js';
 import { useMe } from '../../profile/index.js';
 
 /** Says who earned `task.coins`. `children` follow inside the card. */
@@ -10,23 +9,16 @@ export function EarnedCoinsCard({ task, children }) {
   return (
     <Rise>
       <Card>
-        <Row>
-          <KissCoin size={48} />
-          <View style={styles.text}>
-            <Text variant="small" tone="soft">
-              {task.helperId === user.id
-                ? t('rewards.earnedByMe')
-                : t('rewards.earnedByPartner', { name })}
-            </Text>
-            <Text variant="title">{t('common.coins', { count: task.coins })}</Text>
-          </View>
-        </Row>
+        <MediaRow leading={<KissCoin size={48} />}>
+          <Text variant="small" tone="soft">
+            {task.helperId === user.id
+              ? t('rewards.earnedByMe')
+              : t('rewards.earnedByPartner', { name })}
+          </Text>
+          <Text variant="title">{t('common.coins', { count: task.coins })}</Text>
+        </MediaRow>
         {children}
       </Card>
     </Rise>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { flex: 1 },
-});

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   Button,
   Card,
@@ -26,6 +27,7 @@ import { MedalArt } from './MedalArt.jsx';
 export function MedalCelebration() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const { outbox } = useAccount();
   const isFocused = useIsFocused();
   // iOS cannot present a second modal from the same view controller.
@@ -45,7 +47,13 @@ export function MedalCelebration() {
 
   return (
     <OverlayModal label={t('rewards.medalUnlocked')} onClose={dismissMedal}>
-      <ScrollView style={{ backgroundColor: colors.scrim }} contentContainerStyle={styles.scrim}>
+      <ScrollView
+        style={{ backgroundColor: colors.scrim }}
+        contentContainerStyle={[
+          styles.scrim,
+          { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.md },
+        ]}
+      >
         <MedalDialog key={medal.code} medal={medal} onDismiss={dismissMedal} />
       </ScrollView>
     </OverlayModal>
@@ -70,7 +78,7 @@ function MedalDialog({ medal, onDismiss }) {
           <MedalArt code={medal.code} size={148} />
         </Animated.View>
       </Confetti>
-      <Text variant="label" tone="accent">
+      <Text variant="label" tone="accent" centred>
         {t('rewards.medalUnlocked')}
       </Text>
       <Text variant="display" role="heading" centred>

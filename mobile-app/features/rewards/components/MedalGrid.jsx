@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, KissCoin, Row, Text } from '../../../components/index.js';
 import { GUTTER, radii, spacing } from '../../../constants/theme.js';
+import { useFontScale } from '../../../context/FontScaleContext.jsx';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { MedalArt } from './MedalArt.jsx';
@@ -25,6 +26,7 @@ const convertToDisplayUnit = (code, value) =>
 function MedalTile({ medal: { code, progress, goal, coins, unlockedAt } }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
+  const { isNarrow } = useFontScale();
   const format = useFormat();
   const name = t(`rewards.medals.${code}`);
   const description = t(`achievements.goals.${code}`);
@@ -43,10 +45,10 @@ function MedalTile({ medal: { code, progress, goal, coins, unlockedAt } }) {
       accessible
       role="group"
       aria-label={t(labelKey, { name, description, status, coins })}
-      style={styles.tile}
+      style={[styles.tile, isNarrow && styles.fullWidthTile]}
     >
       <Row gap={2} style={styles.reward}>
-        <Text variant="tag" tone="soft" maxFontSizeMultiplier={1.2}>
+        <Text variant="tag" tone="soft" maxFontScale={1.2}>
           {coins}
         </Text>
         <KissCoin size={14} />
@@ -76,6 +78,7 @@ function MedalTile({ medal: { code, progress, goal, coins, unlockedAt } }) {
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   tile: { flexBasis: '40%', flexGrow: 1, alignItems: 'center', gap: spacing.xs, padding: GUTTER },
+  fullWidthTile: { flexBasis: '100%' },
   reward: { position: 'absolute', top: 10, right: 10 },
   description: { flexGrow: 1, marginBottom: spacing.xs },
   track: { alignSelf: 'stretch', borderRadius: radii.full, overflow: 'hidden' },

@@ -4,8 +4,7 @@ import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Moon from 'lucide-react-native/icons/moon';
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, Rise, Row, Text } from '../../../components/index.js';
+import { Card, MediaRow, Rise, Row, Text } from '../../../components/index.js';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { CoinGain } from './CoinGain.jsx';
 import { EarnedCoinsCard } from './EarnedCoinsCard.jsx';
@@ -39,23 +38,19 @@ export function RideRewards({ task }) {
       </EarnedCoinsCard>
       {MEDALS.filter(({ code }) => medals.includes(code)).map(({ code, coins }, index) => (
         <Rise key={code} delayMs={200 * (index + 1)}>
-          <Card accessible tone="warning" style={styles.medal}>
-            <MedalArt code={code} size={56} />
-            <View style={styles.words}>
+          <Card accessible tone="warning">
+            <MediaRow
+              leading={<MedalArt code={code} size={56} />}
+              trailing={<CoinGain amount={coins} />}
+            >
               <Text variant="small" tone="soft">
                 {t('rewards.medalUnlocked')}
               </Text>
               <Text variant="heading">{t(`rewards.medals.${code}`)}</Text>
-            </View>
-            <CoinGain amount={coins} />
+            </MediaRow>
           </Card>
         </Rise>
       ))}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  words: { flex: 1 },
-  medal: { flexDirection: 'row', alignItems: 'center' },
-});

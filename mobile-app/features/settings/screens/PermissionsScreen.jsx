@@ -8,7 +8,7 @@ import {
   Button,
   Card,
   IconBubble,
-  Row,
+  MediaRow,
   Screen,
   Text,
   TopBar,
@@ -54,20 +54,17 @@ export function PermissionsScreen() {
 function PermissionCard({ name, status, children }) {
   const { t } = useTranslation();
   const label = t(`permissions.kinds.${name}.label`);
+  const badge = status && (
+    <Badge
+      tone={status === 'granted' ? 'success' : 'warning'}
+      label={t(`permissions.statuses.${status}`)}
+    />
+  );
   return (
     <Card role="group" aria-label={label}>
-      <Row>
-        <IconBubble icon={PERMISSION_ICONS[name]} size={36} />
-        <Text variant="strong" fills>
-          {label}
-        </Text>
-        {status && (
-          <Badge
-            tone={status === 'granted' ? 'success' : 'warning'}
-            label={t(`permissions.statuses.${status}`)}
-          />
-        )}
-      </Row>
+      <MediaRow leading={<IconBubble icon={PERMISSION_ICONS[name]} size={36} />} trailing={badge}>
+        <Text variant="strong">{label}</Text>
+      </MediaRow>
       <Text variant="small" tone="soft">
         {t(`permissions.kinds.${name}.purpose`)}
       </Text>

@@ -1,7 +1,7 @@
 import { millisBetween, MINUTE_MS, SECOND_MS } from '@kissmile/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, Text } from '../../../components/index.js';
+import { StyleSheet } from 'react-native';
+import { Card, MediaRow, Text } from '../../../components/index.js';
 import { GUTTER } from '../../../constants/theme.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useNow } from '../../../hooks/useNow.js';
@@ -22,10 +22,13 @@ export function HelperDistance({ task, points, lastPointAt }) {
 
   return (
     <Card accessible tone={ageMs > STALE_AFTER_MS ? 'warning' : 'accent'} style={styles.card}>
-      <Text aria-hidden style={styles.car}>
-        {couple.carEmoji[task.helperId]}
-      </Text>
-      <View style={styles.text}>
+      <MediaRow
+        leading={
+          <Text aria-hidden style={styles.car}>
+            {couple.carEmoji[task.helperId]}
+          </Text>
+        }
+      >
         <Text variant="strong">
           {distanceM < AT_STOP_RADIUS_M
             ? t(`pickup.atStop.${end}`)
@@ -34,13 +37,12 @@ export function HelperDistance({ task, points, lastPointAt }) {
         <Text variant="small" tone="soft">
           {t('pickup.positionAge', { age: format.age(ageMs) })}
         </Text>
-      </View>
+      </MediaRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: GUTTER },
+  card: { paddingVertical: GUTTER },
   car: { fontSize: 26, lineHeight: 34 },
-  text: { flex: 1 },
 });

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Badge, Card, IconBubble, Row, Text } from '../../../components/index.js';
+import { Badge, Card, IconBubble, MediaRow, Text } from '../../../components/index.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useMe } from '../../profile/index.js';
 import { CoinGain } from '../../rewards/index.js';
@@ -19,28 +18,25 @@ export const TaskCard = memo(function TaskCard({ task }) {
 
   return (
     <Card onPress={() => navigation.navigate('Task', { id: task.id })}>
-      <Row>
-        <IconBubble icon={icon} tone={tone} />
-        <View style={styles.titles}>
-          <Text variant="strong" numberOfLines={2}>
-            {t(`${task.kind}.${task.requesterId === user.id ? 'forMe' : 'forPartner'}`, { name })}
-          </Text>
-          <Text variant="small" tone="soft">
-            {format.dayAndTime(task.endedAt ?? task.wantedAt ?? task.createdAt)}
-          </Text>
-        </View>
-        {task.coins > 0 ? (
-          <CoinGain amount={task.coins} />
-        ) : (
-          <Badge tone={tone} label={t(`tasks.states.${status}`)} />
-        )}
-      </Row>
+      <MediaRow
+        leading={<IconBubble icon={icon} tone={tone} />}
+        trailing={
+          task.coins > 0 ? (
+            <CoinGain amount={task.coins} />
+          ) : (
+            <Badge tone={tone} label={t(`tasks.states.${status}`)} />
+          )
+        }
+      >
+        <Text variant="strong" maxLineCount={2}>
+          {t(`${task.kind}.${task.requesterId === user.id ? 'forMe' : 'forPartner'}`, { name })}
+        </Text>
+        <Text variant="small" tone="soft">
+          {format.dayAndTime(task.endedAt ?? task.wantedAt ?? task.createdAt)}
+        </Text>
+      </MediaRow>
       {task.kind === 'pickup' ? <PickupSummary task={task} /> : <ShoppingSummary task={task} />}
       <DeliveryBadge task={task} />
     </Card>
   );
-});
-
-const styles = StyleSheet.create({
-  titles: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Celebration, IconBubble, Row, Text } from '../../../components/index.js';
+import { StyleSheet } from 'react-native';
+import { Celebration, IconBubble, MediaRow, Text } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
 import { useDevice } from '../../../context/KissmileContext.jsx';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
@@ -25,21 +25,21 @@ export function TaskHeadline({ task, isHelper }) {
   }, [celebrates, haptics]);
 
   return (
-    <Row style={styles.headline}>
-      {celebrates ? <Celebration /> : <IconBubble icon={icon} tone={tone} />}
-      <View style={styles.words}>
-        <Text variant="heading" role="heading">
-          {headline}
-        </Text>
-        {task.cancelReason !== '' && <Text tone="soft">{task.cancelReason}</Text>}
-        <DeliveryBadge task={task} />
-      </View>
-    </Row>
+    <MediaRow
+      style={styles.headline}
+      textGap={spacing.xs}
+      leading={celebrates ? <Celebration /> : <IconBubble icon={icon} tone={tone} />}
+    >
+      <Text variant="heading" role="heading">
+        {headline}
+      </Text>
+      {task.cancelReason !== '' && <Text tone="soft">{task.cancelReason}</Text>}
+      <DeliveryBadge task={task} />
+    </MediaRow>
   );
 }
 
 const styles = StyleSheet.create({
   // Tall enough for the badge, so that its coming and going moves nothing below.
   headline: { minHeight: 52, zIndex: 1 },
-  words: { flex: 1, gap: spacing.xs },
 });

@@ -3,7 +3,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { isOpen } from '@kissmile/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DetailRow, Row } from '../../../components/index.js';
+import { DetailRow, MediaRow } from '../../../components/index.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { CATEGORY_STYLES } from '../../item-categories/index.js';
 import { PhotoThumbnail } from '../../photos/index.js';
@@ -14,7 +14,7 @@ export function PickupSummary({ task }) {
   const format = useFormat();
   return (
     <View style={styles.lines}>
-      <TripEnds task={task} variant="small" numberOfLines={1} />
+      <TripEnds task={task} variant="small" maxLineCount={1} />
       {task.coins > 0 && (
         <DetailRow icon={Route} label={t('pickup.distance')} variant="small">
           {task.noRoute ? t('tasks.noRoute') : format.distance(task.distanceM)} ·{' '}
@@ -29,29 +29,28 @@ export function ShoppingSummary({ task }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Row>
-      <View style={[styles.lines, styles.fill]}>
-        <DetailRow
-          label={t(`categories.${task.category}`)}
-          variant="small"
-          numberOfLines={2}
-          {...CATEGORY_STYLES[task.category]}
-        >
-          {t('shopping.itemWithQuantity', { item: task.item, count: task.qty })}
+    <MediaRow
+      textGap={styles.lines.gap}
+      // Open tasks only: scrolling the history would otherwise download every photo.
+      trailing={task.photoId && isOpen(task) && <PhotoThumbnail photoId={task.photoId} size={48} />}
+    >
+      <DetailRow
+        label={t(`categories.${task.category}`)}
+        variant="small"
+        maxLineCount={2}
+        {...CATEGORY_STYLES[task.category]}
+      >
+        {t('shopping.itemWithQuantity', { item: task.item, count: task.qty })}
+      </DetailRow>
+      {task.budget && (
+        <DetailRow icon={Wallet} label={t('shopping.budgetLabel')} variant="small">
+          {t('shopping.budget', { amount: format.money(task.budget, task.currency) })}
         </DetailRow>
-        {task.budget && (
-          <DetailRow icon={Wallet} label={t('shopping.budgetLabel')} variant="small">
-            {t('shopping.budget', { amount: format.money(task.budget, task.currency) })}
-          </DetailRow>
-        )}
-      </View>
-      {/* Open tasks only: scrolling the history would otherwise download every photo. */}
-      {task.photoId && isOpen(task) && <PhotoThumbnail photoId={task.photoId} size={48} />}
-    </Row>
+      )}
+    </MediaRow>
   );
 }
 
 const styles = StyleSheet.create({
   lines: { gap: 6 },
-  fill: { flex: 1 },
 });

@@ -8,7 +8,7 @@ import { CATEGORY_STYLES } from '../../item-categories/index.js';
 export const CategoryHeader = memo(function CategoryHeader({ category, openCount }) {
   const { t } = useTranslation();
   return (
-    <Row gap={spacing.sm} style={styles.header}>
+    <Row wraps gap={spacing.sm} style={styles.header}>
       <IconBubble size={32} {...CATEGORY_STYLES[category]} />
       <Text variant="strong" role="heading">
         {t(`categories.${category}`)}

@@ -2,7 +2,12 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Rise, Text } from '../../../components/index.js';
-import { FLOATING_BAR_SPACE, radii, spacing } from '../../../constants/theme.js';
+import {
+  BAR_MAX_FONT_SCALE,
+  FLOATING_BAR_SPACE,
+  radii,
+  spacing,
+} from '../../../constants/theme.js';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 
@@ -14,10 +19,17 @@ export function UndoBar({ item, onUndo }) {
   return (
     <Rise style={styles.position}>
       <Card tone="accent" style={[styles.bar, { boxShadow: shadows.floating }]}>
-        <Text variant="small" numberOfLines={1} fills>
+        <Text variant="small" maxLineCount={2} maxFontScale={BAR_MAX_FONT_SCALE} fills>
           {message}
         </Text>
-        <Button small variant="plain" icon={Undo2} title={t('common.undo')} onPress={onUndo} />
+        <Button
+          small
+          maxFontScale={BAR_MAX_FONT_SCALE}
+          variant="plain"
+          icon={Undo2}
+          title={t('common.undo')}
+          onPress={onUndo}
+        />
       </Card>
     </Rise>
   );

@@ -4,10 +4,13 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton, Text, TextField } from '../../../components/index.js';
-import { SHEET_CLOSING_MS, spacing } from '../../../constants/theme.js';
+import { BAR_MAX_FONT_SCALE, SHEET_CLOSING_MS, spacing } from '../../../constants/theme.js';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { CATEGORY_STYLES, CategoryChips } from '../../item-categories/index.js';
 import { useWishComposer } from '../hooks/useWishComposer.js';
+
+// The field stays above the list, so its placeholder must fit one line.
+const INPUT_MAX_FONT_SCALE = 1.4;
 
 /** Focuses `inputRef` once each time the route is opened with `shouldFocusInput`. */
 function useRequestedFocus(inputRef) {
@@ -55,6 +58,7 @@ export function WishComposer({ openItems }) {
         // A single-line input would turn pasted line breaks into spaces.
         multiline
         isCompact
+        maxFontScale={INPUT_MAX_FONT_SCALE}
         submitBehavior="submit"
         enterKeyHint="next"
         aria-label={t('wishList.addLabel')}
@@ -73,7 +77,7 @@ export function WishComposer({ openItems }) {
       {isExpanded && (
         <>
           <CategoryChips value={composer.category} onChange={selectCategory} />
-          <Text variant="caption" tone="soft" numberOfLines={1}>
+          <Text variant="caption" tone="soft" maxLineCount={1} maxFontScale={BAR_MAX_FONT_SCALE}>
             {composer.feedback.message ?? t('wishList.pasteHint')}
           </Text>
         </>

@@ -60,7 +60,7 @@ export function WishItemSheet({ item, openItems, onMove, onClose }) {
   return (
     <Sheet title={t('wishList.editTitle')} onClose={onClose}>
       <WishItemForm item={item} onDone={onClose} />
-      <Row gap={spacing.sm}>
+      <Row wraps gap={spacing.sm}>
         {!item.done && renderMoveButton(ArrowUp, t('wishList.moveUp'), -1)}
         {!item.done && renderMoveButton(ArrowDown, t('wishList.moveDown'), 1)}
         <Button
@@ -112,5 +112,5 @@ function WishItemForm({ item, onDone }) {
 }
 
 const styles = StyleSheet.create({
-  deleteButton: { flex: 1 },
+  deleteButton: { flexGrow: 1 },
 });
