@@ -14,12 +14,25 @@ export function ListScreen({
   actions,
   toolbar,
   query,
+  relatedError,
   items,
   renderItem,
   empty,
   children,
   ...screenProps
 }) {
+  function loadNextPage() {
+    // Each change of the footer calls `onEndReached` again, which would repeat a failed call at once.
+    if (query.hasNextPage && !query.isFetchNextPageError)
+      query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage });
+  }
+
+  function renderFooter() {
+    if (query.isFetchingNextPage) return <Skeleton />;
+    if (!query.isFetchNextPageError) return null;
+    return <QueryStatus query={{ error: query.error, refetch: query.fetchNextPage }} />;
+  }
+
   const header = (
     <>
       <TopBar title={title}>{actions}</TopBar>
@@ -28,7 +41,7 @@ export function ListScreen({
   );
   const listHeader = (
     <View style={styles.listHeader}>
-      <QueryStatus query={query} />
+      <QueryStatus query={query} relatedError={relatedError} />
       {children}
     </View>
   );
@@ -41,12 +54,10 @@ export function ListScreen({
       scroller={FlatList}
       data={items}
       renderItem={({ item }) => renderItem(item)}
-      onEndReached={() =>
-        query.hasNextPage && query.fetchNextPage({ cancelRefetch: !query.isFetchingNextPage })
-      }
+      onEndReached={loadNextPage}
       ListHeaderComponent={listHeader}
       ListEmptyComponent={query.data ? empty : null}
-      ListFooterComponent={query.isFetchingNextPage ? <Skeleton /> : null}
+      ListFooterComponent={renderFooter()}
       {...screenProps}
     />
   );

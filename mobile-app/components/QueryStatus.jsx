@@ -6,18 +6,26 @@ import { EmptyState } from './EmptyState.jsx';
 import { Notice } from './Notice.jsx';
 import { Skeleton } from './Skeleton.jsx';
 
-/** Says that a query is loading, offline or failed: in place of its data, or above what is cached. */
-export function QueryStatus({ query: { data, error, refetch } }) {
+/**
+ * Says that a query is loading, offline or failed: in place of its data, or above what is cached.
+ * `relatedError` is the error of another query whose data the screen shows too.
+ */
+export function QueryStatus({ query: { data, error, refetch }, relatedError }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (data !== undefined) {
     if (!isOnline) return <Notice icon={CloudOff} text={t('sync.offline')} />;
-    return error && <Notice icon={CircleAlert} tone="warning" text={t('sync.outdated')} />;
+    return (
+      (error || relatedError) && (
+        <Notice icon={CircleAlert} tone="warning" text={t('sync.outdated')} />
+      )
+    );
   }
   if (!error) return <Skeleton />;
 
   const retry = { actionLabel: t('common.tryAgain'), onAction: () => refetch() };
-  return isOnline ? (
+  // `isOnline` follows the latest call of any kind, and `status` is null if this one had no answer.
+  return error.status !== null ? (
     <EmptyState
       icon={CircleAlert}
       tone="warning"

@@ -53,14 +53,18 @@ export async function tap(name, role = 'button') {
   await settle();
 }
 
-/** Renders Ben's app with the phone's own components. Reads are answered, and writes stay queued. */
-export async function openApp({ tasks = [], tasksAnswer, MapView = () => null } = {}) {
+/**
+ * Renders Ben's app with the phone's own components. Reads are answered, and writes stay queued.
+ * `answerRead({ url, params })` may return a response that replaces the default one.
+ */
+export async function openApp({ tasks = [], answerRead, MapView = () => null } = {}) {
   jest.useFakeTimers({ now: Date.parse(NOON) });
   async function send({ method, url, params }) {
     if (url === '/me' || url === '/auth/verify')
       return { status: 200, data: { token: 't', ...ME } };
     if (method !== 'get') return new Promise(() => {});
-    if (url === '/tasks' && tasksAnswer) return tasksAnswer();
+    const response = answerRead?.({ url, params });
+    if (response) return response;
     const items = params?.status === 'open' ? tasks : [];
     const task = tasks.find(({ id }) => url === `/tasks/${id}`);
     return { status: 200, data: task ?? { items, nextCursor: null } };

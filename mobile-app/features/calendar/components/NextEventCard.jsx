@@ -17,13 +17,14 @@ export function NextEventCard() {
   const { format, timeZone } = useLocale();
   const navigation = useNavigation();
   const { formatTitle } = useEventText();
-  const { allEvents } = useEvents();
+  const { query, allEvents } = useEvents();
   const now = useNow(MINUTE_MS);
   const occurrence = useMemo(
     () => findHomeOccurrence(allEvents, now, timeZone),
     [allEvents, now, timeZone],
   );
-  if (!occurrence) return null;
+  // Without the couple's events, a distant birthday would pass for the next one.
+  if (!query.data || !occurrence) return null;
 
   const { event, date, localDate, startAt } = occurrence;
   const typeStyle = EVENT_TYPE_STYLES[event.type];

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import TicketIcon from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
@@ -19,13 +20,15 @@ import { OwedSheet } from '../components/OwedSheet.jsx';
 import { RedeemSheet } from '../components/RedeemSheet.jsx';
 import { Ticket } from '../components/Ticket.jsx';
 import { useCoupons, useRedemptions } from '../hooks/useCoupons.js';
+import { createOwedQuery } from '../services/couponQueries.js';
 
 export function CouponsScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const { sync } = useAccount();
+  const { api, sync } = useAccount();
   const { user, partner, partnerName: name } = useMe();
   const { query, coupons } = useCoupons();
   const { owed, balance } = useRedemptions();
+  const owedQuery = useQuery(createOwedQuery(api));
   const [selectedId, setSelectedId] = useState(null);
   const [newOffer, setNewOffer] = useState(null);
   useMarkNotificationsRead(({ kind }) => kind.startsWith('coupon_'));
@@ -92,6 +95,7 @@ export function CouponsScreen({ route, navigation }) {
           />
         }
         query={query}
+        relatedError={owedQuery.error}
         items={shownCoupons}
         renderItem={renderCoupon}
         onRefresh={sync}
@@ -105,7 +109,7 @@ export function CouponsScreen({ route, navigation }) {
           />
         }
         ListFooterComponent={
-          isOwnTab ? (
+          isOwnTab && query.data ? (
             <CouponSuggestions ownCoupons={shownCoupons} onSelect={startNewCoupon} />
           ) : null
         }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import Coins from 'lucide-react-native/icons/coins';
 import { useTranslation } from 'react-i18next';
 import { BalanceCard, EmptyState, ListScreen, Section } from '../../../components/index.js';
@@ -11,7 +11,7 @@ import { CoinEntryRow } from '../components/CoinEntryRow.jsx';
 import { MedalCelebration } from '../components/MedalCelebration.jsx';
 import { MedalGrid } from '../components/MedalGrid.jsx';
 import { useMedals } from '../hooks/useMedals.js';
-import { createCoinsQuery } from '../services/index.js';
+import { createCoinsQuery, createMedalsQuery } from '../services/index.js';
 
 export function AchievementsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -19,6 +19,7 @@ export function AchievementsScreen({ navigation }) {
   const { balance } = useRedemptions();
   const { partnerName: name } = useMe();
   const medals = useMedals();
+  const medalsQuery = useQuery(createMedalsQuery(api));
   const query = useInfiniteQuery({ ...createCoinsQuery(api), subscribed: useIsFocused() });
   const unlockedCount = medals.filter(({ unlockedAt }) => unlockedAt).length;
 
@@ -26,6 +27,7 @@ export function AchievementsScreen({ navigation }) {
     <ListScreen
       title={t('navigation.Achievements')}
       query={query}
+      relatedError={medalsQuery.error}
       items={itemsOf(query.data)}
       renderItem={(entry) => <CoinEntryRow entry={entry} />}
       onRefresh={sync}

@@ -1,4 +1,5 @@
 import { getStepRefusal, isOpen } from '@kissmile/core';
+import { useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
@@ -16,15 +17,20 @@ import { TaskActions } from '../components/TaskActions.jsx';
 import { TaskHeadline } from '../components/TaskHeadline.jsx';
 import { useTask } from '../hooks/useTasks.js';
 import { seenWrite } from '../services/index.js';
+import { trackQuery } from '../services/routeTrack.js';
 
 const FORM_ROUTES = { pickup: 'PickupForm', shopping: 'ShoppingForm' };
 
 export function TaskScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { user } = useMe();
-  const { sync } = useAccount();
+  const { api, sync } = useAccount();
   const { id } = route.params;
   const { task, query } = useTask(id);
+  const { error: trackError } = useQuery({
+    ...trackQuery(api, id),
+    enabled: Boolean(task?.startedAt),
+  });
 
   function renderFooter() {
     if (isOpen(task)) return <TaskActions task={task} />;
@@ -44,7 +50,7 @@ export function TaskScreen({ navigation, route }) {
   );
   return (
     <Screen gap={GUTTER} header={header} footer={task && renderFooter()} onRefresh={sync}>
-      <QueryStatus query={query} />
+      <QueryStatus query={query} relatedError={trackError} />
       {task && <TaskBody task={task} isHelper={task.helperId === user.id} />}
     </Screen>
   );
