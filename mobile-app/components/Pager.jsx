@@ -16,7 +16,7 @@ export function Pager({ title, unit, isFirst, isLast, onStep, style }) {
         disabled={isFirst}
         onPress={() => onStep(-1)}
       />
-      <Text variant="heading" role="heading" aria-live="polite" maxFontScale={1.5} centred fills>
+      <Text variant="heading" role="heading" aria-live="polite" maxFontScale={1.3} centred fills>
         {title}
       </Text>
       <IconButton

@@ -4,6 +4,7 @@ import Menu from 'lucide-react-native/icons/menu';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BAR_MAX_FONT_SCALE, spacing } from '../constants/theme.js';
+import { useFontScale } from '../context/FontScaleContext.jsx';
 import { useGoBack } from '../hooks/useGoBack.js';
 import { IconButton } from './IconButton.jsx';
 import { Row } from './Row.jsx';
@@ -13,6 +14,7 @@ import { Text } from './Text.jsx';
 export function TopBar({ title, overline, goesBack, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isCompact } = useFontScale();
   const goBack = useGoBack();
   return (
     <Row style={styles.bar}>
@@ -31,7 +33,12 @@ export function TopBar({ title, overline, goesBack, children }) {
             {overline}
           </Text>
         )}
-        <Text variant="title" role="heading" maxLineCount={1} maxFontScale={BAR_MAX_FONT_SCALE}>
+        <Text
+          variant="title"
+          role="heading"
+          maxLineCount={1}
+          maxFontScale={isCompact ? 1 : BAR_MAX_FONT_SCALE}
+        >
           {title}
         </Text>
       </View>

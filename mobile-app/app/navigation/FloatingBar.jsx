@@ -4,7 +4,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoubleTapGuard, Row, Text, Touchable, useIsSheetOpen } from '../../components/index.js';
 import { BAR_MAX_FONT_SCALE, GUTTER, radii, spacing } from '../../constants/theme.js';
@@ -17,15 +17,13 @@ export function FloatingBar({ current }) {
   const { t } = useTranslation();
   const { colors, shadows, isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  // Below this width the four labels fill the bar.
-  const isCompact = useWindowDimensions().width < 360;
-  const { isNarrow } = useFontScale();
+  const { isCompact, isNarrow } = useFontScale();
   const sideMargin = isCompact || isNarrow ? spacing.sm : spacing.md;
   const [isAdding, setIsAdding] = useState(false);
   // The bar lies below the main button of forms and sheets, and must not get a double tap's second.
   const isFocused = useIsFocused();
   const isSheetOpen = useIsSheetOpen();
-  const link = (name) => <BarLink name={name} isCurrent={name === current} isCompact={isCompact} />;
+  const link = (name) => <BarLink name={name} isCurrent={name === current} />;
 
   return (
     <>
@@ -73,10 +71,11 @@ export function FloatingBar({ current }) {
   );
 }
 
-function BarLink({ name, isCurrent, isCompact }) {
+function BarLink({ name, isCurrent }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const navigation = useNavigation();
+  const { isCompact } = useFontScale();
   const { icon: Icon } = MAIN_ROUTES[name];
   return (
     <Touchable
