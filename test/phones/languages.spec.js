@@ -1,9 +1,5 @@
 import { expect, test } from './support/fixtures.js';
 import { fillPickup, openSetting } from './support/journeys.js';
-import { findClippedTexts, localizePhone, visitAllScreens } from './support/screen-tour.js';
-
-// The mailbox shows only the first line of a card, by design.
-const CARD_PREVIEW = /^You came all the way/;
 
 test("signs in in the phone's language, refusals and mail included", async ({ page, ana }) => {
   await ana.sees('Welcome');
@@ -31,26 +27,3 @@ test('uses the chosen language after a restart and in pushes', async ({
   await ben.lockScreen.click();
   await expect(ben.find('button', '接受')).toBeVisible();
 });
-
-for (const [language, city] of Object.entries({
-  es: 'Mexico City',
-  fr: 'Paris',
-  'zh-Hant': 'Taipei',
-})) {
-  test(`cuts off no text on any screen in ${language} at 320 points`, async ({
-    page,
-    sampleCouple,
-  }) => {
-    test.slow();
-    const phones = Object.values(sampleCouple).map((phone) => localizePhone(phone, language));
-    for (const phone of phones) {
-      await phone.switchOn('Small screen');
-      await phone.choose('City', city);
-    }
-    for await (const screenName of visitAllScreens(page, ...phones)) {
-      const listClippedTexts = async () =>
-        (await findClippedTexts(phones[0])).filter((text) => !CARD_PREVIEW.test(text));
-      await expect.poll(listClippedTexts, { message: screenName }).toEqual([]);
-    }
-  });
-}

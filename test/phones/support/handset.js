@@ -8,6 +8,8 @@ export function handsetOn(page, phoneName) {
   // Screens that were left stay in the page, hidden.
   const text = (words) =>
     app.getByText(words, { exact: true }).and(app.locator(':visible:not([aria-hidden=true] *)'));
+  const driveEnds = () =>
+    expect(around.getByText('Drive finished')).toBeVisible({ timeout: 90_000 });
 
   return {
     app,
@@ -23,7 +25,7 @@ export function handsetOn(page, phoneName) {
     press: (name) => around.getByRole('button', { name }).click(),
     switchOn: (name) => around.getByRole('checkbox', { name }).check(),
     choose: (name, label) => around.getByRole('combobox', { name }).selectOption({ label }),
-    driveEnds: () => expect(around.getByText('Drive finished')).toBeVisible({ timeout: 90_000 }),
+    driveEnds,
 
     async drive(fixes) {
       const recording = fixes.map((fix) => ({ ...fix, t: (fix.t - fixes[0].t) / 1000 + 10 }));
@@ -32,8 +34,16 @@ export function handsetOn(page, phoneName) {
         mimeType: 'application/json',
         buffer: Buffer.from(JSON.stringify({ fixes: recording })),
       });
-      await this.driveEnds();
+      await driveEnds();
     },
+
+    putCachedData: (queryKey, data) =>
+      app
+        .locator('body')
+        .evaluate(
+          (body, args) => window.kissmile.session.getState().account.cache.put(...args),
+          [queryKey, data],
+        ),
 
     /** How far down the map each corner of the route is drawn. */
     routeHeights: () =>
