@@ -50,14 +50,19 @@ export const isSeriesDate = (event, date) =>
  * Returns the occurrence of `event` on `date`, a date in the event's zone. Its `startAt` is an
  * instant, or a date if the event is all-day. Its `localDate` is in `viewerTimeZone`.
  */
-export function createOccurrence(event, date, viewerTimeZone) {
-  const id = `${event.id}/${date}`;
-  if (event.allDay) return { id, event, date, startAt: date, localDate: date };
+export const createOccurrence = (event, date, viewerTimeZone) =>
+  createOccurrences(event, [date], viewerTimeZone)[0];
 
-  const first = getWallClock(event.startAt, event.timeZone);
-  const startAt =
-    date === first.date ? event.startAt : getInstantAt(date, first.time, event.timeZone);
-  return { id, event, date, startAt, localDate: getWallClock(startAt, viewerTimeZone).date };
+function createOccurrences(event, dates, viewerTimeZone) {
+  const first = !event.allDay && getWallClock(event.startAt, event.timeZone);
+  return dates.map((date) => {
+    const id = `${event.id}/${date}`;
+    if (event.allDay) return { id, event, date, startAt: date, localDate: date };
+
+    const startAt =
+      date === first.date ? event.startAt : getInstantAt(date, first.time, event.timeZone);
+    return { id, event, date, startAt, localDate: getWallClock(startAt, viewerTimeZone).date };
+  });
 }
 
 function compareOccurrences(a, b) {
@@ -67,15 +72,21 @@ function compareOccurrences(a, b) {
   return a.id < b.id ? -1 : 1;
 }
 
+/** Rules out most of a long history by comparing text, before any time zone arithmetic. */
+function mayOccurBetween({ startAt, repeat, repeatUntil }, fromDate, toDate) {
+  const utcStartDate = startAt.slice(0, 10);
+  const lastDate = repeat === 'none' ? utcStartDate : repeatUntil;
+  return utcStartDate <= toDate && (!lastDate || lastDate >= fromDate);
+}
+
 /** Returns the occurrences from `fromDate` to `toDate`, inclusive, in `timeZone`, soonest first. */
 export function listOccurrences(events, { fromDate, toDate, timeZone }) {
   const searchFromDate = addCalendarDays(fromDate, -MAX_ZONE_DIFFERENCE_DAYS);
   const searchToDate = addCalendarDays(toDate, MAX_ZONE_DIFFERENCE_DAYS);
   return events
+    .filter((event) => mayOccurBetween(event, searchFromDate, searchToDate))
     .flatMap((event) =>
-      listOccurrenceDates(event, searchFromDate, searchToDate).map((date) =>
-        createOccurrence(event, date, timeZone),
-      ),
+      createOccurrences(event, listOccurrenceDates(event, searchFromDate, searchToDate), timeZone),
     )
     .filter(({ localDate }) => localDate >= fromDate && localDate <= toDate)
     .sort(compareOccurrences);
