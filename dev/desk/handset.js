@@ -4,8 +4,13 @@ import { clock } from './server.js';
 
 const SHOWN_FOR_MS = 4000;
 
-const formatClock = (timeZone) =>
-  new Date(clock.now()).toLocaleTimeString('en-GB', { timeStyle: 'short', timeZone });
+// Creating a formatter is slow, and the page shares its thread with both apps.
+const clockFormatsByZone = {};
+
+function formatClock(timeZone) {
+  clockFormatsByZone[timeZone] ??= Intl.DateTimeFormat('en-GB', { timeStyle: 'short', timeZone });
+  return clockFormatsByZone[timeZone].format(clock.now());
+}
 
 function showBriefly(place, node) {
   place.replaceChildren(node);
