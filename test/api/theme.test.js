@@ -44,6 +44,12 @@ describe('PATCH /couple', () => {
     await assertRefused(response, 422, /ids of the two partners/);
   });
 
+  it('refuses more keys than there are members, before it checks any of them', async () => {
+    const { ana } = await newCouple(stack);
+    const response = ana.send('PATCH', '/couple', { petNames: { a: '', b: '', c: '' } });
+    await assertRefused(response, 422, /ids of the two partners/);
+  });
+
   it('refuses a start date in the future', async () => {
     const { ana } = await newCouple(stack);
     await assertRefused(ana.send('PATCH', '/couple', { startDate: '2027-03-11' }), 422, /future/);

@@ -1,10 +1,13 @@
 import { TEXT_RULES } from '@kissmile/core';
 import { z } from 'zod';
+import { Refusal } from '../../support/refusal.js';
 import { input } from '../../support/schemas.js';
 import { encodeProblem } from '../../support/validation.js';
 import { coupleSchema } from '../people/index.js';
 import { write } from '../writes/index.js';
 import { updateTheme } from './service.js';
+
+const MEMBER_COUNT = 2;
 
 const hexColor = z
   .string()
@@ -23,6 +26,13 @@ const themeChangesSchema = z
   })
   .partial();
 
+/** Runs before validation, which would take most of a second for thousands of keys. */
+async function refuseOversizedMaps({ body }) {
+  const isOversized = (map) => map instanceof Object && Object.keys(map).length > MEMBER_COUNT;
+  if (isOversized(body?.petNames) || isOversized(body?.carEmoji))
+    throw new Refusal(422, 'members_only');
+}
+
 export async function registerThemeRoutes(app) {
   app.patch('/couple', {
     schema: {
@@ -30,6 +40,7 @@ export async function registerThemeRoutes(app) {
       body: themeChangesSchema,
       response: { 200: coupleSchema },
     },
+    preValidation: refuseOversizedMaps,
     handler: write(200, (db, { caller, body }) => updateTheme(db, caller, body)),
   });
 }
