@@ -42,10 +42,10 @@ export const anasRide = (changes) =>
     ...changes,
   });
 
-export const settle = (action) =>
+export const settle = (action, durationMs = 1000) =>
   act(async () => {
     await action?.();
-    await jest.advanceTimersByTimeAsync(1000);
+    await jest.advanceTimersByTimeAsync(durationMs);
   });
 
 export async function tap(name, role = 'button') {
