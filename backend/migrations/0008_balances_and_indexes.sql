@@ -19,3 +19,6 @@ INSERT INTO coin_balances SELECT user_id, sum(amount) FROM coin_entries GROUP BY
 
 -- For the hourly sweep.
 CREATE INDEX ON receipts (created_at);
+
+-- For listing a couple's changed events, and for the checksum of all of them.
+CREATE INDEX ON events (couple_id, updated_at) INCLUDE (id, version);
