@@ -9,6 +9,7 @@ import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useNow } from '../../../hooks/useNow.js';
 import { useEvents } from '../hooks/useEvents.js';
 import { useEventText } from '../hooks/useEventText.js';
+import { formatDaysUntil } from '../services/countdownText.js';
 import { findHomeOccurrence } from '../services/homeOccurrence.js';
 import { EVENT_TYPE_STYLES } from './eventStyles.js';
 
@@ -33,7 +34,7 @@ export function NextEventCard() {
     if (!event.allDay && Date.parse(startAt) - now < DAY_MS)
       return t('calendar.inDuration', { duration: format.timeUntil(startAt, now) });
     const dayCount = countDaysBetween(getWallClock(now, timeZone).date, localDate);
-    return t('calendar.inDays', { count: dayCount });
+    return formatDaysUntil(t, dayCount);
   }
 
   return (

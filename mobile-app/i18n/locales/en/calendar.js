@@ -17,7 +17,6 @@ export const calendarMessages = {
     partnerTime: '{{time}} for {{name}}',
     inDuration: 'In {{duration}}',
     inDays_zero: 'Today',
-    inDays_one: 'In {{count}} day',
     inDays_other: 'In {{count}} days',
     emptyDay: 'Nothing yet. Plan something',
     empty: 'Nothing coming up',

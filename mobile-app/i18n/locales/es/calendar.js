@@ -17,7 +17,6 @@ export const calendarMessages = {
     partnerTime: '{{time}} para {{name}}',
     inDuration: 'En {{duration}}',
     inDays_zero: 'Hoy',
-    inDays_one: 'En {{count}} día',
     inDays_other: 'En {{count}} días',
     emptyDay: 'Nada aún. Planea algo',
     empty: 'Nada a la vista',

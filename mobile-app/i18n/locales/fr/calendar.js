@@ -17,7 +17,6 @@ export const calendarMessages = {
     partnerTime: '{{time}} pour {{name}}',
     inDuration: 'Dans {{duration}}',
     inDays_zero: 'Aujourd’hui',
-    inDays_one: 'Dans {{count}} jour',
     inDays_other: 'Dans {{count}} jours',
     emptyDay: 'Rien de prévu. Ajouter',
     empty: 'Rien à venir',
