@@ -94,3 +94,31 @@ test('opens Period from a reminder that does not mention it', async ({ page, cou
   await ana.lockScreen.click();
   await ana.sees('In 2 days');
 });
+
+test('says that a period is under way, and when the next is due', async ({ couple: { ana } }) => {
+  await openHomeEntry(ana, 'Period');
+  await logFlowOn(ana, '9 March');
+  await ana.sees('Period, day 2');
+  await ana.sees('Next period');
+  await ana.sees('6 April');
+});
+
+test("saves yesterday's flow when only a symptom is ticked", async ({ couple: { ana, ben } }) => {
+  for (const phone of [ana, ben]) await openHomeEntry(phone, 'Period');
+  await logFlowOn(ana, '9 March', 'Heavy');
+  await ana.tap('Log today');
+  await expect(ana.find('radio', 'Heavy')).toBeChecked();
+  await ana.tap('Cramps', 'checkbox');
+  await ana.tap('Save');
+  await ben.sees('Heavy flow · Cramps');
+});
+
+test('logs a whole past period from its first day and its length', async ({
+  couple: { ana, ben },
+}) => {
+  for (const phone of [ana, ben]) await openHomeEntry(phone, 'Period');
+  await logFlowOn(ana, '1 March');
+  await ana.tap('2 days');
+  await expect(ben.find('button', '2 March 2027, Medium flow, Logged by Ana')).toBeVisible();
+  await expect(ana.find('button', /Predicted period$/)).toHaveCount(2);
+});

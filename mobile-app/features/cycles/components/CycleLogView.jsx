@@ -29,7 +29,7 @@ export function CycleLogView({ log }) {
         </MenuGroup>
       )}
       <ForecastBanner log={log} onOpenDay={setOpenDate} />
-      {log.isOwn && <CycleQuestion log={log} />}
+      {log.canLog && <CycleQuestion log={log} />}
       <CycleCalendar
         log={log}
         monthDate={monthDate}

@@ -1,4 +1,4 @@
-import { findSuspectedMissedPeriod, findSuspectedSpotting } from '@kissmile/core';
+import { addCalendarDays, findSuspectedMissedPeriod, findSuspectedSpotting } from '@kissmile/core';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,12 +9,16 @@ import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useQueueing } from '../../../hooks/useQueueing.js';
 import { useMe } from '../../profile/index.js';
 import { createLogDayWrite, createReviewWrite } from '../services/index.js';
+import { findIncompletePeriod } from '../services/periodProgress.js';
 
-/** Asks the owner about one entry that may distort the forecast, if there is any. */
-export function CycleQuestion({ log: { periods, ownerId, today } }) {
+/** Asks about one entry that may distort the forecast, if there is any. */
+export function CycleQuestion({ log }) {
   const { t } = useTranslation();
   const format = useFormat();
   const me = useMe();
+  const { periods, ownerId, today } = log;
+  // The other questions are answered with reviews, which the server accepts only from the owner.
+  if (!log.isOwn) return <PeriodLengthQuestion log={log} />;
 
   const period = findSuspectedSpotting(periods);
   // Flow that was logged today may yet turn out to be a period.
@@ -41,7 +45,7 @@ export function CycleQuestion({ log: { periods, ownerId, today } }) {
   }
 
   const cycle = findSuspectedMissedPeriod(periods);
-  if (!cycle) return null;
+  if (!cycle) return <PeriodLengthQuestion log={log} />;
   const createWrites = (isCycleExcluded) => [
     createReviewWrite(ownerId, cycle.start, { isCycleExcluded }),
   ];
@@ -52,6 +56,37 @@ export function CycleQuestion({ log: { periods, ownerId, today } }) {
         { label: t('cycle.exclude'), writes: createWrites(true) },
         { label: t('cycle.include'), writes: createWrites(false) },
       ]}
+    />
+  );
+}
+
+/** A period of which only the first day is logged would count as one day long in the forecast. */
+function PeriodLengthQuestion({ log }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  const period = findIncompletePeriod(log);
+  if (!period) return null;
+
+  const { ownerId, isOwn } = log;
+  const { date: start, flow } = period.firstDay;
+
+  function createWrites(length) {
+    if (length === 1) return [createReviewWrite(ownerId, start, { isFlowConfirmed: true })];
+    return Array.from({ length: length - 1 }, (_, index) =>
+      createLogDayWrite(me, { ownerId, date: addCalendarDays(start, index + 1) }, { flow }),
+    );
+  }
+
+  return (
+    <Question
+      text={t('cycle.lengthQuestion', { date: format.dayAndMonth(start) })}
+      answers={period.lengthOptions
+        .filter((length) => isOwn || length > 1)
+        .map((length) => ({
+          label: t('cycle.length', { count: length }),
+          writes: createWrites(length),
+        }))}
     />
   );
 }
@@ -80,5 +115,5 @@ function Question({ text, answers }) {
 }
 
 const styles = StyleSheet.create({
-  answer: { flexGrow: 1 },
+  answer: { flexGrow: 1, minWidth: 64, paddingHorizontal: spacing.sm },
 });

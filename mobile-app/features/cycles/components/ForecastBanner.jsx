@@ -1,4 +1,4 @@
-import { addCalendarDays, continuesPeriod, countDaysBetween } from '@kissmile/core';
+import { addCalendarDays, countDaysBetween } from '@kissmile/core';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
@@ -7,19 +7,11 @@ import { Button, Card, DoubleTapGuard, MediaRow, Row, Text } from '../../../comp
 import { spacing } from '../../../constants/theme.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useQueueWrite } from '../../../hooks/useQueueWrite.js';
+import { formatDaysUntil } from '../../calendar/index.js';
 import { useMe } from '../../profile/index.js';
 import { createLogDayWrite } from '../services/index.js';
+import { getQuickAction } from '../services/periodProgress.js';
 import { CycleRing } from './CycleRing.jsx';
-
-// For how many days after the last flow day "Still going" is offered.
-const MAX_CONTINUATION_GAP_DAYS = 2;
-
-/** Returns the name of the one-tap action that logs flow for `today`, or null if none fits. */
-function getQuickAction(lastPeriod, today) {
-  if (!lastPeriod || !continuesPeriod(lastPeriod, today)) return 'start';
-  const gapDays = countDaysBetween(lastPeriod.end, today);
-  return gapDays > 0 && gapDays <= MAX_CONTINUATION_GAP_DAYS ? 'continue' : null;
-}
 
 export function ForecastBanner({ log, onOpenDay }) {
   const { t } = useTranslation();
@@ -27,7 +19,7 @@ export function ForecastBanner({ log, onOpenDay }) {
   const queueWrite = useQueueWrite();
   const { ownerId, periods, today } = log;
   const lastPeriod = periods.at(-1);
-  const quickAction = getQuickAction(lastPeriod, today);
+  const quickAction = getQuickAction(log);
 
   function logFlowToday() {
     const write = createLogDayWrite(me, { ownerId, date: today }, { flow: 'medium' });
@@ -75,31 +67,61 @@ export function ForecastBanner({ log, onOpenDay }) {
   );
 }
 
-function Forecast({ log: { forecast, periods, today } }) {
+function Forecast({ log }) {
+  const { forecast, periods, currentPeriod, today } = log;
+  const dayNumber = Math.max(1, countDaysBetween(periods.at(-1).start, today) + 1);
+  return (
+    <MediaRow
+      accessible
+      trailing={<CycleRing dayNumber={dayNumber} cycleLength={forecast.cycleLength} />}
+    >
+      {currentPeriod ? (
+        <CurrentPeriodText log={log} dayNumber={dayNumber} />
+      ) : (
+        <NextPeriodText log={log} />
+      )}
+    </MediaRow>
+  );
+}
+
+function CurrentPeriodText({ log: { forecast, currentPeriod, today }, dayNumber }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { nextStart, marginDays, cycleLength } = forecast;
+  const { expectedEnd } = currentPeriod;
+
+  return (
+    <>
+      <Text variant="title">{t('cycle.periodDay', { dayNumber })}</Text>
+      {expectedEnd > today && (
+        <Text variant="strong" tone="danger">
+          {t('cycle.likelyUntil', { date: format.shortDayAndMonth(expectedEnd) })}
+        </Text>
+      )}
+      <Row wraps style={styles.nextPeriod}>
+        <Text variant="small" tone="soft">
+          {t('cycle.nextPeriod')}
+        </Text>
+        <Text variant="label">{format.dayAndMonth(forecast.nextStart)}</Text>
+      </Row>
+    </>
+  );
+}
+
+function NextPeriodText({ log: { forecast, today } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { nextStart, marginDays } = forecast;
   const daysLeft = countDaysBetween(today, nextStart);
   const formatOffsetDate = (offset) => format.shortDayAndMonth(addCalendarDays(nextStart, offset));
 
   return (
-    <MediaRow
-      accessible
-      trailing={
-        <CycleRing
-          dayNumber={Math.max(1, countDaysBetween(periods.at(-1).start, today) + 1)}
-          cycleLength={cycleLength}
-        />
-      }
-    >
+    <>
       <Text variant="label" tone="soft">
         {t('cycle.nextPeriod')}
       </Text>
       <Text variant="title">{format.dayAndMonth(nextStart)}</Text>
       <Text variant="strong" tone="danger">
-        {daysLeft < 0
-          ? t('cycle.daysLate', { count: -daysLeft })
-          : t('calendar.inDays', { count: daysLeft })}
+        {daysLeft < 0 ? t('cycle.daysLate', { count: -daysLeft }) : formatDaysUntil(t, daysLeft)}
       </Text>
       <Text variant="small" tone="soft">
         {daysLeft < -marginDays
@@ -109,10 +131,11 @@ function Forecast({ log: { forecast, periods, today } }) {
               to: formatOffsetDate(marginDays),
             })}
       </Text>
-    </MediaRow>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  nextPeriod: { rowGap: 0, columnGap: spacing.xs, marginTop: spacing.xs },
   action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useNow } from '../../../hooks/useNow.js';
 import { useMe } from '../../profile/index.js';
 import { applyUnsentCycleWrites, createCycleLogQuery } from '../services/index.js';
+import { findCurrentPeriod } from '../services/periodProgress.js';
 
 export function useCycleLogQueries() {
   const { api } = useAccount();
@@ -26,7 +27,9 @@ function useCycleLog(query, ownerId, timeZone) {
     const days = applyUnsentCycleWrites(query.data?.days ?? [], ownerId, waitingWrites);
     const periods = listPeriods(days);
     const daysByDate = new Map(days.map((day) => [day.date, day]));
-    return { days, daysByDate, periods, forecast: getForecast(periods, today) };
+    const forecast = getForecast(periods, today);
+    const currentPeriod = findCurrentPeriod({ days, periods, forecast, today });
+    return { days, daysByDate, periods, forecast, currentPeriod };
   }, [query.data, ownerId, waitingWrites, today]);
   return { ...contents, query, ownerId, today };
 }

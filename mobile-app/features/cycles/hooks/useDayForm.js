@@ -6,6 +6,7 @@ import { textError } from '../../../i18n/textError.js';
 import { getChangedFields } from '../../../services/changedFields.js';
 import { useMe } from '../../profile/index.js';
 import { createLogDayWrite, getCycleDraftName } from '../services/index.js';
+import { getInitialFlow } from '../services/periodProgress.js';
 
 /** Returns the draft's `edits` that differ from its `base`: the day as it was when each was begun. */
 const getEdits = ({ edits, base }) => getChangedFields(base, edits) ?? {};
@@ -28,11 +29,9 @@ export function useDayForm(log, date, onDone) {
     await outbox.add(createLogDayWrite(me, seenDay, changes, typed));
   }
 
-  // The first entry is nearly always the start of the last period.
-  const isFirstPeriod = !isLogged && log.periods.length === 0;
   const form = useForm({
     name: getCycleDraftName(log.ownerId, date),
-    initial: { edits: isFirstPeriod ? { flow: 'medium' } : {}, base: day },
+    initial: { edits: isLogged ? {} : { flow: getInitialFlow(log, date) }, base: day },
     errorsOf: ({ edits }) => ({ note: textError(edits.note ?? '', TEXT_RULES.note) }),
     save: saveDraft,
     onDone,

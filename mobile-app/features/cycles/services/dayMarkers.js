@@ -11,14 +11,17 @@ function isInPredictedRange(date, firstDate, dayCount, cycleLength) {
 }
 
 /** Returns which of 'flow', 'logged', 'predicted' and 'ovulation' apply to `date`. */
-export function listDayMarkers(date, { daysByDate, forecast }) {
+export function listDayMarkers(date, { daysByDate, forecast, currentPeriod }) {
   const day = daysByDate.get(date);
   if (day && day.flow !== 'none') return ['flow'];
 
   const { nextStart, ovulation, periodLength, cycleLength } = forecast;
   const markers = day ? ['logged'] : [];
   if (!nextStart) return markers;
-  if (isInPredictedRange(date, nextStart, periodLength, cycleLength)) markers.push('predicted');
+  const isRemainingDay =
+    currentPeriod && date > currentPeriod.end && date <= currentPeriod.expectedEnd;
+  if (isRemainingDay || isInPredictedRange(date, nextStart, periodLength, cycleLength))
+    markers.push('predicted');
   else if (isInPredictedRange(date, ovulation, 1, cycleLength)) markers.push('ovulation');
   return markers;
 }
