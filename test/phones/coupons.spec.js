@@ -11,6 +11,7 @@ test('takes a coupon from a suggestion to the coin history', async ({
   await theo.tap('Offer it');
 
   await maya.tap(/Coupons, 1 owed$/, 'link');
+  await maya.tap('For me', 'tab');
   await maya.tap(/^A back massage/);
   await maya.tap('Spend 15 kiss coins');
   await maya.sees('Theo owes you this');
@@ -52,6 +53,7 @@ test('leads from a raised price back to the coupon', async ({
   sampleCouple: { maya, theo },
 }) => {
   await openDrawerEntry(maya, 'Coupons');
+  await maya.tap('For me', 'tab');
   await maya.tap(/^I do the dishes/);
   await maya.choose('Network', 'Airplane mode');
   await maya.tap('Spend 30 kiss coins');
@@ -68,4 +70,39 @@ test('leads from a raised price back to the coupon', async ({
   await maya.tap('See the coupon');
   await maya.tap(/^I do the dishes/);
   await expect(maya.find('button', 'Spend 60 kiss coins')).toBeEnabled();
+});
+
+test("opens from Home's badge on the tab that holds what is owed", async ({
+  sampleCouple: { maya, theo },
+}) => {
+  await openDrawerEntry(maya, 'Coupons');
+  await maya.tap('For me', 'tab');
+  await maya.tap('Home', 'link');
+
+  for (const phone of [maya, theo]) await phone.tap(/Coupons, 1 owed$/, 'link');
+  await maya.sees('You owe Theo this');
+  await theo.sees('Maya owes you this');
+});
+
+test('stays on its tab once nothing is owed', async ({ sampleCouple: { maya } }) => {
+  await maya.tap(/Coupons, 1 owed$/, 'link');
+  await maya.tap(/You owe Theo this/);
+  await maya.tap('Mark as given');
+  await expect(maya.find('tab', 'From me')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('opens the form from the empty list', async ({ couple: { ana } }) => {
+  await openDrawerEntry(ana, 'Coupons');
+  await ana.tap('Offer a coupon');
+  await expect(ana.find('textbox', 'What you offer')).toBeVisible();
+});
+
+test('offers a coupon from the Add sheet', async ({ sampleCouple: { theo } }) => {
+  await theo.tap('Add');
+  await theo.tap(/^Offer a coupon/);
+  await theo.type('What you offer', 'A long walk');
+  await theo.type('Price in kiss coins', '10');
+  await theo.tap('Offer it');
+  await expect(theo.find('textbox', 'What you offer')).toBeHidden();
+  await theo.sees('A long walk');
 });

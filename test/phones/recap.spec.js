@@ -6,7 +6,7 @@ test("adds up the sample couple's months and year", async ({ sampleCouple: { may
   await expect(maya.find('group', 'rides: 2')).toBeVisible();
   await expect(maya.find('button', 'Next month')).toBeDisabled();
   await maya.tap('Previous month');
-  await expect(maya.find('group', 'errands: 2')).toBeVisible();
+  await expect(maya.find('group', 'purchases: 2')).toBeVisible();
   await maya.tap('Year', 'tab');
   await expect(maya.find('group', 'rides: 5')).toBeVisible();
 });

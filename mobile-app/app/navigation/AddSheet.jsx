@@ -5,6 +5,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mail from 'lucide-react-native/icons/mail';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Sheet } from '../../components/index.js';
 import { useNudge } from '../../features/notifications/index.js';
@@ -17,6 +18,7 @@ export function AddSheet({ onClose }) {
   const nudge = useNudge('thinking_of_you');
 
   const openWishComposer = () => navigation.navigate('WishList', { shouldFocusInput: true });
+  const openCouponForm = () => navigation.navigate('Coupons', { tab: 'fromMe', newOffer: {} });
 
   const closeThen = (action) => () => {
     onClose();
@@ -59,6 +61,13 @@ export function AddSheet({ onClose }) {
         title={t('calendar.addEntry')}
         subtitle={t('calendar.addEntryHint')}
         onPress={closeThen(() => navigation.navigate('EventForm'))}
+      />
+      <ListRow
+        icon={Ticket}
+        iconTone="orange"
+        title={t('coupons.addEntry')}
+        subtitle={t('coupons.addEntryHint')}
+        onPress={closeThen(openCouponForm)}
       />
       <ListRow
         icon={Heart}

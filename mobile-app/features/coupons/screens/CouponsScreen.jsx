@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import TicketIcon from 'lucide-react-native/icons/ticket';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BalanceCard,
@@ -22,6 +22,7 @@ import { Ticket } from '../components/Ticket.jsx';
 import { useCoupons, useRedemptions } from '../hooks/useCoupons.js';
 import { createOwedQuery } from '../services/couponQueries.js';
 
+/** Route params: `tab` is 'forMe' or 'fromMe', and `newOffer` opens the form with its values. */
 export function CouponsScreen({ route, navigation }) {
   const { t } = useTranslation();
   const { api, sync } = useAccount();
@@ -30,17 +31,24 @@ export function CouponsScreen({ route, navigation }) {
   const { owed, balance } = useRedemptions();
   const owedQuery = useQuery(createOwedQuery(api));
   const [selectedId, setSelectedId] = useState(null);
-  const [newOffer, setNewOffer] = useState(null);
   useMarkNotificationsRead(({ kind }) => kind.startsWith('coupon_'));
 
-  const tab = route.params?.tab ?? 'forMe';
-  const selectTab = (newTab) => navigation.setParams({ tab: newTab });
-  const isOwnTab = tab === 'fromMe';
-  const giverId = isOwnTab ? user.id : partner.id;
   const owedByTab = {
     forMe: owed.filter(({ redeemerId }) => redeemerId === user.id),
     fromMe: owed.filter(({ redeemerId }) => redeemerId !== user.id),
   };
+  const { tab: chosenTab, newOffer } = route.params ?? {};
+  const tab = chosenTab ?? (owedByTab.fromMe.length > 0 ? 'fromMe' : 'forMe');
+  const isOwedLoaded = Boolean(owedQuery.data);
+
+  // Stores the initial tab, so that a later change in what is owed does not switch tabs.
+  useEffect(() => {
+    if (!chosenTab && isOwedLoaded) navigation.setParams({ tab });
+  }, [chosenTab, isOwedLoaded, navigation, tab]);
+
+  const selectTab = (newTab) => navigation.setParams({ tab: newTab });
+  const isOwnTab = tab === 'fromMe';
+  const giverId = isOwnTab ? user.id : partner.id;
   const owedCaption = t(isOwnTab ? 'coupons.owedToPartner' : 'coupons.owedToSelf', { name });
   const shownCoupons = coupons.filter((coupon) => coupon.giverId === giverId);
   // Looked up at each render, so that an open sheet follows the partner's changes.
@@ -48,11 +56,8 @@ export function CouponsScreen({ route, navigation }) {
   const selectedRedemption = owed.find(({ id }) => id === selectedId);
   const SelectedCouponSheet = isOwnTab ? CouponSheet : RedeemSheet;
   const clearSelection = () => setSelectedId(null);
-
-  function startNewCoupon(offer) {
-    selectTab('fromMe');
-    setNewOffer(offer);
-  }
+  const startNewCoupon = (offer) => navigation.setParams({ tab: 'fromMe', newOffer: offer });
+  const closeNewCoupon = () => navigation.setParams({ newOffer: undefined });
 
   function getTabLabel(tabName) {
     const label = t(`coupons.${tabName}`);
@@ -104,8 +109,8 @@ export function CouponsScreen({ route, navigation }) {
             icon={TicketIcon}
             title={t('coupons.empty')}
             body={t(isOwnTab ? 'coupons.emptyOwnBody' : 'coupons.emptyPartnerBody', { name })}
-            actionLabel={t('coupons.offerFirst')}
-            onAction={() => (isOwnTab ? startNewCoupon({}) : selectTab('fromMe'))}
+            actionLabel={t('coupons.addEntry')}
+            onAction={() => startNewCoupon({})}
           />
         }
         ListFooterComponent={
@@ -132,7 +137,7 @@ export function CouponsScreen({ route, navigation }) {
           </>
         )}
       </ListScreen>
-      {newOffer && <CouponSheet offer={newOffer} onClose={() => setNewOffer(null)} />}
+      {newOffer && <CouponSheet offer={newOffer} onClose={closeNewCoupon} />}
       {selectedCoupon && <SelectedCouponSheet offer={selectedCoupon} onClose={clearSelection} />}
       {selectedRedemption && (
         <OwedSheet title={owedCaption} offer={selectedRedemption} onClose={clearSelection} />

@@ -42,7 +42,7 @@ export function AchievementsScreen({ navigation }) {
       <BalanceCard
         balance={balance}
         caption={t('achievements.spend')}
-        onPress={() => navigation.navigate('Coupons')}
+        onPress={() => navigation.navigate('Coupons', { tab: 'forMe' })}
       />
       {medals.length > 0 && (
         <Section title={t('achievements.medalCount', { unlockedCount, total: medals.length })} />

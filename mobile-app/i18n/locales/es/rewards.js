@@ -82,8 +82,9 @@ export const rewardMessages = {
     ended: { give: 'Marcado como cumplido', cancel: 'Anulado, y los besitos se han devuelto' },
     empty: 'Aún no hay vales',
     emptyOwnBody: 'Dale a {{name}} algo en lo que gastar sus besitos.',
-    emptyPartnerBody: 'Aquí aparece lo que ofrezca {{name}}. ¿Y si empiezas tú?',
-    offerFirst: 'Ofrecer un vale',
+    emptyPartnerBody: 'Aquí aparece lo que ofrezca {{name}}.',
+    addEntry: 'Ofrecer un vale',
+    addEntryHint: 'Un detalle a cambio de besitos',
     ideas: 'Ideas para empezar',
     suggestions: {
       film: 'Tú eliges la película',

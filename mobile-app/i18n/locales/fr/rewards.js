@@ -78,8 +78,9 @@ export const rewardMessages = {
     ended: { give: 'Marqué comme honoré', cancel: 'Annulé, et les bisous sont rendus' },
     empty: 'Pas encore de bons',
     emptyOwnBody: 'Donne à {{name}} de quoi dépenser ses bisous.',
-    emptyPartnerBody: 'Ce que {{name}} propose s’affiche ici. Et si tu commençais ?',
-    offerFirst: 'Proposer un bon',
+    emptyPartnerBody: 'Ce que {{name}} propose s’affiche ici.',
+    addEntry: 'Proposer un bon',
+    addEntryHint: 'Une attention contre des bisous',
     ideas: 'Quelques idées',
     suggestions: {
       film: 'Tu choisis le film',

@@ -71,8 +71,9 @@ export const rewardMessages = {
     ended: { give: '已標示為兌現', cancel: '已取消，親親幣已退還' },
     empty: '還沒有兌換券',
     emptyOwnBody: '讓 {{name}} 的親親幣有地方花。',
-    emptyPartnerBody: '{{name}} 提供的兌換券會顯示在這裡。要不要由你先開始？',
-    offerFirst: '提供兌換券',
+    emptyPartnerBody: '{{name}} 提供的兌換券會顯示在這裡。',
+    addEntry: '提供兌換券',
+    addEntryHint: '可以用親親幣兌換的小心意',
     ideas: '一些點子',
     suggestions: {
       film: '電影給你選',
