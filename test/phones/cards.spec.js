@@ -64,3 +64,13 @@ test('"Say thanks" starts a card about the finished favour', async ({ couple: { 
     'Thank you for getting “Oat milk” for me.',
   );
 });
+
+test('the holiday prompt goes once its card is sent', async ({ page, couple: { ana } }) => {
+  await setClock(page, '2027-02-14T12:00');
+  await openHomeEntry(ana, 'Mailbox');
+  await ana.tap(/Write a holiday card/);
+  await ana.type('Message', 'Be mine');
+  await ana.tap('Send to Ben');
+  await expect(ana.find('button', /^Valentine’s card.*Delivered$/)).toBeVisible();
+  await expect(ana.find('button', /Write a holiday card/)).toBeHidden();
+});

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { EVENT_DEFAULTS, getOccasions } from '@kissmile/core';
+import { findSuggestedOccasion } from '@kissmile/mobile-app/features/cards/services/suggestedOccasion.js';
 
 const ACCOUNT = {
   user: { id: 'ana', birthday: '1996-01-02' },
@@ -51,5 +52,27 @@ describe('the holiday-card window', () => {
       getOccasions(account, [], '2027-02-11T00:00Z', 'UTC').nextOccasion.opensOn,
       '2028-02-11',
     );
+  });
+});
+
+describe('the suggested occasion', () => {
+  function findSuggestedId(openIds, sentCards = []) {
+    const occasions = openIds.map((id) => ({ id, opensOn: '2027-02-11' }));
+    return findSuggestedOccasion(occasions, { sentCards, userId: 'ana', timeZone: 'Asia/Tokyo' })
+      ?.id;
+  }
+
+  it("is never the user's own birthday", () => {
+    assert.equal(findSuggestedId(['birthday:ana', 'birthday:ben']), 'birthday:ben');
+  });
+
+  it("is the next one once a card is sent in the window, in the sender's zone", () => {
+    const card = { occasion: 'valentines', sentAt: '2027-02-10T15:00:00.000Z' };
+    assert.equal(findSuggestedId(['valentines', 'anniversary'], [card]), 'anniversary');
+  });
+
+  it("ignores last year's card", () => {
+    const card = { occasion: 'valentines', sentAt: '2026-02-14T09:00:00.000Z' };
+    assert.equal(findSuggestedId(['valentines'], [card]), 'valentines');
   });
 });

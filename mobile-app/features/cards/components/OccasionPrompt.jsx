@@ -4,14 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/index.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useOccasions } from '../hooks/useOccasions.js';
+import { useSuggestedOccasion } from '../hooks/useSuggestedOccasion.js';
 
-/** Leads to a holiday card for the soonest occasion whose window is open. */
+/** Leads to a holiday card for the soonest open occasion that still needs one. */
 export function OccasionPrompt() {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { openOccasions, formatOccasionName } = useOccasions();
-  const [occasion] = openOccasions;
+  const occasion = useSuggestedOccasion(openOccasions);
   if (!occasion) return null;
 
   return (

@@ -10,6 +10,7 @@ import { WrapperThumbnail } from '../components/CardThumbnail.jsx';
 import { useCardForm } from '../hooks/useCardForm.js';
 import { useOccasions } from '../hooks/useOccasions.js';
 import { useScrollAboveKeyboard } from '../hooks/useScrollAboveKeyboard.js';
+import { useSuggestedOccasion } from '../hooks/useSuggestedOccasion.js';
 
 const STICKERS = ['💋', '💖', '😘', '🤗', '🌹', '💐', '🐻', '🍰', '🎉', '🌟'];
 
@@ -20,6 +21,7 @@ export function CardFormScreen({ navigation, route }) {
   const goBack = useGoBack();
   const { user, partnerName: name } = useMe();
   const { openOccasions, nextOccasion, formatOccasionName } = useOccasions();
+  const defaultOccasion = useSuggestedOccasion(openOccasions) ?? openOccasions[0];
   const { scrollViewProps, onTargetLayout } = useScrollAboveKeyboard();
 
   function showSentBox() {
@@ -65,7 +67,7 @@ export function CardFormScreen({ navigation, route }) {
         value={values.kind}
         hint={isHolidayClosed && nextOccasionHint}
         error={errors.kind}
-        onChange={(kind) => change({ kind, occasionId: openOccasions[0]?.id })}
+        onChange={(kind) => change({ kind, occasionId: defaultOccasion?.id })}
       />
       {fields.occasion && !isHolidayClosed && (
         <Choices

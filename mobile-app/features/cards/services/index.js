@@ -5,3 +5,4 @@ export {
   createCardSendWrite,
   listUnsentCards,
 } from './cardWrites.js';
+export { findSuggestedOccasion } from './suggestedOccasion.js';

@@ -7,7 +7,7 @@ export const cardMessages = {
     sent: 'Sent',
     empty: { inbox: 'No cards yet', sent: 'Nothing sent yet' },
     emptyBody: {
-      inbox: 'Cards you receive are kept here. Why not write the first?',
+      inbox: 'Cards you receive are kept here.',
       sent: 'A few words can make {{name}}’s day.',
     },
     occasionPrompt: '{{date}} · Write a holiday card',

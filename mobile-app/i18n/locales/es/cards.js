@@ -7,7 +7,7 @@ export const cardMessages = {
     sent: 'Enviadas',
     empty: { inbox: 'Aún no hay tarjetas', sent: 'Aún no has enviado nada' },
     emptyBody: {
-      inbox: 'Las tarjetas que recibas se guardan aquí. ¿Y si escribes la primera?',
+      inbox: 'Las tarjetas que recibas se guardan aquí.',
       sent: 'Unas palabras pueden alegrarle el día a {{name}}.',
     },
     occasionPrompt: '{{date}} · Escribe una tarjeta festiva',

@@ -7,7 +7,7 @@ export const cardMessages = {
     sent: 'Envoyées',
     empty: { inbox: 'Pas encore de carte', sent: 'Rien d’envoyé' },
     emptyBody: {
-      inbox: 'Les cartes reçues sont gardées ici. Et si tu écrivais la première ?',
+      inbox: 'Les cartes reçues sont gardées ici.',
       sent: 'Quelques mots suffisent à faire sourire {{name}}.',
     },
     occasionPrompt: '{{date}} · Écrire une carte de fête',

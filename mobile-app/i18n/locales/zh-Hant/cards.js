@@ -6,7 +6,7 @@ export const cardMessages = {
     sent: '已寄出',
     empty: { inbox: '還沒有卡片', sent: '還沒寄出卡片' },
     emptyBody: {
-      inbox: '收到的卡片會放在這裡。要不要先寫一張？',
+      inbox: '收到的卡片會放在這裡。',
       sent: '幾句話就能讓 {{name}} 開心一整天。',
     },
     occasionPrompt: '{{date}} · 寫一張節日卡',
