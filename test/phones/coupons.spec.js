@@ -11,7 +11,6 @@ test('takes a coupon from a suggestion to the coin history', async ({
   await theo.tap('Offer it');
 
   await maya.tap(/Coupons, 1 owed$/, 'link');
-  await maya.tap('For me', 'tab');
   await maya.tap(/^A back massage/);
   await maya.tap('Spend 15 kiss coins');
   await maya.sees('Theo owes you this');
@@ -53,7 +52,6 @@ test('leads from a raised price back to the coupon', async ({
   sampleCouple: { maya, theo },
 }) => {
   await openDrawerEntry(maya, 'Coupons');
-  await maya.tap('For me', 'tab');
   await maya.tap(/^I do the dishes/);
   await maya.choose('Network', 'Airplane mode');
   await maya.tap('Spend 30 kiss coins');
@@ -72,23 +70,37 @@ test('leads from a raised price back to the coupon', async ({
   await expect(maya.find('button', 'Spend 60 kiss coins')).toBeEnabled();
 });
 
-test("opens from Home's badge on the tab that holds what is owed", async ({
-  sampleCouple: { maya, theo },
-}) => {
-  await openDrawerEntry(maya, 'Coupons');
-  await maya.tap('For me', 'tab');
-  await maya.tap('Home', 'link');
+async function withdrawAllCoupons(phone) {
+  await openDrawerEntry(phone, 'Coupons');
+  await phone.tap('From me', 'tab');
+  const tickets = phone.find('button', /Tap to edit/);
+  await tickets.first().waitFor();
+  for (let ticketCount = await tickets.count(); ticketCount > 0; ticketCount--) {
+    await tickets.first().click();
+    await phone.tap('Withdraw this coupon');
+    await phone.tap('Yes, withdraw it');
+    await expect(tickets).toHaveCount(ticketCount - 1);
+  }
+}
 
-  for (const phone of [maya, theo]) await phone.tap(/Coupons, 1 owed$/, 'link');
-  await maya.sees('You owe Theo this');
-  await theo.sees('Maya owes you this');
-});
+test.describe('for someone who owes a coupon and is offered none', () => {
+  test.beforeEach(async ({ sampleCouple: { maya, theo } }) => {
+    await openDrawerEntry(maya, 'Coupons');
+    await withdrawAllCoupons(theo);
+    await maya.sees('No coupons yet');
+    await maya.tap('Home', 'link');
+    await maya.tap(/Coupons, 1 owed$/, 'link');
+  });
 
-test('stays on its tab once nothing is owed', async ({ sampleCouple: { maya } }) => {
-  await maya.tap(/Coupons, 1 owed$/, 'link');
-  await maya.tap(/You owe Theo this/);
-  await maya.tap('Mark as given');
-  await expect(maya.find('tab', 'From me')).toHaveAttribute('aria-selected', 'true');
+  test("opens from Home's badge on what is owed", async ({ sampleCouple: { maya } }) => {
+    await maya.sees('You owe Theo this');
+  });
+
+  test('stays on its tab once nothing is owed', async ({ sampleCouple: { maya } }) => {
+    await maya.tap(/You owe Theo this/);
+    await maya.tap('Mark as given');
+    await expect(maya.find('tab', 'From me')).toHaveAttribute('aria-selected', 'true');
+  });
 });
 
 test('opens the form from the empty list', async ({ couple: { ana } }) => {

@@ -38,13 +38,15 @@ export function CouponsScreen({ route, navigation }) {
     fromMe: owed.filter(({ redeemerId }) => redeemerId !== user.id),
   };
   const { tab: chosenTab, newOffer } = route.params ?? {};
-  const tab = chosenTab ?? (owedByTab.fromMe.length > 0 ? 'fromMe' : 'forMe');
-  const isOwedLoaded = Boolean(owedQuery.data);
+  const isForMeEmpty =
+    owedByTab.forMe.length === 0 && !coupons.some((coupon) => coupon.giverId === partner.id);
+  const tab = chosenTab ?? (isForMeEmpty && owedByTab.fromMe.length > 0 ? 'fromMe' : 'forMe');
+  const isLoaded = Boolean(query.data && owedQuery.data);
 
   // Stores the initial tab, so that a later change in what is owed does not switch tabs.
   useEffect(() => {
-    if (!chosenTab && isOwedLoaded) navigation.setParams({ tab });
-  }, [chosenTab, isOwedLoaded, navigation, tab]);
+    if (!chosenTab && isLoaded) navigation.setParams({ tab });
+  }, [chosenTab, isLoaded, navigation, tab]);
 
   const selectTab = (newTab) => navigation.setParams({ tab: newTab });
   const isOwnTab = tab === 'fromMe';
