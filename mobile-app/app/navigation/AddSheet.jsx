@@ -8,6 +8,7 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Sheet } from '../../components/index.js';
+import { SHEET_CLOSING_MS } from '../../constants/theme.js';
 import { useNudge } from '../../features/notifications/index.js';
 import { useMe } from '../../features/profile/index.js';
 
@@ -18,7 +19,12 @@ export function AddSheet({ onClose }) {
   const nudge = useNudge('thinking_of_you');
 
   const openWishComposer = () => navigation.navigate('WishList', { shouldFocusInput: true });
-  const openCouponForm = () => navigation.navigate('Coupons', { tab: 'fromMe', newOffer: {} });
+
+  function openCouponForm() {
+    // iOS cannot present the form's modal while it is still dismissing this one.
+    const params = { tab: 'fromMe', newOffer: {} };
+    setTimeout(() => navigation.navigate('Coupons', params), SHEET_CLOSING_MS);
+  }
 
   const closeThen = (action) => () => {
     onClose();
