@@ -126,8 +126,10 @@ const notifications = ({ notifications: table }) => ({
     ),
 });
 
-const receipts = ({ receipts: table }) => ({
+const receipts = ({ receipts: table, couples }) => ({
   claim: table.insertIfNew,
+  claimUnderSharedLock: async (receipt) =>
+    (await couples.find({ id: receipt.coupleId, endedAt: null })) && table.insertIfNew(receipt),
   find: (userId, key) => table.find({ userId, key }),
   saveAnswer: (userId, key, answer) => table.update({ userId, key }, { answer }),
   deleteByCouple: (coupleId) =>

@@ -13,10 +13,7 @@ const RECEIPT_LIFE_MS = 120 * DAY_MS;
  */
 export function write(status, change) {
   return async (request, reply) => {
-    const response = await request.server.store.transaction(async (db) => {
-      await lockCallersCouple(db, request);
-      return once(db, request, async () => (await change(db, request)) ?? null);
-    });
+    const response = await request.server.store.transaction((db) => runOnce(db, request, change));
     return reply.code(status).send(response);
   };
 }
@@ -40,28 +37,46 @@ async function lockCallersCouple(db, request) {
   assertCoupleAccess(request);
 }
 
-async function once(db, { caller, headers, method, url, body, routeOptions }, run) {
-  if (!headers['idempotency-key']) return run();
-  const key = digest(headers['idempotency-key']);
-  // A body that no schema has checked may be nested too deeply to serialize.
-  const requestHash = digest(JSON.stringify([method, url, routeOptions.schema.body && body]));
-
-  // A claim waits for a first call that is still running, and succeeds if that one rolls back.
-  const isFirst = await db.receipts.claim({
+function createReceipt({ caller, headers, method, url, body, routeOptions }) {
+  return {
     userId: caller.id,
-    key,
+    key: digest(headers['idempotency-key']),
     coupleId: caller.coupleId,
-    requestHash,
+    // A body that no schema has checked may be nested too deeply to serialize.
+    requestHash: digest(JSON.stringify([method, url, routeOptions.schema.body && body])),
     createdAt: now(),
-  });
-  if (!isFirst) {
-    const receipt = await db.receipts.find(caller.id, key);
-    if (receipt.requestHash !== requestHash) throw new Refusal(422, 'key_reused');
-    return receipt.answer;
+  };
+}
+
+/**
+ * Locks the caller's couple, and returns whether `receipt` is the first with its key. A claim waits
+ * for a first call that is still running, and succeeds if that one rolls back.
+ */
+async function lockAndClaim(db, request, receipt) {
+  // One statement does both for a new write in an active couple, which is nearly every write.
+  const { endsCouple } = request.routeOptions.config;
+  if (!endsCouple && (await db.receipts.claimUnderSharedLock(receipt))) return true;
+
+  await lockCallersCouple(db, request);
+  return db.receipts.claim({ ...receipt, coupleId: request.caller.coupleId });
+}
+
+async function runOnce(db, request, change) {
+  const runChange = async () => (await change(db, request)) ?? null;
+  if (!request.headers['idempotency-key']) {
+    await lockCallersCouple(db, request);
+    return runChange();
   }
-  const answer = await run();
-  await db.receipts.saveAnswer(caller.id, key, answer);
-  return answer;
+
+  const receipt = createReceipt(request);
+  if (!(await lockAndClaim(db, request, receipt))) {
+    const firstReceipt = await db.receipts.find(receipt.userId, receipt.key);
+    if (firstReceipt.requestHash !== receipt.requestHash) throw new Refusal(422, 'key_reused');
+    return firstReceipt.answer;
+  }
+  const response = await runChange();
+  await db.receipts.saveAnswer(receipt.userId, receipt.key, response);
+  return response;
 }
 
 export const sweepReceipts = (db) => db.receipts.deleteBefore(fromNow(-RECEIPT_LIFE_MS));
