@@ -1,5 +1,4 @@
 const TRY_LATER = 'Try again in {{minutes}} min.';
-const TASK_UPDATE = 'There is news about a request.';
 const NUDGE = 'You have a new nudge.';
 
 export const en = {
@@ -13,21 +12,21 @@ export const en = {
   push: {
     title: 'Kissmile',
     pickup_requested: 'You have a new request.',
-    pickup_edited: TASK_UPDATE,
-    pickup_accepted: TASK_UPDATE,
-    pickup_declined: TASK_UPDATE,
+    pickup_edited: 'A pick-up request was changed.',
+    pickup_accepted: 'Your pick-up was accepted.',
+    pickup_declined: 'Your pick-up was declined.',
     pickup_due: 'A ride that you accepted is due soon.',
-    pickup_started: TASK_UPDATE,
+    pickup_started: 'Your ride is on the way.',
     pickup_almost_there: 'Your ride is almost there.',
-    pickup_arrived: TASK_UPDATE,
-    pickup_completed: TASK_UPDATE,
-    pickup_cancelled: TASK_UPDATE,
+    pickup_arrived: 'Your ride has reached the destination.',
+    pickup_completed: 'Your ride is complete.',
+    pickup_cancelled: 'A pick-up was cancelled.',
     shopping_requested: 'You have a new request.',
-    shopping_edited: TASK_UPDATE,
-    shopping_accepted: TASK_UPDATE,
-    shopping_declined: TASK_UPDATE,
-    shopping_bought: TASK_UPDATE,
-    shopping_cancelled: TASK_UPDATE,
+    shopping_edited: 'A shopping request was changed.',
+    shopping_accepted: 'Your shopping request was accepted.',
+    shopping_declined: 'Your shopping request was declined.',
+    shopping_bought: 'What you asked for was bought.',
+    shopping_cancelled: 'A shopping request was cancelled.',
     wish_done: 'Something on your wish list was bought.',
     card_thanks: 'You have a new card.',
     card_holiday: 'You have a new card.',

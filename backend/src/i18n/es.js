@@ -1,5 +1,4 @@
 const TRY_LATER = 'Vuelve a intentarlo en {{minutes}} min.';
-const TASK_UPDATE = 'Hay novedades sobre una petición.';
 const NUDGE = 'Tienes un toque nuevo.';
 
 export const es = {
@@ -11,21 +10,21 @@ export const es = {
   push: {
     title: 'Kissmile',
     pickup_requested: 'Tienes una petición nueva.',
-    pickup_edited: TASK_UPDATE,
-    pickup_accepted: TASK_UPDATE,
-    pickup_declined: TASK_UPDATE,
+    pickup_edited: 'Ha cambiado una petición de viaje.',
+    pickup_accepted: 'Se ha aceptado tu viaje.',
+    pickup_declined: 'Se ha rechazado tu viaje.',
     pickup_due: 'Se acerca la hora de un viaje que aceptaste.',
-    pickup_started: TASK_UPDATE,
+    pickup_started: 'Ya van a recogerte.',
     pickup_almost_there: 'Ya casi llegan a recogerte.',
-    pickup_arrived: TASK_UPDATE,
-    pickup_completed: TASK_UPDATE,
-    pickup_cancelled: TASK_UPDATE,
+    pickup_arrived: 'Tu viaje ha llegado al destino.',
+    pickup_completed: 'Se ha completado tu viaje.',
+    pickup_cancelled: 'Se ha cancelado un viaje.',
     shopping_requested: 'Tienes una petición nueva.',
-    shopping_edited: TASK_UPDATE,
-    shopping_accepted: TASK_UPDATE,
-    shopping_declined: TASK_UPDATE,
-    shopping_bought: TASK_UPDATE,
-    shopping_cancelled: TASK_UPDATE,
+    shopping_edited: 'Ha cambiado una petición de compra.',
+    shopping_accepted: 'Se ha aceptado tu petición de compra.',
+    shopping_declined: 'Se ha rechazado tu petición de compra.',
+    shopping_bought: 'Se ha comprado lo que pediste.',
+    shopping_cancelled: 'Se ha cancelado una petición de compra.',
     wish_done: 'Se ha comprado algo de tu lista de deseos.',
     card_thanks: 'Tienes una tarjeta nueva.',
     card_holiday: 'Tienes una tarjeta nueva.',

@@ -1,5 +1,4 @@
 const TRY_LATER = 'Réessaie dans {{minutes}} min.';
-const TASK_UPDATE = 'Il y a du nouveau sur une demande.';
 const NUDGE = 'Tu as reçu un coucou.';
 
 export const fr = {
@@ -11,21 +10,21 @@ export const fr = {
   push: {
     title: 'Kissmile',
     pickup_requested: 'Tu as une nouvelle demande.',
-    pickup_edited: TASK_UPDATE,
-    pickup_accepted: TASK_UPDATE,
-    pickup_declined: TASK_UPDATE,
+    pickup_edited: 'Une demande de trajet a été modifiée.',
+    pickup_accepted: 'Ton trajet a été accepté.',
+    pickup_declined: 'Ton trajet a été refusé.',
     pickup_due: 'C’est bientôt l’heure d’un trajet que tu as accepté.',
-    pickup_started: TASK_UPDATE,
+    pickup_started: 'On est en route pour venir te chercher.',
     pickup_almost_there: 'On vient te chercher dans un instant.',
-    pickup_arrived: TASK_UPDATE,
-    pickup_completed: TASK_UPDATE,
-    pickup_cancelled: TASK_UPDATE,
+    pickup_arrived: 'Te voilà à destination.',
+    pickup_completed: 'Ton trajet est terminé.',
+    pickup_cancelled: 'Un trajet a été annulé.',
     shopping_requested: 'Tu as une nouvelle demande.',
-    shopping_edited: TASK_UPDATE,
-    shopping_accepted: TASK_UPDATE,
-    shopping_declined: TASK_UPDATE,
-    shopping_bought: TASK_UPDATE,
-    shopping_cancelled: TASK_UPDATE,
+    shopping_edited: 'Une demande d’achat a été modifiée.',
+    shopping_accepted: 'Ta demande d’achat a été acceptée.',
+    shopping_declined: 'Ta demande d’achat a été refusée.',
+    shopping_bought: 'Ce que tu as demandé a été acheté.',
+    shopping_cancelled: 'Une demande d’achat a été annulée.',
     wish_done: 'Un article de votre liste d’envies a été acheté.',
     card_thanks: 'Tu as une nouvelle carte.',
     card_holiday: 'Tu as une nouvelle carte.',

@@ -1,5 +1,4 @@
 const TRY_LATER = '請在 {{minutes}} 分鐘後再試。';
-const TASK_UPDATE = '有一項請求有新進展。';
 const NUDGE = '你收到一則小提示。';
 
 export const zhHant = {
@@ -11,21 +10,21 @@ export const zhHant = {
   push: {
     title: 'Kissmile',
     pickup_requested: '你有一項新請求。',
-    pickup_edited: TASK_UPDATE,
-    pickup_accepted: TASK_UPDATE,
-    pickup_declined: TASK_UPDATE,
+    pickup_edited: '有一項接送請求修改了。',
+    pickup_accepted: '對方答應來接你了。',
+    pickup_declined: '你的接送請求被婉拒了。',
     pickup_due: '你答應的接送時間快到了。',
-    pickup_started: TASK_UPDATE,
+    pickup_started: '來接你的車出發了。',
     pickup_almost_there: '來接你的車快到了。',
-    pickup_arrived: TASK_UPDATE,
-    pickup_completed: TASK_UPDATE,
-    pickup_cancelled: TASK_UPDATE,
+    pickup_arrived: '你的接送已抵達目的地。',
+    pickup_completed: '你的接送完成了。',
+    pickup_cancelled: '有一趟接送取消了。',
     shopping_requested: '你有一項新請求。',
-    shopping_edited: TASK_UPDATE,
-    shopping_accepted: TASK_UPDATE,
-    shopping_declined: TASK_UPDATE,
-    shopping_bought: TASK_UPDATE,
-    shopping_cancelled: TASK_UPDATE,
+    shopping_edited: '有一項代買請求修改了。',
+    shopping_accepted: '對方答應幫你代買了。',
+    shopping_declined: '你的代買請求被婉拒了。',
+    shopping_bought: '你要的東西買好了。',
+    shopping_cancelled: '有一項代買請求取消了。',
     wish_done: '想買清單上有東西買好了。',
     card_thanks: '你有一張新卡片。',
     card_holiday: '你有一張新卡片。',
