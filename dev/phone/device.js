@@ -99,6 +99,9 @@ function createNotifications({ state, set, pushToken, scheduledNotifications }, 
     },
     listScheduledIds: async () => [...scheduledNotifications.keys()],
     cancelScheduled: async (id) => run.isAlive() && scheduledNotifications.delete(id),
+    async dismissPresented(ids) {
+      if (run.isAlive()) set({ tray: state.tray.filter(({ data }) => !ids.includes(data.id)) });
+    },
 
     async clear() {
       scheduledNotifications.clear();

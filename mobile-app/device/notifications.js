@@ -51,6 +51,15 @@ export const notifications = {
 
   cancelScheduled: (id) => Notifications.cancelScheduledNotificationAsync(id),
 
+  /** Removes from the tray each local or remote notification whose `data.id` is in `ids`. */
+  async dismissPresented(ids) {
+    // A push's identifier need not be its `data.id`, and one from another source may have no data.
+    for (const notification of await Notifications.getPresentedNotificationsAsync()) {
+      if (ids.includes(dataOf(notification)?.id))
+        await Notifications.dismissNotificationAsync(notification.request.identifier);
+    }
+  },
+
   /** `isNew(data)` decides whether a push that finds the app open is shown. */
   onPushWhileOpen(isNew) {
     Notifications.setNotificationHandler({

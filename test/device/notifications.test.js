@@ -5,8 +5,10 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
@@ -52,4 +54,14 @@ test('reports the tap that launched the app, and clears it', () => {
   notifications.onTap(listener);
   expect(listener.mock.calls).toEqual([[{ id: 'news' }]]);
   expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test("dismisses by data.id, under the system's identifier", async () => {
+  Notifications.getPresentedNotificationsAsync.mockResolvedValue([
+    { request: { identifier: 'without-data', content: { data: null } } },
+    { request: { identifier: 'system-id', content: { data: { id: 'read' } } } },
+    { request: { identifier: 'unread', content: { data: { id: 'unread' } } } },
+  ]);
+  await notifications.dismissPresented(['read']);
+  expect(Notifications.dismissNotificationAsync.mock.calls).toEqual([['system-id']]);
 });

@@ -1,5 +1,11 @@
 import { expect, test } from './support/fixtures.js';
-import { askForRide, fillPickup } from './support/journeys.js';
+import {
+  addWishItem,
+  askForRide,
+  fillPickup,
+  openHomeEntry,
+  setClock,
+} from './support/journeys.js';
 
 test('a push names nobody, and its tap opens the ride from a cold start', async ({
   couple: { ana, ben },
@@ -35,4 +41,26 @@ test('nudges reach only the partner, and stay in the activity list', async ({
   await expect(ben.find('heading', 'Activity')).toBeVisible();
   await ben.sees('Ana is thinking of you');
   await expect(ben.text(/is outside/)).toBeHidden();
+});
+
+test('a tick watched on the Open tab is marked as read', async ({ couple: { ana, ben } }) => {
+  for (const phone of [ana, ben]) await openHomeEntry(phone, 'Wish list');
+  await addWishItem(ana, 'tea');
+  await ben.tap('tea', 'checkbox');
+  await expect(ana.banner).toContainText('Ben ticked off “tea”');
+  await expect(ana.banner).toBeHidden();
+  await ana.tap('Home', 'link');
+  await expect(ana.find('button', /^Ben ticked off “tea”/)).not.toContainText('New');
+});
+
+test('a reminder labels the time at which it was sent', async ({ page, couple: { ana, ben } }) => {
+  await fillPickup(ana);
+  await ana.tap('In 1 hour', 'radio');
+  await ana.tap('Ask Ben');
+  await ben.tap(/^Pick up Ana/);
+  await ben.tap('Accept');
+  await ana.sees('Accepted');
+  await ben.tap('Back');
+  await setClock(page, '2027-03-10T12:50');
+  await ben.sees(/^Reminded: Today, /);
 });

@@ -10,13 +10,14 @@ export function useNudge(kind, taskId) {
   const { snackbar, haptics } = useDevice();
   const { pushGateway } = useAccount();
   const { partner, partnerName } = useMe();
+  const label = t(`nudges.${kind}`);
   const { mutate, isPending } = useMutation({
     mutationFn: () => pushGateway.send(partner.id, { kind, taskId }),
     onSuccess() {
       haptics.success();
-      snackbar.show(t('nudges.sent', { name: partnerName }));
+      snackbar.show(t('nudges.sent', { label, name: partnerName }));
     },
     onError: ({ message }) => snackbar.show(t('nudges.notSent', { reason: message })),
   });
-  return { label: t(`nudges.${kind}`), isPending, send: () => mutate() };
+  return { label, isPending, send: () => mutate() };
 }

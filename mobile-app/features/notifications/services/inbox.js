@@ -4,7 +4,12 @@ import { t } from '../../../i18n/index.js';
 import { itemsOf } from '../../../services/queryCache.js';
 import { ME_KEY, nameOf } from '../../profile/services/index.js';
 import { getNotificationRoute } from './notificationRoutes.js';
-import { markWrite, formatNotification, NOTIFICATIONS_KEY } from './notificationService.js';
+import {
+  markWrite,
+  formatNotification,
+  NOTIFICATIONS_KEY,
+  withUnsentMarks,
+} from './notificationService.js';
 
 const KEY = 'shown-notifications';
 const IDS_REMEMBERED = 200;
@@ -60,6 +65,16 @@ export async function openInbox({
     await outbox.add(markWrite(ids, 'delivered'));
   }
 
+  const getCachedNotifications = () => itemsOf(cache.client.getQueryData(NOTIFICATIONS_KEY)) ?? [];
+
+  /** Removes from the tray those of `notifications` that were read, on this phone or another. */
+  async function dismissReadNotifications(notifications) {
+    const readIds = withUnsentMarks(notifications, outbox.store.getState().waiting)
+      .filter(({ readAt }) => readAt)
+      .map(({ id }) => id);
+    if (readIds.length > 0) await device.notifications.dismissPresented(readIds);
+  }
+
   async function registerToken() {
     if (!token && (await device.notifications.isAllowed()))
       return device.notifications.requestToken();
@@ -73,6 +88,7 @@ export async function openInbox({
     const { items } = await api.get('/notifications');
     const isPending = (item) => !item.deliveredAt && getNotificationExpiryMs(item) > Date.now();
     await inTurn(show, items.filter(isPending).reverse());
+    await dismissReadNotifications(items);
   }
 
   const subscriptions = [
@@ -80,6 +96,11 @@ export async function openInbox({
       cache.refresh('notifications');
       return inTurn(show, [notification]).catch(untilNextConnection);
     }),
+    // Dismissing at the read itself would cut short the banner of a notification that is read on
+    // arrival, such as a nudge on its ride's screen.
+    device.appState.onFocusChange(() =>
+      dismissReadNotifications(getCachedNotifications()).catch(untilNextConnection),
+    ),
     device.notifications.onToken((reported) => {
       token = reported;
       registerToken().catch(untilNextConnection);
@@ -95,9 +116,7 @@ export async function openInbox({
       const route = getNotificationRoute(tapped);
       if (route || tapped.taskId !== undefined) return route;
       const { id } = tapped;
-      const cached = itemsOf(cache.client.getQueryData(NOTIFICATIONS_KEY))?.find(
-        (item) => item.id === id,
-      );
+      const cached = getCachedNotifications().find((item) => item.id === id);
       return getNotificationRoute(cached ?? (await api.get(`/notifications/${id}`)));
     },
 

@@ -1,17 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tabs } from '../../../components/index.js';
-import { useMarkNotificationsRead } from '../../notifications/index.js';
 import { DoneWishList } from '../components/DoneWishList.jsx';
 import { OpenWishList } from '../components/OpenWishList.jsx';
 import { UndoBar } from '../components/UndoBar.jsx';
 import { WishComposer } from '../components/WishComposer.jsx';
 import { WishItemSheet } from '../components/WishItemSheet.jsx';
+import { useMarkWishNotificationsRead } from '../hooks/useMarkWishNotificationsRead.js';
 import { useStepMove } from '../hooks/useStepMove.js';
 import { useWishItems } from '../hooks/useWishItems.js';
 import { useWishTicks } from '../hooks/useWishTicks.js';
-
-const NOTIFICATION_KIND_BY_FILTER = { open: 'heading_to_shop', done: 'wish_done' };
 
 /** Route params: `filter` ('open' or 'done'), and `shouldFocusInput` for the add field. */
 export function WishListScreen({ navigation, route }) {
@@ -25,7 +23,7 @@ export function WishListScreen({ navigation, route }) {
   const editedItem =
     [...openItems, ...doneItems].find(({ id }) => id === selectedItem?.id) ?? selectedItem;
 
-  useMarkNotificationsRead(({ kind }) => kind === NOTIFICATION_KIND_BY_FILTER[filter]);
+  useMarkWishNotificationsRead(filter);
 
   const toolbar = (
     <>

@@ -5,7 +5,7 @@ export const notificationMessages = {
     thinking_of_you: 'Thinking of you',
     heading_to_shop: 'I’m heading to the shop',
     hint: 'Send {{name}} a little nudge',
-    sent: 'Sent to {{name}}',
+    sent: 'Sent “{{label}}” to {{name}}',
     notSent: 'Not sent. {{reason}}',
   },
   news: {
@@ -63,6 +63,7 @@ export const notificationMessages = {
     empty: 'Nothing new yet',
     emptyBody: 'Requests, cards and plans from {{name}} show up here.',
     new: 'New',
+    remindedAt: 'Reminded: {{time}}',
     recent: 'Recent activity',
     bell: 'Activity, {{count}} new',
   },

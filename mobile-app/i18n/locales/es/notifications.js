@@ -5,7 +5,7 @@ export const notificationMessages = {
     thinking_of_you: 'Pienso en ti',
     heading_to_shop: 'Voy a la tienda',
     hint: 'Dale un toque a {{name}}',
-    sent: 'Enviado a {{name}}',
+    sent: 'Enviaste «{{label}}» a {{name}}',
     notSent: 'No se envió. {{reason}}',
   },
   news: {
@@ -63,6 +63,7 @@ export const notificationMessages = {
     empty: 'Aún no hay novedades',
     emptyBody: 'Aquí aparecen las peticiones, tarjetas y planes de {{name}}.',
     new: 'Nuevo',
+    remindedAt: 'Aviso recibido: {{time}}',
     recent: 'Avisos recientes',
     bell: 'Avisos, {{count}} sin leer',
   },

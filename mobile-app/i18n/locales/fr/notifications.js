@@ -5,7 +5,7 @@ export const notificationMessages = {
     thinking_of_you: 'Je pense à toi',
     heading_to_shop: 'Je pars au magasin',
     hint: 'Fais un petit coucou à {{name}}',
-    sent: 'Envoyé à {{name}}',
+    sent: '« {{label}} » envoyé à {{name}}',
     notSent: 'Non envoyé. {{reason}}',
   },
   news: {
@@ -63,6 +63,7 @@ export const notificationMessages = {
     empty: 'Rien de nouveau',
     emptyBody: 'Les demandes, cartes et projets que {{name}} t’envoie s’affichent ici.',
     new: 'Nouveau',
+    remindedAt: 'Rappel reçu : {{time}}',
     recent: 'Activité récente',
     bell: 'Activité, {{count}} à lire',
   },

@@ -5,7 +5,7 @@ export const notificationMessages = {
     thinking_of_you: '想你了',
     heading_to_shop: '我要去買東西了',
     hint: '傳個小提示給 {{name}}',
-    sent: '已傳給 {{name}}',
+    sent: '已傳「{{label}}」給 {{name}}',
     notSent: '未送出。{{reason}}',
   },
   news: {
@@ -63,6 +63,7 @@ export const notificationMessages = {
     empty: '還沒有新動態',
     emptyBody: '{{name}} 的請求、卡片和計畫會顯示在這裡。',
     new: '新',
+    remindedAt: '提醒送達：{{time}}',
     recent: '最近動態',
     bell: '動態，{{count}} 則未讀',
   },
