@@ -36,6 +36,8 @@ test('2. Pick-up coins', async ({ page, couple, ana, ben }) => {
   await ben.drive(fixesOver(3400, 18, 0));
   await ana.sees('3.4 km');
   await ben.tap('Complete');
+  // This drive ends away from the destination's pin.
+  await ben.tap('Yes, complete it');
   await ben.tap('Lovely!');
 
   await ben.sees('26 kiss coins');

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { getNextStop } from '@kissmile/mobile-app/features/tasks/services/nextStop.js';
+import {
+  getNextStop,
+  getRemainingDistanceM,
+} from '@kissmile/mobile-app/features/tasks/services/nextStop.js';
 import { latAfter, PICKUP } from '../support/rides.js';
 
 // The destination is 3,336 m north of the pickup point.
@@ -25,5 +28,22 @@ describe("the helper's next stop", () => {
 
   it('is the destination once the helper has left the pickup point', () => {
     assert.deepEqual(getStopAfter([-2000, -40, 336]), { end: 'destination', distanceM: 3000 });
+  });
+});
+
+describe('the remaining distance', () => {
+  const getRemainingAt = (offsetM) =>
+    getRemainingDistanceM(PICKUP, [{ lat: latAfter(offsetM), lng: 10 }]);
+
+  it('is measured to the destination before the pickup point is reached', () => {
+    assert.equal(getRemainingAt(-1004), 4340);
+  });
+
+  it('is 0 within 500 m of the destination', () => {
+    assert.deepEqual([2826, 2846].map(getRemainingAt), [510, 0]);
+  });
+
+  it('is 0 for a ride with no route', () => {
+    assert.equal(getRemainingDistanceM(PICKUP, []), 0);
   });
 });

@@ -76,12 +76,14 @@ async function* visitRideAsDriver({ t, sees, drive, tapKey, tapText }) {
     [0, 1, 2].map((index) => ({ t: index * 10_000, lat: 45 + index / 500, lng: 10, accuracyM: 8 })),
   );
   yield 'Driving';
+  await tapKey('pickup.complete');
+  yield 'Complete early';
 }
 
 async function* visitRideAsPassenger({ t, sees, tapText, goBack }, driver) {
   await tapText('The office');
   yield 'Ride';
-  await driver.tapKey('pickup.complete');
+  await driver.tapKey('pickup.completeConfirm');
   await sees(t('rewards.earnedByPartner', { name: 'Theo' }));
   yield 'Completed ride';
   await goBack();

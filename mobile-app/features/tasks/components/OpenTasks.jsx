@@ -1,14 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import CarFront from 'lucide-react-native/icons/car-front';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryStatus, Rise, Section } from '../../../components/index.js';
+import { ListRow, QueryStatus, Rise, Section } from '../../../components/index.js';
 import { useOpenTasks } from '../hooks/useTasks.js';
+import { useUnreadCancellations } from '../hooks/useUnreadCancellations.js';
 import { TaskCard } from './TaskCard.jsx';
 
 export function OpenTasks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { query, tasks } = useOpenTasks();
+  const { query, tasks: openTasks } = useOpenTasks();
+  const cancelledTasks = useUnreadCancellations();
+  // The two lists refresh separately, so a task can briefly be in both.
+  const cancelledIds = cancelledTasks.map(({ id }) => id);
+  const tasks = [...cancelledTasks, ...openTasks.filter(({ id }) => !cancelledIds.includes(id))];
+
   return (
     <Section title={t('home.openTasks')}>
       <QueryStatus query={query} />
@@ -18,11 +24,12 @@ export function OpenTasks() {
         </Rise>
       ))}
       {query.data && tasks.length === 0 && (
-        <EmptyState
+        <ListRow
           icon={CarFront}
+          iconTone="accent"
           title={t('home.empty')}
-          actionLabel={t('tasks.ask')}
-          onAction={() => navigation.navigate('PickupForm')}
+          subtitle={t('tasks.ask')}
+          onPress={() => navigation.navigate('PickupForm')}
         />
       )}
     </Section>

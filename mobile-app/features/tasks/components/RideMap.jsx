@@ -9,7 +9,7 @@ import { PLACE_LOOKS } from './taskLooks.js';
 const NO_ROUTE = [];
 
 /** The map in its rounded frame, with a pin for each of `places` that has one. */
-export function RideMap({ places, route = NO_ROUTE, car, children, ...map }) {
+export function RideMap({ places, route = NO_ROUTE, car, isCompact, children, ...map }) {
   const { t } = useTranslation();
   const { MapView } = useDevice();
   const { colors, tones, isDark } = useTheme();
@@ -23,7 +23,13 @@ export function RideMap({ places, route = NO_ROUTE, car, children, ...map }) {
     }));
 
   return (
-    <View style={[styles.frame, { backgroundColor: colors.field, borderColor: colors.border }]}>
+    <View
+      style={[
+        styles.frame,
+        isCompact && styles.compactFrame,
+        { backgroundColor: colors.field, borderColor: colors.border },
+      ]}
+    >
       <MapView
         pins={car ? [...pins, car] : pins}
         route={route}
@@ -38,4 +44,5 @@ export function RideMap({ places, route = NO_ROUTE, car, children, ...map }) {
 
 const styles = StyleSheet.create({
   frame: { height: 220, borderRadius: radii.lg, borderWidth: 1, overflow: 'hidden' },
+  compactFrame: { height: 140 },
 });

@@ -30,7 +30,7 @@ export function ShoppingDetails({ task }) {
           </DetailRow>
         )}
         <DetailRow icon={Clock} label={t('tasks.states.requested')}>
-          {format.dayAndTime(task.createdAt)}
+          {t('tasks.askedAt', { time: format.dayAndTime(task.createdAt) })}
         </DetailRow>
       </Card>
       {task.photoId && <Photo photoId={task.photoId} label={t('photo.of', { item: task.item })} />}

@@ -7,7 +7,10 @@ import { Button, DoubleTapGuard, Row } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
 import { useMe } from '../../profile/index.js';
 import { useTakeStep } from '../hooks/useTakeStep.js';
+import { useTrack } from '../hooks/useTrack.js';
+import { getRemainingDistanceM } from '../services/nextStop.js';
 import { CancelSheet } from './CancelSheet.jsx';
+import { CompleteSheet } from './CompleteSheet.jsx';
 import { StartSheet } from './StartSheet.jsx';
 
 const FORWARD_ACTIONS = ['accept', 'start', 'arrive', 'complete', 'buy'];
@@ -19,16 +22,27 @@ export function TaskActions({ task }) {
   const takeStep = useTakeStep(task);
   const [sheet, setSheet] = useState(null);
   const [reason, setReason] = useState('');
+  const [remainingM, setRemainingM] = useState(0);
+  const { points } = useTrack(task);
 
   const isAllowed = (action) => !getStepRefusal(task, action, user.id);
   const cancelAction = isAllowed('decline') ? 'decline' : 'cancel';
   // `skipAction` ends the task without `nextAction`: Complete before Arrived, Bought before Accept.
   const [nextAction, skipAction] = FORWARD_ACTIONS.filter(isAllowed);
 
+  function requestAction(action) {
+    if (action === 'start') return setSheet('start');
+    const skipsArrival = action === 'complete' && task.state === 'in_progress';
+    const distanceM = skipsArrival ? getRemainingDistanceM(task, points) : 0;
+    if (distanceM === 0) return takeStep({ action });
+    setRemainingM(distanceM);
+    setSheet('complete');
+  }
+
   const getButtonProps = (action) => ({
     title: t(`${task.kind}.${action}`),
     icon: action === 'arrive' ? Flag : undefined,
-    onPress: () => (action === 'start' ? setSheet('start') : takeStep({ action })),
+    onPress: () => requestAction(action),
   });
   const onClose = () => setSheet(null);
   function onStep(step) {
@@ -55,6 +69,9 @@ export function TaskActions({ task }) {
         )}
       </Row>
       {sheet === 'start' && <StartSheet taskId={task.id} onStep={onStep} onClose={onClose} />}
+      {sheet === 'complete' && (
+        <CompleteSheet remainingM={remainingM} onStep={onStep} onClose={onClose} />
+      )}
       {sheet === 'cancel' && (
         <CancelSheet
           taskKind={task.kind}

@@ -5,7 +5,10 @@ import { useRefusedWrite } from '../../../context/AccountContext.jsx';
 import { useGoBack } from '../../../hooks/useGoBack.js';
 import { useTask } from '../hooks/useTasks.js';
 
-/** Renders `Form` for task `params.id`, for outbox entry `params.refusedId`, or for a new task. */
+/**
+ * Renders `Form` for task `params.id`, for outbox entry `params.refusedId`, or for a new task,
+ * which starts as a copy of task `params.templateId` if that is given.
+ */
 export function TaskFormLoader({ Form, params }) {
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -17,14 +20,24 @@ export function TaskFormLoader({ Form, params }) {
     navigation.navigate('Home');
   }
 
-  if (params?.id) return <EditFormLoader Form={Form} id={params.id} onDone={goBack} />;
+  if (params?.id)
+    return (
+      <TaskLoader id={params.id} renderForm={(task) => <Form task={task} onDone={goBack} />} />
+    );
+  if (params?.templateId)
+    return (
+      <TaskLoader
+        id={params.templateId}
+        renderForm={(task) => <Form template={task} onDone={goHome} />}
+      />
+    );
   return <Form refused={refused} onDone={goHome} />;
 }
 
-function EditFormLoader({ Form, id, onDone }) {
+function TaskLoader({ id, renderForm }) {
   const { t } = useTranslation();
   const { task, query } = useTask(id);
-  if (task) return <Form task={task} onDone={onDone} />;
+  if (task) return renderForm(task);
   return (
     <Screen header={<TopBar goesBack title={t('tasks.edit')} />}>
       <QueryStatus query={query} />

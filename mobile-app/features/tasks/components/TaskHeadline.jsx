@@ -6,7 +6,9 @@ import { spacing } from '../../../constants/theme.js';
 import { useDevice } from '../../../context/KissmileContext.jsx';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
 import { useMe } from '../../profile/index.js';
+import { isAwaitingStart } from '../services/overdue.js';
 import { DeliveryBadge } from './DeliveryBadge.jsx';
+import { OverdueBadge } from './OverdueBadge.jsx';
 import { getStatusStyle } from './taskLooks.js';
 
 export function TaskHeadline({ task, isHelper }) {
@@ -34,6 +36,7 @@ export function TaskHeadline({ task, isHelper }) {
         {headline}
       </Text>
       {task.cancelReason !== '' && <Text tone="soft">{task.cancelReason}</Text>}
+      {isAwaitingStart(task) && <OverdueBadge task={task} />}
       <DeliveryBadge task={task} />
     </MediaRow>
   );

@@ -6,7 +6,7 @@ import { viewAround } from '../services/mapView.js';
 import { RideMap } from './RideMap.jsx';
 
 /** Keeps the whole ride in view, until the person moves the map themselves. */
-export function TrackMap({ task, points }) {
+export function TrackMap({ task, points, isCompact }) {
   const { t } = useTranslation();
   const { user, couple, myName, partnerName } = useMe();
   const [isFollowing, setIsFollowing] = useState(true);
@@ -18,6 +18,7 @@ export function TrackMap({ task, points }) {
   return (
     <RideMap
       label={t('pickup.map')}
+      isCompact={isCompact}
       places={task}
       route={points}
       car={

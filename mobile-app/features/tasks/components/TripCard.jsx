@@ -3,14 +3,14 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 import { Card, DetailRow } from '../../../components/index.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
-import { TripEnds } from './TripEnds.jsx';
+import { NavigableTripEnds, TripEnds } from './TripEnds.jsx';
 
-export function TripCard({ task }) {
+export function TripCard({ task, isNavigable }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <Card>
-      <TripEnds task={task} selectable />
+      {isNavigable ? <NavigableTripEnds task={task} /> : <TripEnds task={task} selectable />}
       <DetailRow icon={Clock} label={t('pickupForm.when')}>
         {format.dayAndTime(task.wantedAt)}
       </DetailRow>

@@ -12,7 +12,7 @@ import {
 import { useSaveTask } from './useSaveTask.js';
 
 /** Like `usePickupForm`. The result's `category` is the one that a submit would send. */
-export function useShoppingForm({ task, refused, onDone }) {
+export function useShoppingForm({ task, template, refused, onDone }) {
   const { t } = useTranslation();
   const { currency, format } = useLocale();
   const findCategory = useCategoryLookup();
@@ -29,12 +29,14 @@ export function useShoppingForm({ task, refused, onDone }) {
     return saveTask(fields, { text: lines.join('\n'), values });
   }
 
-  const existingValues = task
-    ? { ...getRepeatValues(task), photoId: task.photoId }
-    : refused?.typed.values;
+  function getExistingValues() {
+    if (task) return { ...getRepeatValues(task), photoId: task.photoId };
+    return template ? getRepeatValues(template) : refused?.typed.values;
+  }
+
   const form = useForm({
-    name: `shopping/${(task ?? refused)?.id ?? 'new'}`,
-    initial: { ...EMPTY_SHOPPING_VALUES, currency, ...existingValues },
+    name: `shopping/${(task ?? template ?? refused)?.id ?? 'new'}`,
+    initial: { ...EMPTY_SHOPPING_VALUES, currency, ...getExistingValues() },
     errorsOf: validateShoppingValues,
     save: saveValues,
     onDone,

@@ -8,7 +8,7 @@ export function useTrack(task) {
   const waiting = useWaitingWrites();
   const { data } = useQuery({
     ...trackQuery(useAccount().api, task.id),
-    enabled: task.startedAt !== null,
+    enabled: Boolean(task.startedAt),
   });
   const { points, lastPointAt, distanceM } = useMemo(
     () => withUnsentPoints(data, task.id, waiting),

@@ -10,10 +10,10 @@ export function PickupFormScreen({ route }) {
   return <TaskFormLoader Form={PickupForm} params={route.params} />;
 }
 
-function PickupForm({ task, refused, onDone }) {
+function PickupForm({ task, template, refused, onDone }) {
   const { t } = useTranslation();
   const { partnerName: name } = useMe();
-  const form = usePickupForm({ task, refused, onDone });
+  const form = usePickupForm({ task, template, refused, onDone });
 
   return (
     <FormScreen

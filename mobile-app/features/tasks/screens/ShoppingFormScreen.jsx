@@ -16,10 +16,10 @@ export function ShoppingFormScreen({ route }) {
   return <TaskFormLoader Form={ShoppingForm} params={route.params} />;
 }
 
-function ShoppingForm({ task, refused, onDone }) {
+function ShoppingForm({ task, template, refused, onDone }) {
   const { t } = useTranslation();
   const { partnerName: name } = useMe();
-  const form = useShoppingForm({ task, refused, onDone });
+  const form = useShoppingForm({ task, template, refused, onDone });
   const { values, errors, change } = form;
   const photoPicker = usePhotoPicker((photoId) => change({ photoId }));
 

@@ -2,8 +2,16 @@ import { getStepRefusal, isOpen } from '@kissmile/core';
 import { useQuery } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Notice, QueryStatus, Screen, TopBar } from '../../../components/index.js';
+import {
+  Button,
+  IconButton,
+  Notice,
+  QueryStatus,
+  Screen,
+  TopBar,
+} from '../../../components/index.js';
 import { GUTTER } from '../../../constants/theme.js';
 import { useAccount } from '../../../context/AccountContext.jsx';
 import { useIsDelayed } from '../../../hooks/useQueueing.js';
@@ -34,7 +42,15 @@ export function TaskScreen({ navigation, route }) {
 
   function renderFooter() {
     if (isOpen(task)) return <TaskActions task={task} />;
-    return task.completedAt && task.requesterId === user.id && <SayThanksButton task={task} />;
+    if (task.requesterId !== user.id) return null;
+    if (task.completedAt) return <SayThanksButton task={task} />;
+    return (
+      <Button
+        icon={Repeat}
+        title={t('tasks.askAgain')}
+        onPress={() => navigation.navigate(FORM_ROUTES[task.kind], { templateId: id })}
+      />
+    );
   }
 
   const header = (

@@ -26,6 +26,12 @@ export const toValues = ({ pickup, destination, wantedAt, note }) => ({
   note,
 });
 
+/** Returns the form values that request `task` again. A `wantedAt` before `now` becomes "Now". */
+export function getPickupRepeatValues(task, now) {
+  const values = toValues(task);
+  return millisBetween(now, task.wantedAt) > 0 ? values : { ...values, time: 0, customAt: null };
+}
+
 export function toFields({ pickup, destination, time, customAt, note }, now) {
   const trimmed = (place) => ({ ...place, label: place.label.trim() });
   return {

@@ -21,6 +21,9 @@ export const taskMessages = {
     seen: 'Visto por {{name}}',
     notSeen: 'Aún sin ver',
     editNotSeen: '{{name}} no ha visto tu cambio',
+    overdue: 'Atrasado',
+    askedAt: 'Pedido: {{time}}',
+    partnerEarned: '{{name}} ganó {{coins}}',
     noRoute: 'Sin ruta',
     historyEmpty: 'Aún no hay tareas terminadas',
     historyEmptyBody: 'Aquí se guardan todos los viajes y compras.',
@@ -96,6 +99,11 @@ export const taskMessages = {
     start: 'Empezar',
     arrive: 'Llegamos al destino',
     complete: 'Completar',
+    completeTitle: '¿Completar el viaje aquí?',
+    completeBody:
+      'Tu última posición está a {{distance}} del destino. Un viaje completado no se puede reanudar.',
+    completeConfirm: 'Sí, completarlo',
+    keepDriving: 'Seguir el viaje',
     otherRideFirst: 'Termina tu otro viaje antes de empezar este.',
     decline: { action: 'Rechazar', title: '¿Rechazar este viaje?', confirm: 'Rechazar el viaje' },
     cancel: {

@@ -21,6 +21,9 @@ export const taskMessages = {
     seen: 'Vu par {{name}}',
     notSeen: 'Pas encore vu',
     editNotSeen: '{{name}} n’a pas vu ta modification',
+    overdue: 'En retard',
+    askedAt: 'Demandé : {{time}}',
+    partnerEarned: '{{name}} a gagné {{coins}}',
     noRoute: 'Sans tracé',
     historyEmpty: 'Aucune demande terminée',
     historyEmptyBody: 'Tous vos trajets et achats sont gardés ici.',
@@ -96,6 +99,11 @@ export const taskMessages = {
     start: 'Démarrer',
     arrive: 'Nous sommes à destination',
     complete: 'Terminer',
+    completeTitle: 'Terminer le trajet ici ?',
+    completeBody:
+      'Ta dernière position est à {{distance}} de l’arrivée. Un trajet terminé ne peut pas reprendre.',
+    completeConfirm: 'Oui, terminer',
+    keepDriving: 'Continuer le trajet',
     otherRideFirst: 'Termine ton autre trajet avant de commencer celui-ci.',
     decline: { action: 'Refuser', title: 'Refuser ce trajet ?', confirm: 'Refuser le trajet' },
     cancel: {
