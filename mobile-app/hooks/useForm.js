@@ -15,6 +15,7 @@ export function useForm({ name, initial, preset, errorsOf, save, confirmation, o
   const queue = useQueueing();
   const draft = useStore(drafts.store, (all) => all[name]);
   const [showsErrors, setShowsErrors] = useState(false);
+  const [isDraftRestored, setIsDraftRestored] = useState(Boolean(draft));
   const [resets, setResets] = useState(0);
   const mergeValues = (changes) => ({
     ...(typeof initial === 'function' ? initial({ ...preset, ...changes }) : initial),
@@ -30,6 +31,7 @@ export function useForm({ name, initial, preset, errorsOf, save, confirmation, o
 
   function discard() {
     drafts.set(name, null);
+    setIsDraftRestored(false);
     setShowsErrors(false);
     setResets(resets + 1);
   }
@@ -45,6 +47,8 @@ export function useForm({ name, initial, preset, errorsOf, save, confirmation, o
     values,
     errors: showsErrors ? errorsOf(values) : {},
     isChanged: Boolean(draft),
+    /** Whether the form opened with a stored draft, and still holds it. */
+    isDraftRestored,
     /** As a `key`, this resets parts that keep state of their own. */
     resets,
     discard,

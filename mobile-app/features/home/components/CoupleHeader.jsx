@@ -20,6 +20,7 @@ export function CoupleHeader() {
   const count = daysTogether(couple, useNow(MINUTE_MS), useLocale().timeZone);
   const navigation = useNavigation();
   const { owed, balance } = useRedemptions();
+  const needsStartDate = couple.startDate === null;
 
   const renderPersonTile = (person, name, tileProps) => (
     <Tile
@@ -46,8 +47,9 @@ export function CoupleHeader() {
         figure={count}
         caption={t('home.daysTogether', { count })}
         spoken={count}
-        linkLabel={t('navigation.Recap')}
-        onPress={() => navigation.navigate('Recap')}
+        linkLabel={t(needsStartDate ? 'home.setStartDate' : 'navigation.Recap')}
+        showsLinkLabel={needsStartDate}
+        onPress={() => navigation.navigate(needsStartDate ? 'Theme' : 'Recap')}
       />
       {renderPersonTile(partner, partnerName, { tone: 'info' })}
     </Row>
@@ -62,6 +64,7 @@ function Tile({
   caption,
   spoken,
   linkLabel,
+  showsLinkLabel,
   badgeCount = 0,
   onPress,
 }) {
@@ -88,6 +91,11 @@ function Tile({
       <Text variant="tag" tone="soft" centred maxLineCount={2}>
         {caption}
       </Text>
+      {showsLinkLabel && (
+        <Text variant="tag" tone={tone} centred>
+          {linkLabel}
+        </Text>
+      )}
       {onPress && (
         <View style={styles.chevron}>
           <ChevronRight size={14} color={tones[tone].ink} />

@@ -40,6 +40,8 @@ export const generalMessages = {
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
   },
   resetForm: {
+    draftRestored: 'This is a draft that you left earlier.',
+    action: 'Start over',
     title: 'Start over?',
     body: 'What you entered here is discarded.',
     confirm: 'Yes, start over',
@@ -116,6 +118,7 @@ export const generalMessages = {
     coupons_zero: 'Coupons',
     coupons_one: 'Coupons, {{count}} owed',
     coupons_other: 'Coupons, {{count}} owed',
+    setStartDate: 'Set your day',
     partnerTime: 'It’s {{time}} for {{name}}',
     nudge: 'Nudge',
     openTasks: 'Open tasks',

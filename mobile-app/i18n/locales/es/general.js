@@ -40,6 +40,8 @@ export const generalMessages = {
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
   },
   resetForm: {
+    draftRestored: 'Este es un borrador que dejaste antes.',
+    action: 'Empezar de nuevo',
     title: '¿Empezar de nuevo?',
     body: 'Se descarta lo que has escrito aquí.',
     confirm: 'Sí, empezar de nuevo',
@@ -116,6 +118,7 @@ export const generalMessages = {
     coupons_zero: 'Vales',
     coupons_one: 'Vales, {{count}} pendiente',
     coupons_other: 'Vales, {{count}} pendientes',
+    setStartDate: 'Elegir el día',
     partnerTime: 'Hora de {{name}}: {{time}}',
     nudge: 'Toque',
     openTasks: 'Tareas pendientes',

@@ -40,6 +40,8 @@ export const generalMessages = {
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
   },
   resetForm: {
+    draftRestored: 'Voici le brouillon que tu avais laissé.',
+    action: 'Recommencer',
     title: 'Recommencer ?',
     body: 'Ce que tu as saisi ici sera effacé.',
     confirm: 'Oui, recommencer',
@@ -116,6 +118,7 @@ export const generalMessages = {
     coupons_zero: 'Bons',
     coupons_one: 'Bons, {{count}} à honorer',
     coupons_other: 'Bons, {{count}} à honorer',
+    setStartDate: 'Choisir le jour',
     partnerTime: 'Chez {{name}} : {{time}}',
     nudge: 'Coucou',
     openTasks: 'Demandes en cours',

@@ -38,7 +38,13 @@ export const generalMessages = {
     hours: '{{hours}} 小時',
     hoursAndMinutes: '{{hours}} 小時 {{minutes}} 分',
   },
-  resetForm: { title: '重新填寫？', body: '你在這裡輸入的內容會被捨棄。', confirm: '確定重填' },
+  resetForm: {
+    draftRestored: '這是你先前留下的草稿。',
+    action: '重新填寫',
+    title: '重新填寫？',
+    body: '你在這裡輸入的內容會被捨棄。',
+    confirm: '確定重填',
+  },
   problems: {
     seeAbove: '請檢查標示紅色的欄位。',
     required: '請填寫這一欄。',
@@ -108,6 +114,7 @@ export const generalMessages = {
     daysTogether_other: '在一起的天數',
     coupons_zero: '兌換券',
     coupons_other: '兌換券，{{count}} 張待兌現',
+    setStartDate: '設定第一天',
     partnerTime: '{{name}} 那邊是 {{time}}',
     nudge: '小提示',
     openTasks: '進行中的任務',
