@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import CarFront from 'lucide-react-native/icons/car-front';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { ListRow, QueryStatus, Rise, Section } from '../../../components/index.js';
+import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useOpenTasks } from '../hooks/useTasks.js';
 import { useUnreadCancellations } from '../hooks/useUnreadCancellations.js';
 import { TaskCard } from './TaskCard.jsx';
 
 export function OpenTasks() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const { query, tasks: openTasks } = useOpenTasks();
   const cancelledTasks = useUnreadCancellations();
@@ -30,7 +33,9 @@ export function OpenTasks() {
           title={t('home.empty')}
           subtitle={t('tasks.ask')}
           onPress={() => navigation.navigate('PickupForm')}
-        />
+        >
+          <ChevronRight size={18} color={colors.soft} />
+        </ListRow>
       )}
     </Section>
   );

@@ -1,7 +1,9 @@
 import { MINUTE_MS } from '@kissmile/core';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge, Row } from '../../../components/index.js';
+import { spacing } from '../../../constants/theme.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { isOverdue } from '../services/overdue.js';
 
@@ -11,8 +13,12 @@ export function OverdueBadge({ task }) {
   const now = useNow(MINUTE_MS);
   if (!isOverdue(task, now)) return null;
   return (
-    <Row>
+    <Row style={styles.row}>
       <Badge icon={ClockAlert} tone="warning" label={t('tasks.overdue')} />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { marginTop: spacing.xs },
+});
