@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import TicketIcon from 'lucide-react-native/icons/ticket';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   BalanceCard,
@@ -37,17 +37,7 @@ export function CouponsScreen({ route, navigation }) {
     forMe: owed.filter(({ redeemerId }) => redeemerId === user.id),
     fromMe: owed.filter(({ redeemerId }) => redeemerId !== user.id),
   };
-  const { tab: chosenTab, newOffer } = route.params ?? {};
-  const isForMeEmpty =
-    owedByTab.forMe.length === 0 && !coupons.some((coupon) => coupon.giverId === partner.id);
-  const tab = chosenTab ?? (isForMeEmpty && owedByTab.fromMe.length > 0 ? 'fromMe' : 'forMe');
-  const isLoaded = Boolean(query.data && owedQuery.data);
-
-  // Stores the initial tab, so that a later change in what is owed does not switch tabs.
-  useEffect(() => {
-    if (!chosenTab && isLoaded) navigation.setParams({ tab });
-  }, [chosenTab, isLoaded, navigation, tab]);
-
+  const { tab = 'forMe', newOffer } = route.params ?? {};
   const selectTab = (newTab) => navigation.setParams({ tab: newTab });
   const isOwnTab = tab === 'fromMe';
   const giverId = isOwnTab ? user.id : partner.id;

@@ -20,6 +20,7 @@ export function CoupleHeader() {
   const count = daysTogether(couple, useNow(MINUTE_MS), useLocale().timeZone);
   const navigation = useNavigation();
   const { owed, balance } = useRedemptions();
+  const owesCoupon = owed.some(({ redeemerId }) => redeemerId !== user.id);
   const needsStartDate = couple.startDate === null;
 
   const renderPersonTile = (person, name, tileProps) => (
@@ -39,7 +40,7 @@ export function CoupleHeader() {
         tone: 'warning',
         linkLabel: t('home.coupons', { count: owed.length }),
         badgeCount: owed.length,
-        onPress: () => navigation.navigate('Coupons'),
+        onPress: () => navigation.navigate('Coupons', { tab: owesCoupon ? 'fromMe' : 'forMe' }),
       })}
       <Tile
         tone="accent"
