@@ -28,8 +28,12 @@ export function createFormat({ timeZone, uses24hourClock }) {
   const locale = i18n.language;
   // All formatters run in UTC on wall-clock values, so that one serves every time zone.
   function createFormatter(options) {
-    const formatter = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
-    const formatValue = (utcValue) => formatter.format(new Date(utcValue));
+    let formatter;
+    function formatValue(utcValue) {
+      // Creating a formatter is slow, and a launch needs only a few of them.
+      formatter ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+      return formatter.format(new Date(utcValue));
+    }
     // French writes "1er mars", for which Intl has no option.
     const hasOrdinalFirst = options.day && locale.startsWith('fr');
     if (hasOrdinalFirst) return (date) => formatValue(date).replace(/\b1(?=\s)/, '1er');
