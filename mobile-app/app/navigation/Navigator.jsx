@@ -5,7 +5,7 @@ import {
   useIsFocused,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeContext.jsx';
 import { NotificationLink } from '../../features/notifications/index.js';
@@ -38,7 +38,13 @@ export function Navigator() {
     <NavigationContainer ref={navigation} theme={theme} onReady={() => setIsReady(true)}>
       <Drawer.Navigator
         backBehavior="fullHistory"
-        drawerContent={(drawer) => couple && <DrawerMenu {...drawer} />}
+        drawerContent={(drawer) =>
+          couple && (
+            <Deferred>
+              <DrawerMenu {...drawer} />
+            </Deferred>
+          )
+        }
         screenOptions={{
           headerShown: false,
           drawerType: 'front',
@@ -64,12 +70,19 @@ export function Navigator() {
           ))}
         </Drawer.Group>
       </Drawer.Navigator>
-      {couple && <OfflinePrefetch />}
+      {couple && (
+        <Deferred>
+          <OfflinePrefetch />
+        </Deferred>
+      )}
       {isReady && <NotificationLink navigation={navigation} />}
       {isReady && <DeepLinkListener navigation={navigation} />}
     </NavigationContainer>
   );
 }
+
+/** Mounts `children` in a later render, so that they do not delay Home at launch. */
+const Deferred = ({ children }) => useDeferredValue(true, false) && children;
 
 const withErrorBoundary = ({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
 
