@@ -52,6 +52,8 @@ export function ListScreen({
       header={header}
       onRefresh={query.refetch}
       scroller={FlatList}
+      // The default of 21 screens would mount several pages of rows.
+      windowSize={5}
       data={items}
       renderItem={({ item }) => renderItem(item)}
       onEndReached={loadNextPage}

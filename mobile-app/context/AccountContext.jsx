@@ -17,11 +17,12 @@ export const useAccount = () => useContext(AccountContext);
 
 export const useOutbox = (select) => useStore(useAccount().outbox.store, select);
 
-export const useWaitingWrites = () => useOutbox((state) => state.waiting);
+/** The waiting writes that pass `isRelevant`. Other writes cause no render. */
+export const useWaitingWrites = (isRelevant) =>
+  useOutbox(useShallow(({ waiting }) => waiting.filter(isRelevant)));
 
-/** The waiting writes whose `kind` starts with `prefix`. Other writes cause no render. */
-export const useWaitingWritesOfKind = (prefix) =>
-  useOutbox(useShallow(({ waiting }) => waiting.filter(({ kind }) => kind.startsWith(prefix))));
+export const useWaitingWritesOfKind = (...prefixes) =>
+  useWaitingWrites(({ kind }) => prefixes.some((prefix) => kind.startsWith(prefix)));
 
 /** How many of the user's changes exist only on this phone. */
 export const useUnsentCount = () =>

@@ -19,7 +19,7 @@ test('the push token and a nudge go through the gateway', async () => {
   await tap('Nudge');
   expect(gateway.registered).toEqual([{ token: 'push-token', platform: 'ios' }]);
   expect(gateway.sent).toEqual([{ userId: 'ana', payload: { kind: 'thinking_of_you' } }]);
-  expect(phone.state.snackbars).toEqual(['Sent to Ana']);
+  expect(phone.state.snackbars).toEqual(['Sent “Thinking of you” to Ana']);
 });
 
 test('a notification received twice shows once, and its tap opens the ride', async () => {

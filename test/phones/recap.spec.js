@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.js';
-import { sendCard } from './support/journeys.js';
+import { openDrawerEntry, sendCard } from './support/journeys.js';
 
 test("adds up the sample couple's months and year", async ({ sampleCouple: { maya } }) => {
   await maya.tap(/Our month$/, 'link');
@@ -12,7 +12,7 @@ test("adds up the sample couple's months and year", async ({ sampleCouple: { may
 });
 
 test("follows the partner's card at once", async ({ couple: { ana, ben } }) => {
-  await ana.tap(/Our month$/, 'link');
+  await openDrawerEntry(ana, 'Our month');
   await ana.sees('A quiet one');
   await sendCard(ben, 'Thank-you', 'Thanks');
   await expect(ana.find('group', 'card: 1')).toBeVisible();

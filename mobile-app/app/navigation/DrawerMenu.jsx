@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,12 +42,10 @@ export function DrawerMenu({ state, navigation }) {
           {ROUTES.filter(([, route]) => route.group === group).map(([name, { icon }]) => (
             <MenuRow
               key={name}
+              name={name}
               icon={icon}
-              label={t(`navigation.${name}`)}
               isCurrent={name === current}
-              onPress={() =>
-                name === current ? navigation.closeDrawer() : navigation.navigate(name)
-              }
+              navigation={navigation}
             />
           ))}
         </View>
@@ -56,22 +55,23 @@ export function DrawerMenu({ state, navigation }) {
   );
 }
 
-function MenuRow({ icon: Icon, label, isCurrent, onPress }) {
+const MenuRow = memo(function MenuRow({ name, icon: Icon, isCurrent, navigation }) {
+  const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const { isNarrow } = useFontScale();
   return (
     <Touchable
-      onPress={onPress}
+      onPress={() => (isCurrent ? navigation.closeDrawer() : navigation.navigate(name))}
       style={[styles.row, isCurrent && { backgroundColor: tones.accent.tint }]}
     >
       {!isNarrow && <Icon size={20} strokeWidth={1.8} color={tones.accent.ink} />}
       <Text variant={isCurrent ? 'strong' : 'body'} tone={isCurrent ? 'accent' : 'text'} fills>
-        {label}
+        {t(`navigation.${name}`)}
       </Text>
       {!isNarrow && <ChevronRight size={18} color={colors.outline} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   menu: { flexGrow: 1, gap: spacing.md, paddingHorizontal: GUTTER },

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +13,7 @@ import { useTheme } from '../../context/ThemeContext.jsx';
 import { AddSheet } from './AddSheet.jsx';
 import { MAIN_ROUTES } from './mainRoutes.js';
 
-export function FloatingBar({ current }) {
+export const FloatingBar = memo(function FloatingBar({ current }) {
   const { t } = useTranslation();
   const { colors, shadows, isDark } = useTheme();
   const insets = useSafeAreaInsets();
@@ -69,9 +69,9 @@ export function FloatingBar({ current }) {
       </View>
     </>
   );
-}
+});
 
-function BarLink({ name, isCurrent }) {
+const BarLink = memo(function BarLink({ name, isCurrent }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const navigation = useNavigation();
@@ -95,7 +95,7 @@ function BarLink({ name, isCurrent }) {
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 96, pointerEvents: 'none' },

@@ -3,7 +3,11 @@ import { QueryObserver } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createFormat } from '../../../i18n/format.js';
-import { applyUnsentAccountWrites, ME_KEY, meQuery } from '../../profile/services/index.js';
+import {
+  applyUnsentAccountWrites,
+  ME_KEY,
+  createProfilesQuery,
+} from '../../profile/services/index.js';
 import { createEventsQuery, EVENTS_KEY } from './eventQueries.js';
 import { applyUnsentEventWrites } from './eventWrites.js';
 import { planReminders } from './reminderPlan.js';
@@ -119,7 +123,7 @@ export async function openReminderScheduler({ device, userId, storage, api, cach
     notifyOnChangeProps: ['data'],
   });
   const meObserver = new QueryObserver(cache.client, {
-    ...meQuery(api),
+    ...createProfilesQuery(api),
     notifyOnChangeProps: ['data'],
   });
   const subscriptions = [

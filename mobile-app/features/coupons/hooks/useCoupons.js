@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useAccount, useWaitingWritesOfKind } from '../../../context/AccountContext.jsx';
-import { useMe } from '../../profile/index.js';
+import { useCoinBalances, useMe } from '../../profile/index.js';
 import {
   applyUnsentCouponWrites,
   applyUnsentRedemptionWrites,
@@ -21,7 +21,7 @@ export function useRedemptions() {
   const { data: redemptions = [] } = useQuery(createOwedQuery(useAccount().api));
   return applyUnsentRedemptionWrites(
     redemptions,
-    useMe().user,
+    { id: useMe().user.id, coinBalance: useCoinBalances().ownBalance },
     useWaitingWritesOfKind('redemption.'),
   );
 }

@@ -11,7 +11,7 @@ import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useNow } from '../../../hooks/useNow.js';
 import { useRedemptions } from '../../coupons/index.js';
-import { useMe } from '../../profile/index.js';
+import { useCoinBalances, useMe } from '../../profile/index.js';
 
 export function CoupleHeader() {
   const { t } = useTranslation();
@@ -20,6 +20,7 @@ export function CoupleHeader() {
   const count = daysTogether(couple, useNow(MINUTE_MS), useLocale().timeZone);
   const navigation = useNavigation();
   const { owed, balance } = useRedemptions();
+  const { partnerBalance } = useCoinBalances();
   const owesCoupon = owed.some(({ redeemerId }) => redeemerId !== user.id);
   const needsStartDate = couple.startDate === null;
 
@@ -52,7 +53,7 @@ export function CoupleHeader() {
         showsLinkLabel={needsStartDate}
         onPress={() => navigation.navigate(needsStartDate ? 'Theme' : 'Recap')}
       />
-      {renderPersonTile(partner, partnerName, { tone: 'info' })}
+      {renderPersonTile({ ...partner, coinBalance: partnerBalance }, partnerName, { tone: 'info' })}
     </Row>
   );
 }

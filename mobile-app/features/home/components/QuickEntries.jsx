@@ -7,6 +7,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mail from 'lucide-react-native/icons/mail';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Trophy from 'lucide-react-native/icons/trophy';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, CountBadge, Text, Touchable } from '../../../components/index.js';
@@ -19,28 +20,35 @@ import { useOpenWishCount } from '../../wish-list/index.js';
 
 export function QuickEntries() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const nudge = useNudge('thinking_of_you');
   const openWishCount = useOpenWishCount();
   const unreadCardCount = useUnreadCardCount();
-  const linkTo = (name) => ({
-    label: t(`navigation.${name}`),
-    onPress: () => navigation.navigate(name),
-  });
 
   return (
     <View style={styles.grid}>
-      <Entry icon={CarFront} {...linkTo('PickupForm')} />
-      <Entry icon={ShoppingBag} {...linkTo('ShoppingForm')} />
-      <Entry icon={ListChecks} count={openWishCount} {...linkTo('WishList')} />
-      <Entry icon={Mail} count={unreadCardCount} {...linkTo('Mailbox')} />
-      <Entry icon={CalendarDays} {...linkTo('Calendar')} />
-      <Entry icon={Droplet} {...linkTo('Period')} />
-      <Entry icon={Trophy} {...linkTo('Achievements')} />
+      <RouteEntry icon={CarFront} routeName="PickupForm" />
+      <RouteEntry icon={ShoppingBag} routeName="ShoppingForm" />
+      <RouteEntry icon={ListChecks} routeName="WishList" count={openWishCount} />
+      <RouteEntry icon={Mail} routeName="Mailbox" count={unreadCardCount} />
+      <RouteEntry icon={CalendarDays} routeName="Calendar" />
+      <RouteEntry icon={Droplet} routeName="Period" />
+      <RouteEntry icon={Trophy} routeName="Achievements" />
       <Entry icon={Heart} label={t('home.nudge')} disabled={nudge.isPending} onPress={nudge.send} />
     </View>
   );
 }
+
+const RouteEntry = memo(function RouteEntry({ routeName, ...entryProps }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Entry
+      label={t(`navigation.${routeName}`)}
+      onPress={() => navigation.navigate(routeName)}
+      {...entryProps}
+    />
+  );
+});
 
 function Entry({ icon: Icon, label, count = 0, ...button }) {
   const { t } = useTranslation();

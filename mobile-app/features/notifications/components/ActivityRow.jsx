@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '../../../components/index.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
@@ -10,7 +11,7 @@ import { NOTIFICATION_STYLES } from './notificationStyles.js';
 // Under these titles, a bare time would read as the time of the event.
 const REMINDER_KINDS = ['event_reminder', 'cycle_reminder', 'pickup_due'];
 
-export function ActivityRow({ notification }) {
+export const ActivityRow = memo(function ActivityRow({ notification }) {
   const { kind, createdAt, readAt } = notification;
   const { t } = useTranslation();
   const getNotificationText = useNotificationText();
@@ -31,4 +32,4 @@ export function ActivityRow({ notification }) {
       {!readAt && <Badge tone="accent" label={t('activity.new')} />}
     </ListRow>
   );
-}
+});

@@ -1,13 +1,17 @@
 import { LIMITS } from '@kissmile/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useAccount, useWaitingWrites } from '../../../context/AccountContext.jsx';
+import { useAccount, useWaitingWritesOfKind } from '../../../context/AccountContext.jsx';
 import { itemsOf } from '../../../services/queryCache.js';
 import { markWrite, notificationsQuery, withUnsentMarks } from '../services/index.js';
 
-export function useActivity() {
+/** Notifications that fail `isIncluded` cause no render. */
+export function useActivity(isIncluded = () => true) {
   const { api, outbox } = useAccount();
-  const query = useInfiniteQuery(notificationsQuery(api));
-  const items = withUnsentMarks(itemsOf(query.data) ?? [], useWaitingWrites());
+  const query = useInfiniteQuery({
+    ...notificationsQuery(api),
+    select: (paged) => itemsOf(paged).filter(isIncluded),
+  });
+  const items = withUnsentMarks(query.data ?? [], useWaitingWritesOfKind('notifications.read'));
   const unread = items.filter(({ readAt }) => !readAt);
 
   function markRead(notifications) {

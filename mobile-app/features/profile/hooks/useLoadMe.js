@@ -2,13 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useAccount, useWaitingWritesOfKind } from '../../../context/AccountContext.jsx';
 import { useLocale } from '../../../context/LocaleContext.jsx';
-import { meQuery, profileWrite, applyUnsentAccountWrites } from '../services/index.js';
+import { createProfilesQuery, profileWrite, applyUnsentAccountWrites } from '../services/index.js';
 
 /** Loads the account for `MeProvider`, and keeps the server's copy of the phone's zone current. */
 export function useLoadMe() {
   const { api, outbox } = useAccount();
   const { timeZone, languageTag: locale } = useLocale();
-  const query = useQuery(meQuery(api));
+  const query = useQuery(createProfilesQuery(api));
   // Narrowed, or every route point would render the whole app again.
   const unsent = useWaitingWritesOfKind('profile.');
   const me = useMemo(

@@ -1,4 +1,5 @@
 export {
+  createProfilesQuery,
   createThemeWrite,
   ME_KEY,
   meQuery,

@@ -9,6 +9,15 @@ export const meQuery = (api) => ({
   meta: { isEssential: true },
 });
 
+const omitBalance = ({ coinBalance, ...person }) => person;
+
+/** `meQuery` without the coin balances, so that its observers do not rerun for every coin. */
+export const createProfilesQuery = (api) => ({ ...meQuery(api), select: selectProfiles });
+
+function selectProfiles(me) {
+  return { ...me, user: omitBalance(me.user), partner: me.partner && omitBalance(me.partner) };
+}
+
 export const profileWrite = (changes, { isQuiet = false } = {}) => ({
   kind: 'profile.change',
   lanes: ['profile'],

@@ -1,7 +1,11 @@
 import { isOpen, isUnderway, millisBetween } from '@kissmile/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useAccount, useWaitingWrites } from '../../../context/AccountContext.jsx';
+import {
+  useAccount,
+  useWaitingWrites,
+  useWaitingWritesOfKind,
+} from '../../../context/AccountContext.jsx';
 import { itemsOf } from '../../../services/queryCache.js';
 import {
   endedTasksQuery,
@@ -21,7 +25,8 @@ const compareUrgency = (a, b) =>
 /** The tasks that the server has as open, with this phone's unsent writes laid over them. */
 function useCurrentTasks() {
   const query = useQuery(openTasksQuery(useAccount().api));
-  return { query, tasks: applyUnsentTaskWrites(query.data ?? [], useWaitingWrites()) };
+  const waitingWrites = useWaitingWritesOfKind('task.', 'route.');
+  return { query, tasks: applyUnsentTaskWrites(query.data ?? [], waitingWrites) };
 }
 
 /** A task ended here counts as open until the partner can know of it. */
@@ -45,7 +50,7 @@ export function useEndedTasks() {
 
 export function useTask(id) {
   const { api, cache } = useAccount();
-  const waiting = useWaitingWrites().filter(({ rowId }) => rowId === id);
+  const waiting = useWaitingWrites(({ rowId }) => rowId === id);
   const isUnsent = waiting.some(({ kind }) => kind === 'task.request');
   const query = useQuery({ ...taskQuery(api, cache.client, id), enabled: !isUnsent });
   const [task] = applyUnsentTaskWrites(query.data ? [query.data] : [], waiting);

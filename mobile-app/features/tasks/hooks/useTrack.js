@@ -5,7 +5,7 @@ import { trackQuery, withUnsentPoints } from '../services/index.js';
 
 /** A ride's route so far, including what this phone has recorded and not yet sent. */
 export function useTrack(task) {
-  const waiting = useWaitingWrites();
+  const waiting = useWaitingWrites(({ rowId }) => rowId === task.id);
   const { data } = useQuery({
     ...trackQuery(useAccount().api, task.id),
     enabled: Boolean(task.startedAt),

@@ -22,6 +22,16 @@ export function NamesForm() {
 
   return (
     <Card>
+      <PastDateField
+        icon={CalendarHeart}
+        label={t('theme.startDate')}
+        placeholder={t('theme.startDatePlaceholder')}
+        clearLabel={t('theme.clearStartDate')}
+        value={values.startDate}
+        defaultDate={getWallClock(couple.pairedAt, timeZone).date}
+        error={errors.startDate}
+        onChange={(startDate) => change({ startDate })}
+      />
       <TextField
         autoCapitalize="words"
         label={t('theme.partnerPetName', { name })}
@@ -37,16 +47,6 @@ export function NamesForm() {
         value={values.ownPetName}
         error={errors.ownPetName}
         onChangeText={(ownPetName) => change({ ownPetName })}
-      />
-      <PastDateField
-        icon={CalendarHeart}
-        label={t('theme.startDate')}
-        placeholder={t('theme.startDatePlaceholder')}
-        clearLabel={t('theme.clearStartDate')}
-        value={values.startDate}
-        defaultDate={getWallClock(couple.pairedAt, timeZone).date}
-        error={errors.startDate}
-        onChange={(startDate) => change({ startDate })}
       />
       <Button title={t('common.save')} disabled={!isChanged} onPress={submit} />
     </Card>
