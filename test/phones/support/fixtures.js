@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { createTestDatabase } from '../../support/database.js';
 import { handsetOn } from './handset.js';
 import { enterInviteCode, inviteCodeOf, signUp } from './journeys.js';
 import { startPreview } from './preview.js';
@@ -10,9 +11,11 @@ export const test = base.extend({
     // Playwright reads a fixture's needs from this pattern.
     // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
-      const preview = await startPreview();
+      const database = await createTestDatabase();
+      const preview = await startPreview(database.url);
       await provide(preview);
       await preview.stop();
+      await database.drop();
     },
     { scope: 'worker' },
   ],
