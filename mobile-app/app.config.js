@@ -32,7 +32,7 @@ export default function appConfig() {
     name: 'Kissmile',
     slug: 'kissmile',
     scheme: 'kissmile',
-    version: '0.3.0',
+    version: '0.4.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
