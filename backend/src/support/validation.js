@@ -38,7 +38,11 @@ class InputRefusal extends Refusal {
 }
 
 /** Fastify's validator compiler. A validator cannot see the request, and so not its language. */
-export const compileValidator = (route) => (data) => {
-  const result = route.schema.safeParse(data);
-  return result.success ? { value: result.data } : { error: new InputRefusal(route, data) };
-};
+export function compileValidator(route) {
+  let compiledSchema;
+  return (data) => {
+    compiledSchema ??= z.compile(route.schema);
+    const result = compiledSchema.safeParse(data);
+    return result.success ? { value: result.data } : { error: new InputRefusal(route, data) };
+  };
+}
