@@ -52,7 +52,8 @@ export function ListScreen({
       header={header}
       onRefresh={query.refetch}
       scroller={FlatList}
-      // The default of 21 screens would mount several pages of rows.
+      // The defaults, 10 rows and then 21 screens, mount many rows that are not in view.
+      initialNumToRender={6}
       windowSize={5}
       data={items}
       renderItem={({ item }) => renderItem(item)}
