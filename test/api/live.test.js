@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import { pairUp } from '../../dev/server/api-user.js';
 import { startStack } from '../../dev/server/stack.js';
 import { BAD_JSON_TEXTS, BAD_VALUES } from '../support/bad-values.js';
-import { queryDatabase } from '../support/database.js';
+import { terminateConnections } from '../support/database.js';
 import { eventually } from '../support/eventually.js';
 import { listenAs, openSocket } from '../support/live.js';
 import { PICKUP } from '../support/rides.js';
@@ -94,10 +94,7 @@ describe('the live connection', () => {
   it('makes phones reconnect after losing the database, and carries on', async () => {
     const { ana, ben } = await newCouple(stack);
     const before = await listenAs(stack, ben);
-    await queryDatabase(
-      stack,
-      'SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()',
-    );
+    await terminateConnections(stack);
     assert.equal(await before.closeCode, 1012);
     const after = await listenAs(stack, ben);
     await ana.post('/tasks', PICKUP);
