@@ -8,7 +8,11 @@ export function DoubleTapGuard({ stage, style, children }) {
   const [settledStage, setSettledStage] = useState(null);
   useEffect(() => {
     const timer = setTimeout(() => setSettledStage(stage), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
+    return () => {
+      clearTimeout(timer);
+      // Otherwise a quick return to the settled stage would be unguarded.
+      setSettledStage(null);
+    };
   }, [stage]);
   return (
     <View style={style}>

@@ -25,8 +25,14 @@ test('does not open Add with the second tap of a double tap', async ({ page, cou
   await fillPickup(ana);
   const { x, y, width, height } = await ana.find('button', 'Ask Ben').boundingBox();
   const clickCenter = () => page.mouse.click(x + width / 2, y + height / 2);
+  // The app's timers and the gap between the taps stretch alike, so a slow machine matters less.
+  const timeFactor = 10;
+  await ana.app.locator('body').evaluate((body, factor) => {
+    const setRealTimeout = window.setTimeout;
+    window.setTimeout = (callback, delayMs = 0) => setRealTimeout(callback, delayMs * factor);
+  }, timeFactor);
   await clickCenter();
-  await page.waitForTimeout(200);
+  await page.waitForTimeout(200 * timeFactor);
   await clickCenter();
   await ana.sees('Your pick-up');
   await expect(ana.text('Ask or send')).toBeHidden();
