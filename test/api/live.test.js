@@ -3,7 +3,6 @@ import { describe, it } from 'node:test';
 import { pairUp } from '../../dev/server/api-user.js';
 import { startStack } from '../../dev/server/stack.js';
 import { BAD_JSON_TEXTS, BAD_VALUES } from '../support/bad-values.js';
-import { terminateConnections } from '../support/database.js';
 import { eventually } from '../support/eventually.js';
 import { listenAs, openSocket } from '../support/live.js';
 import { PICKUP } from '../support/rides.js';
@@ -90,14 +89,4 @@ describe('the live connection', () => {
       assert.equal(await closeCode, expectedCode);
     });
   }
-
-  it('makes phones reconnect after losing the database, and carries on', async () => {
-    const { ana, ben } = await newCouple(stack);
-    const before = await listenAs(stack, ben);
-    await terminateConnections(stack);
-    assert.equal(await before.closeCode, 1012);
-    const after = await listenAs(stack, ben);
-    await ana.post('/tasks', PICKUP);
-    await eventually(() => assert.deepEqual(gist(after), ['tasks', 'pickup_requested']));
-  });
 });

@@ -31,7 +31,7 @@ export async function liveRoutes(app, { store }) {
     schema: {
       summary: 'A WebSocket that says what changed',
       description:
-        'Send `{ token }` first. The server answers `{ type: "ready" }`, then sends `{ type: "changed", resources }` and `{ type: "notification", notification }`. Any further message gets `{ type: "pong" }`. Close code 4401 means signed out, and 4410 that the account was deleted.',
+        'Send `{ token }` first. The server answers `{ type: "ready" }`, then sends `{ type: "changed", resources }` and `{ type: "notification", notification }`. Any further message gets `{ type: "pong" }`. Close code 4401 means signed out, and 4410 that the account was deleted. After any other code, changes may have been missed: reconnect and refetch.',
     },
     handler() {
       throw new Refusal(400, 'websocket_only');
