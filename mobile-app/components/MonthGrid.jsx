@@ -10,6 +10,7 @@ import { radii, spacing, TOUCH_TARGET } from '../constants/theme.js';
 import { useLocale } from '../context/LocaleContext.jsx';
 import { useTheme } from '../context/ThemeContext.jsx';
 import { Card } from './Card.jsx';
+import { memoizeByValue } from './memoizeByValue.js';
 import { Pager } from './Pager.jsx';
 import { Row } from './Row.jsx';
 import { Text } from './Text.jsx';
@@ -55,7 +56,7 @@ export function MonthGrid({
         key={dayIndex}
         date={date}
         isToday={date === today}
-        onPress={() => onPressDate(date)}
+        onPressDate={onPressDate}
         {...describeDate(date)}
       />
     ) : (
@@ -87,7 +88,7 @@ export function MonthGrid({
   );
 }
 
-function DayButton({
+const DayButton = memoizeByValue(function DayButton({
   date,
   isToday,
   isSelected,
@@ -96,7 +97,7 @@ function DayButton({
   textTone,
   dotTones,
   summary,
-  onPress,
+  onPressDate,
 }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
@@ -109,7 +110,7 @@ function DayButton({
       aria-label={labelParts.filter(Boolean).join(', ')}
       accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
-      onPress={onPress}
+      onPress={() => onPressDate(date)}
       style={({ pressed }) => [styles.cell, pressed && { backgroundColor: tones.accent.edge }]}
     >
       <View style={[styles.day, style]}>
@@ -131,7 +132,7 @@ function DayButton({
       </View>
     </Pressable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: spacing.sm },

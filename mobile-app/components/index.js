@@ -26,6 +26,7 @@ export { IconButton } from './IconButton.jsx';
 export { ListRow } from './ListRow.jsx';
 export { ListScreen } from './ListScreen.jsx';
 export { MediaRow } from './MediaRow.jsx';
+export { memoizeByValue } from './memoizeByValue.js';
 export { MenuGroup, MenuRow, SwitchRow } from './Menu.jsx';
 export { MonthGrid } from './MonthGrid.jsx';
 export { Notice } from './Notice.jsx';

@@ -1,9 +1,9 @@
 export { ActivityBell } from './components/ActivityBell.jsx';
 export { NotificationLink } from './components/NotificationLink.jsx';
+export { NotificationReadMarker } from './components/NotificationReadMarker.jsx';
 export { NudgeButton } from './components/NudgeButton.jsx';
 export { RecentActivity } from './components/RecentActivity.jsx';
 export { useActivity } from './hooks/useActivity.js';
 export { useEnableNotifications } from './hooks/useEnableNotifications.js';
 export { useNudge } from './hooks/useNudge.js';
-export { useMarkNotificationsRead } from './hooks/useMarkNotificationsRead.js';
 export { ActivityScreen } from './screens/ActivityScreen.jsx';

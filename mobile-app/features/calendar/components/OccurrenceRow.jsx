@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/index.js';
+import { ListRow, memoizeByValue } from '../../../components/index.js';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { useIsDelayed } from '../../../hooks/useQueueing.js';
 import { useEventText } from '../hooks/useEventText.js';
 import { EVENT_TYPE_STYLES } from './eventStyles.js';
 
-export const OccurrenceRow = memo(function OccurrenceRow({ occurrence }) {
+export const OccurrenceRow = memoizeByValue(function OccurrenceRow({ occurrence }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();

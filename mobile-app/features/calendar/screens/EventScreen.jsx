@@ -12,7 +12,7 @@ import { IconButton, Notice, QueryStatus, Screen, TopBar } from '../../../compon
 import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useIsDelayed } from '../../../hooks/useQueueing.js';
 import { useToday } from '../../../hooks/useToday.js';
-import { useMarkNotificationsRead } from '../../notifications/index.js';
+import { NotificationReadMarker } from '../../notifications/index.js';
 import { EventActions } from '../components/EventActions.jsx';
 import { EventDetails } from '../components/EventDetails.jsx';
 import { MissingEvent } from '../components/MissingEvent.jsx';
@@ -36,7 +36,6 @@ export function EventScreen({ navigation, route }) {
   const { id, date } = route.params;
   const { query, allEvents } = useEvents();
   const event = allEvents.find((candidate) => candidate.id === id);
-  useMarkNotificationsRead(({ refId }) => Boolean(event) && refId === id);
   if (!event) return <MissingEvent query={query} />;
 
   const occurrence = selectOccurrence(event, date, today, timeZone);
@@ -60,6 +59,7 @@ export function EventScreen({ navigation, route }) {
       )}
       <EventDetails occurrence={occurrence} />
       <SkippedDates event={event} shownDate={occurrence.date} />
+      <NotificationReadMarker isShown={({ refId }) => refId === id} />
     </Screen>
   );
 }

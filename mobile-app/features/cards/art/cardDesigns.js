@@ -1,4 +1,5 @@
 import { parseOccasionId } from '@kissmile/core';
+import { memo } from 'react';
 import {
   AnniversaryScene,
   BirthdayScene,
@@ -10,31 +11,31 @@ import {
 // Like printed cards, these keep their colours in dark mode and in every theme.
 export const CARD_DESIGNS = {
   thanks: {
-    Scene: ThanksScene,
+    Scene: memo(ThanksScene),
     paperColor: '#FFFAF3',
     headingColor: '#B8264F',
     textColor: '#4A3038',
   },
   bottle: {
-    Scene: BottleScene,
+    Scene: memo(BottleScene),
     paperColor: '#FBF1D9',
     headingColor: '#17607A',
     textColor: '#3F3626',
   },
   valentines: {
-    Scene: ValentinesScene,
+    Scene: memo(ValentinesScene),
     paperColor: '#FFF1F4',
     headingColor: '#A81543',
     textColor: '#4D2231',
   },
   birthday: {
-    Scene: BirthdayScene,
+    Scene: memo(BirthdayScene),
     paperColor: '#FBF8FF',
     headingColor: '#6541CF',
     textColor: '#372C55',
   },
   anniversary: {
-    Scene: AnniversaryScene,
+    Scene: memo(AnniversaryScene),
     paperColor: '#FBF9EF',
     headingColor: '#14584A',
     textColor: '#2C3A35',

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Card, MediaRow, Row, Text } from '../../../components/index.js';
+import { Badge, Card, MediaRow, memoizeByValue, Row, Text } from '../../../components/index.js';
 import { GUTTER, spacing } from '../../../constants/theme.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { getDesignName } from '../art/cardDesigns.js';
@@ -11,7 +10,7 @@ import { SentStatusBadge } from './SentStatusBadge.jsx';
 
 const THUMBNAIL_SIZE = 68;
 
-export const CardRow = memo(function CardRow({ card, isSent }) {
+export const CardRow = memoizeByValue(function CardRow({ card, isSent }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();

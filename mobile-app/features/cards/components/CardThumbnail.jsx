@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Svg } from 'react-native-svg';
 import { radii } from '../../../constants/theme.js';
@@ -15,7 +16,7 @@ export function SceneThumbnail({ card, size }) {
   );
 }
 
-export function WrapperThumbnail({ kind, size }) {
+export const WrapperThumbnail = memo(function WrapperThumbnail({ kind, size }) {
   const { Base, Lid } = CARD_WRAPPERS[kind];
   return (
     <Svg aria-hidden width={size} height={size} viewBox="10 10 180 180">
@@ -23,7 +24,7 @@ export function WrapperThumbnail({ kind, size }) {
       <Lid />
     </Svg>
   );
-}
+});
 
 const styles = StyleSheet.create({
   clip: { borderRadius: radii.md, overflow: 'hidden' },

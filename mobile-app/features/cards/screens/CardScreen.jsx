@@ -16,7 +16,7 @@ import { useAccount } from '../../../context/AccountContext.jsx';
 import { useDevice } from '../../../context/KissmileContext.jsx';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useAnnouncement } from '../../../hooks/useAnnouncement.js';
-import { useMarkNotificationsRead } from '../../notifications/index.js';
+import { NotificationReadMarker } from '../../notifications/index.js';
 import { useMe } from '../../profile/index.js';
 import { getDesignName } from '../art/cardDesigns.js';
 import { CardFace } from '../components/CardFace.jsx';
@@ -34,7 +34,6 @@ export function CardScreen({ navigation, route }) {
   const [wasOpenedHere, setWasOpenedHere] = useState(false);
   const isReceived = card?.recipientId === user.id;
   const isSealed = isReceived && !card.readAt && !wasOpenedHere;
-  useMarkNotificationsRead(({ refId }) => refId === card?.id);
 
   function markOpened() {
     setWasOpenedHere(true);
@@ -59,6 +58,7 @@ export function CardScreen({ navigation, route }) {
       {card && !isSealed && (
         <OpenCard card={card} isReceived={isReceived} isJustOpened={wasOpenedHere} />
       )}
+      {card && <NotificationReadMarker isShown={({ refId }) => refId === card.id} />}
     </Screen>
   );
 }

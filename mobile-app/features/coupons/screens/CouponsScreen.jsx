@@ -12,7 +12,7 @@ import {
   Tabs,
 } from '../../../components/index.js';
 import { useAccount } from '../../../context/AccountContext.jsx';
-import { useMarkNotificationsRead } from '../../notifications/index.js';
+import { NotificationReadMarker } from '../../notifications/index.js';
 import { useMe } from '../../profile/index.js';
 import { CouponSheet } from '../components/CouponSheet.jsx';
 import { CouponSuggestions } from '../components/CouponSuggestions.jsx';
@@ -31,7 +31,6 @@ export function CouponsScreen({ route, navigation }) {
   const { owed, balance } = useRedemptions();
   const owedQuery = useQuery(createOwedQuery(api));
   const [selectedId, setSelectedId] = useState(null);
-  useMarkNotificationsRead(({ kind }) => kind.startsWith('coupon_'));
 
   const owedByTab = {
     forMe: owed.filter(({ redeemerId }) => redeemerId === user.id),
@@ -129,6 +128,7 @@ export function CouponsScreen({ route, navigation }) {
           </>
         )}
       </ListScreen>
+      <NotificationReadMarker isShown={({ kind }) => kind.startsWith('coupon_')} />
       {newOffer && <CouponSheet offer={newOffer} onClose={closeNewCoupon} />}
       {selectedCoupon && <SelectedCouponSheet offer={selectedCoupon} onClose={clearSelection} />}
       {selectedRedemption && (

@@ -1,9 +1,8 @@
-import { listCycles } from '@kissmile/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Section, Text, Touchable } from '../../../components/index.js';
+import { Card, memoizeByValue, Section, Text, Touchable } from '../../../components/index.js';
 import { radii, spacing, TOUCH_TARGET } from '../../../constants/theme.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useTheme } from '../../../context/ThemeContext.jsx';
@@ -13,10 +12,15 @@ import { createReviewWrite } from '../services/index.js';
 const MAX_BAR_COUNT = 12;
 
 /** One bar for each past cycle, latest first. The owner taps a bar to leave it out of the mean. */
-export function CycleChart({ log: { periods, forecast, ownerId, isOwn } }) {
+export const CycleChart = memoizeByValue(function CycleChart({
+  allCycles,
+  forecast,
+  ownerId,
+  isOwn,
+}) {
   const { t } = useTranslation();
   const queueWrite = useQueueWrite();
-  const cycles = listCycles(periods).slice(-MAX_BAR_COUNT).reverse();
+  const cycles = allCycles.slice(-MAX_BAR_COUNT).reverse();
   if (cycles.length === 0) return null;
 
   const maxLength = Math.max(...cycles.map(({ length }) => length));
@@ -47,7 +51,7 @@ export function CycleChart({ log: { periods, forecast, ownerId, isOwn } }) {
       </Card>
     </Section>
   );
-}
+});
 
 function CycleBar({ cycle: { start, length, isExcluded }, maxLength, onToggle }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-import { canUseProxyMode } from '@kissmile/core';
-import { useState } from 'react';
+import { canUseProxyMode, listCycles } from '@kissmile/core';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuGroup, Text } from '../../../components/index.js';
 import { useMe } from '../../profile/index.js';
@@ -13,12 +13,21 @@ import { MonthEntries } from './MonthEntries.jsx';
 import { SupplyRequests } from './SupplyRequests.jsx';
 
 export function CycleLogView({ log }) {
+  const [openDate, setOpenDate] = useState(null);
+  const DaySheet = log.canLog ? EditableDaySheet : ReadOnlyDaySheet;
+  return (
+    <>
+      <LogSections log={log} onOpenDay={setOpenDate} />
+      {openDate && <DaySheet log={log} date={openDate} onClose={() => setOpenDate(null)} />}
+    </>
+  );
+}
+
+const LogSections = memo(function LogSections({ log, onOpenDay }) {
   const { t } = useTranslation();
   const { user } = useMe();
   const [chosenMonthDate, setChosenMonthDate] = useState(null);
-  const [openDate, setOpenDate] = useState(null);
   const monthDate = chosenMonthDate ?? log.today;
-  const DaySheet = log.canLog ? EditableDaySheet : ReadOnlyDaySheet;
   const hasOwnEntry = log.days.some(({ loggedBy }) => loggedBy === log.ownerId);
 
   return (
@@ -28,20 +37,25 @@ export function CycleLogView({ log }) {
           <PartnerViewingSwitch />
         </MenuGroup>
       )}
-      <ForecastBanner log={log} onOpenDay={setOpenDate} />
+      <ForecastBanner log={log} onOpenDay={onOpenDay} />
       {log.canLog && <CycleQuestion log={log} />}
       <CycleCalendar
         log={log}
         monthDate={monthDate}
         onChangeMonth={setChosenMonthDate}
-        onOpenDay={setOpenDate}
+        onOpenDay={onOpenDay}
       />
       <Text variant="caption" tone="soft" centred>
         {t('cycle.disclaimer')}
       </Text>
       {log.isOwn && <SupplyRequests />}
-      <MonthEntries log={log} monthDate={monthDate} onOpenDay={setOpenDate} />
-      <CycleChart log={log} />
+      <MonthEntries log={log} monthDate={monthDate} onOpenDay={onOpenDay} />
+      <CycleChart
+        allCycles={listCycles(log.periods)}
+        forecast={log.forecast}
+        ownerId={log.ownerId}
+        isOwn={log.isOwn}
+      />
       {log.isOwn && hasOwnEntry && (
         <MenuGroup>
           <PartnerViewingSwitch />
@@ -52,7 +66,6 @@ export function CycleLogView({ log }) {
           <ProxyModeSwitch />
         </MenuGroup>
       )}
-      {openDate && <DaySheet log={log} date={openDate} onClose={() => setOpenDate(null)} />}
     </>
   );
-}
+});

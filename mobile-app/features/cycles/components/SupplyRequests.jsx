@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, Section, Text } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
@@ -11,7 +12,7 @@ const CATEGORY_BY_SUPPLY = {
   chocolate: 'snacks',
 };
 
-export function SupplyRequests() {
+export const SupplyRequests = memo(function SupplyRequests() {
   const { t } = useTranslation();
   const { partnerName: name } = useMe();
   return (
@@ -26,4 +27,4 @@ export function SupplyRequests() {
       </Row>
     </Section>
   );
-}
+});

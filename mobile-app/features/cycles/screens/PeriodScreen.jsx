@@ -2,7 +2,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryStatus, Screen, Tabs, TopBar } from '../../../components/index.js';
 import { useAccount } from '../../../context/AccountContext.jsx';
-import { useMarkNotificationsRead } from '../../notifications/index.js';
+import { NotificationReadMarker } from '../../notifications/index.js';
 import { useMe } from '../../profile/index.js';
 import { CycleLogView } from '../components/CycleLogView.jsx';
 import { useCycleLogs } from '../hooks/useCycleLogs.js';
@@ -21,7 +21,6 @@ export function PeriodScreen({ route, navigation }) {
   const prefersOwnLog = ownLog.days.length > 0 || user.gender === 'female';
   const ownerId = route.params?.ownerId ?? (prefersOwnLog ? user.id : partner.id);
   const log = offersPartnerLog && ownerId === partner.id ? partnerLog : ownLog;
-  useMarkNotificationsRead(({ kind, refId }) => kind === 'cycle_reminder' && refId === log.ownerId);
 
   function getAudienceText() {
     if (!log.canView) return t('cycle.visibleToPartner', { name });
@@ -59,6 +58,9 @@ export function PeriodScreen({ route, navigation }) {
           body={t('cycle.privateBody', { name })}
         />
       )}
+      <NotificationReadMarker
+        isShown={({ kind, refId }) => kind === 'cycle_reminder' && refId === log.ownerId}
+      />
     </Screen>
   );
 }

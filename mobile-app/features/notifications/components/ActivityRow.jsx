@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, ListRow } from '../../../components/index.js';
+import { Badge, ListRow, memoizeByValue } from '../../../components/index.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useNotificationText } from '../hooks/useNotificationText.js';
 import { getNotificationRoute } from '../services/index.js';
@@ -11,7 +10,7 @@ import { NOTIFICATION_STYLES } from './notificationStyles.js';
 // Under these titles, a bare time would read as the time of the event.
 const REMINDER_KINDS = ['event_reminder', 'cycle_reminder', 'pickup_due'];
 
-export const ActivityRow = memo(function ActivityRow({ notification }) {
+export const ActivityRow = memoizeByValue(function ActivityRow({ notification }) {
   const { kind, createdAt, readAt } = notification;
   const { t } = useTranslation();
   const getNotificationText = useNotificationText();

@@ -3,9 +3,8 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Ticket from 'lucide-react-native/icons/ticket';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow } from '../../../components/index.js';
+import { ListRow, memoizeByValue } from '../../../components/index.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { CoinGain } from './CoinGain.jsx';
 
@@ -17,7 +16,7 @@ const REASON_STYLES = {
   refund: { icon: Ticket, iconTone: 'neutral' },
 };
 
-export const CoinEntryRow = memo(function CoinEntryRow({ entry }) {
+export const CoinEntryRow = memoizeByValue(function CoinEntryRow({ entry }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Badge,
@@ -7,6 +6,7 @@ import {
   IconBubble,
   KissCoin,
   MediaRow,
+  memoizeByValue,
   Row,
   Text,
 } from '../../../components/index.js';
@@ -19,7 +19,7 @@ import { OverdueBadge } from './OverdueBadge.jsx';
 import { getStatusStyle } from './taskLooks.js';
 import { PickupSummary, ShoppingSummary } from './TaskSummaries.jsx';
 
-export const TaskCard = memo(function TaskCard({ task }) {
+export const TaskCard = memoizeByValue(function TaskCard({ task }) {
   const { t } = useTranslation();
   const { user, partnerName: name } = useMe();
   const format = useFormat();

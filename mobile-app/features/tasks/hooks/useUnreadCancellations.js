@@ -13,10 +13,8 @@ const CANCELLATION_KINDS = [
 
 /** Returns the tasks that the partner declined or cancelled, while that notification is unread. */
 export function useUnreadCancellations() {
-  const { unread } = useActivity();
-  const taskIds = unread
-    .filter(({ kind }) => CANCELLATION_KINDS.includes(kind))
-    .map(({ taskId }) => taskId);
+  const { unread } = useActivity(({ kind }) => CANCELLATION_KINDS.includes(kind));
+  const taskIds = unread.map(({ taskId }) => taskId);
   const { data } = useInfiniteQuery({
     ...endedTasksQuery(useAccount().api),
     enabled: taskIds.length > 0,

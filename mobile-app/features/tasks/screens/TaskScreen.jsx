@@ -17,7 +17,7 @@ import { useAccount } from '../../../context/AccountContext.jsx';
 import { useIsDelayed } from '../../../hooks/useQueueing.js';
 import { useWhenSeen } from '../../../hooks/useWhenSeen.js';
 import { SayThanksButton } from '../../cards/index.js';
-import { useMarkNotificationsRead } from '../../notifications/index.js';
+import { NotificationReadMarker } from '../../notifications/index.js';
 import { useMe } from '../../profile/index.js';
 import { PickupDetails } from '../components/PickupDetails.jsx';
 import { ShoppingDetails } from '../components/ShoppingDetails.jsx';
@@ -81,7 +81,6 @@ function TaskBody({ task, isHelper }) {
   useWhenSeen(isHelper && isOpen(task) && !task.seenAt && task.version, () =>
     outbox.add(seenWrite(task)),
   );
-  useMarkNotificationsRead(({ taskId }) => taskId === task.id);
 
   return (
     <>
@@ -94,6 +93,7 @@ function TaskBody({ task, isHelper }) {
       ) : (
         <ShoppingDetails task={task} />
       )}
+      <NotificationReadMarker isShown={({ taskId }) => taskId === task.id} />
     </>
   );
 }

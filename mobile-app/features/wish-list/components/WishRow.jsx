@@ -1,9 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/vanilla/shallow';
-import { Row, Text, Touchable } from '../../../components/index.js';
+import { memoizeByValue, Row, Text, Touchable } from '../../../components/index.js';
 import { GUTTER, radii, spacing } from '../../../constants/theme.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useTheme } from '../../../context/ThemeContext.jsx';
@@ -11,12 +9,14 @@ import { useIsDelayed } from '../../../hooks/useQueueing.js';
 import { useMe } from '../../profile/index.js';
 import { DragHandle } from './DragHandle.jsx';
 
-// Each refetch creates new item objects, so items are compared by their fields.
-const arePropsEqual = ({ item: previousItem, ...previous }, { item, ...next }) =>
-  shallow(previousItem, item) && shallow(previous, next);
-
 /** With `onMove(item, offset)`, the row has a drag handle and screen-reader move actions. */
-export const WishRow = memo(function WishRow({ item, onToggle, onEdit, onMove, isHandleTouched }) {
+export const WishRow = memoizeByValue(function WishRow({
+  item,
+  onToggle,
+  onEdit,
+  onMove,
+  isHandleTouched,
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const caption = useCaption(item);
@@ -64,7 +64,7 @@ export const WishRow = memo(function WishRow({ item, onToggle, onEdit, onMove, i
       {onMove && <DragHandle isHandleTouched={isHandleTouched} />}
     </Row>
   );
-}, arePropsEqual);
+});
 
 function useCaption({ addedBy, doneBy, doneAt, isUnsent }) {
   const { t } = useTranslation();

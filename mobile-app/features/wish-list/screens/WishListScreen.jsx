@@ -6,7 +6,7 @@ import { OpenWishList } from '../components/OpenWishList.jsx';
 import { UndoBar } from '../components/UndoBar.jsx';
 import { WishComposer } from '../components/WishComposer.jsx';
 import { WishItemSheet } from '../components/WishItemSheet.jsx';
-import { useMarkWishNotificationsRead } from '../hooks/useMarkWishNotificationsRead.js';
+import { WishReadMarker } from '../components/WishReadMarker.jsx';
 import { useStepMove } from '../hooks/useStepMove.js';
 import { useWishItems } from '../hooks/useWishItems.js';
 import { useWishTicks } from '../hooks/useWishTicks.js';
@@ -22,8 +22,6 @@ export function WishListScreen({ navigation, route }) {
   // Falls back to the snapshot, so that the sheet stays open if the partner deletes the item.
   const editedItem =
     [...openItems, ...doneItems].find(({ id }) => id === selectedItem?.id) ?? selectedItem;
-
-  useMarkWishNotificationsRead(filter);
 
   const toolbar = (
     <>
@@ -50,6 +48,7 @@ export function WishListScreen({ navigation, route }) {
       ) : (
         <DoneWishList query={doneQuery} items={doneItems} {...listProps} />
       )}
+      <WishReadMarker filter={filter} />
       {undoItem && <UndoBar item={undoItem} onUndo={() => toggleItem(undoItem)} />}
       {editedItem && (
         <WishItemSheet

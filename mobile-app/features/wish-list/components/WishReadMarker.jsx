@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useAccount } from '../../../context/AccountContext.jsx';
-import { useMarkNotificationsRead } from '../../notifications/index.js';
+import { NotificationReadMarker } from '../../notifications/index.js';
 
 const NOTIFICATION_KIND_BY_FILTER = { open: 'heading_to_shop', done: 'wish_done' };
 
 /** Marks as read the notifications that lead to tab `filter`, and ticks that are watched live. */
-export function useMarkWishNotificationsRead(filter) {
+export function WishReadMarker({ filter }) {
   const { pushGateway } = useAccount();
   const isFocused = useIsFocused();
   const [watchedIds, setWatchedIds] = useState([]);
@@ -18,7 +18,7 @@ export function useMarkWishNotificationsRead(filter) {
     });
   }, [isFocused, pushGateway]);
 
-  useMarkNotificationsRead(
-    ({ id, kind }) => kind === NOTIFICATION_KIND_BY_FILTER[filter] || watchedIds.includes(id),
-  );
+  const isShown = ({ id, kind }) =>
+    kind === NOTIFICATION_KIND_BY_FILTER[filter] || watchedIds.includes(id);
+  return <NotificationReadMarker isShown={isShown} />;
 }
