@@ -107,7 +107,7 @@ export async function openAccount({
   }
 
   function refreshResources({ resources }) {
-    resources.forEach(cache.refresh);
+    resources.forEach(cache.refreshUnlessScheduled);
     if (resources.some((name) => RECAP_SOURCE_RESOURCES.includes(name))) cache.refresh('recap');
   }
 

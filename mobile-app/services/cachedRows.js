@@ -2,7 +2,7 @@
 
 async function updateRows(cache, queryKey, update) {
   await cache.put(queryKey, (rows) => rows && update(rows));
-  cache.refresh(queryKey[0]);
+  cache.scheduleRefresh(queryKey[0]);
 }
 
 /** Replaces or appends `saved`, unless the cached row has a higher `version`, as after a replay. */

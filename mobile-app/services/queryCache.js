@@ -3,6 +3,8 @@ import { hashKey, QueryClient } from '@tanstack/react-query';
 import { keepFirstPage, openStoredQueries } from './storedQueries.js';
 
 const RETRY_EVERY_MS = 10 * SECOND_MS;
+// The live message about a write reaches its author at about the same time as the response.
+const REFRESH_DELAY_MS = 100;
 
 export function createQueryClient() {
   // The phone's idea of being online is often wrong, so every call is simply tried.
@@ -56,6 +58,7 @@ export function prependToPages(paged, item) {
 /** The server's rows as last seen. A query's key starts with the resource that live messages name. */
 export async function openQueryCache(storage) {
   const client = createQueryClient();
+  const refreshTimersByResource = new Map();
   const stored = await openStoredQueries(storage);
   for (const { queryKey, data, updatedAt } of stored.queries)
     client.setQueryData(queryKey, data, { updatedAt });
@@ -105,7 +108,24 @@ export async function openQueryCache(storage) {
     refresh: (resource) => refetch([resource]),
     refreshAll: () => refetch([]),
 
+    /** Refreshes `resource` after a short delay, once for a write and the live message about it. */
+    scheduleRefresh(resource) {
+      // A background task may end before the timer fires, and fetches only what is stale.
+      client.invalidateQueries({ queryKey: [resource], refetchType: 'none' });
+      if (refreshTimersByResource.has(resource)) return;
+      const timer = setTimeout(() => {
+        refreshTimersByResource.delete(resource);
+        refetch([resource]);
+      }, REFRESH_DELAY_MS);
+      refreshTimersByResource.set(resource, timer);
+    },
+
+    refreshUnlessScheduled(resource) {
+      if (!refreshTimersByResource.has(resource)) refetch([resource]);
+    },
+
     close() {
+      refreshTimersByResource.forEach((timer) => clearTimeout(timer));
       stopStoring();
       client.clear();
     },

@@ -66,6 +66,8 @@ export function MonthView({ events, today, selectedDate, onSelectDate, ...screen
       // Few rows fit below the grid, and each month change renders all that are mounted.
       initialNumToRender={4}
       windowSize={3}
+      // Rows hold no state, so another day's can reuse them.
+      keyExtractor={(occurrence, index) => String(index)}
       items={occurrencesByDate[selectedDate] ?? []}
       renderItem={(occurrence) => <OccurrenceRow occurrence={occurrence} />}
       empty={

@@ -38,12 +38,12 @@ export const cardOutcomes = {
   async 'card.send'(cache, card) {
     if (!findListedCard(cache.client, card.id))
       await cache.put(getListKey('sent'), (paged) => paged && prependToPages(paged, card));
-    cache.refresh('cards');
+    cache.scheduleRefresh('cards');
   },
 
   async 'card.read'(cache, card) {
     await cache.put(getListKey('inbox'), (paged) => paged && markReadInPages(paged, card));
     await cache.put(getCardKey(card.id), (cached) => cached && card);
-    cache.refresh('cards');
+    cache.scheduleRefresh('cards');
   },
 };

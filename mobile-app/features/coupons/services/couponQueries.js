@@ -25,8 +25,8 @@ async function cacheSavedRedemption(cache, { coinBalance, ...saved }) {
       ? cacheSavedRow(cache, OWED_KEY, saved)
       : removeCachedRow(cache, OWED_KEY, saved.id),
   ]);
-  cache.refresh('me');
-  cache.refresh('rewards');
+  cache.scheduleRefresh('me');
+  cache.scheduleRefresh('rewards');
 }
 
 export const couponOutcomes = {

@@ -47,7 +47,7 @@ export const createCycleLogQuery = (api, ownerId) => ({
 
 async function updateCachedDays(cache, { ownerId }, updateDays) {
   await cache.put(getCycleLogKey(ownerId), (log) => log && { ...log, days: updateDays(log.days) });
-  cache.refresh('cycle-days');
+  cache.scheduleRefresh('cycle-days');
 }
 
 export const cycleOutcomes = {

@@ -38,6 +38,6 @@ export const notificationOutcomes = {
       NOTIFICATIONS_KEY,
       (list) => list && { ...list, pages: list.pages.map(markPage) },
     );
-    cache.refresh('notifications');
+    cache.scheduleRefresh('notifications');
   },
 };

@@ -37,12 +37,12 @@ export const profileOutcomes = {
   // A replayed answer may predate a pairing, so only the fields that were sent are taken from it.
   async 'profile.change'(cache, answer, entry) {
     await cache.put(ME_KEY, (me) => (me ? applyUnsentAccountWrites(me, [entry]) : answer));
-    cache.refresh('me');
+    cache.scheduleRefresh('me');
   },
 
   async 'profile.theme'(cache, response, entry) {
     await cache.put(ME_KEY, (me) => me && applyUnsentAccountWrites(me, [entry]));
-    cache.refresh('me');
+    cache.scheduleRefresh('me');
   },
 };
 

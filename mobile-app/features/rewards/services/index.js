@@ -30,6 +30,6 @@ export function applyUnsentMedalWrites(medals, waitingWrites) {
 export const rewardOutcomes = {
   async 'medals.celebrated'(cache, response, entry) {
     await cache.put(MEDALS_KEY, (medals) => medals && applyUnsentMedalWrites(medals, [entry]));
-    cache.refresh('rewards');
+    cache.scheduleRefresh('rewards');
   },
 };

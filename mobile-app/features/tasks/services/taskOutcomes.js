@@ -19,15 +19,15 @@ async function rememberTask(cache, answer) {
       ended && !isOpen(task) ? prependToPages(ended, task) : undefined,
     ),
   ]);
-  cache.refresh('tasks');
-  if (task.coins > 0) ['me', 'rewards'].forEach(cache.refresh);
+  cache.scheduleRefresh('tasks');
+  if (task.coins > 0) ['me', 'rewards'].forEach(cache.scheduleRefresh);
 }
 
 async function rememberPoints(cache, { state, recorderId }, { rowId, request: { data } }) {
   await cache.put(trackKey(rowId), (track = EMPTY_TRACK) =>
     data.points[0].seq <= track.nextSeq ? extendTrack(track, data.points) : undefined,
   );
-  cache.refresh('routes');
+  cache.scheduleRefresh('routes');
   // In the background, this answer is the only word that recording should stop.
   if (!isOpen({ state }) || recorderId !== data.recorderId) await cache.refresh('tasks');
 }

@@ -41,7 +41,7 @@ async function cacheSavedItem(cache, item) {
   // The response to a replay is as old as the first attempt.
   const isStale = cachedItems.some(({ id, version }) => id === item.id && version > item.version);
   if (!isStale) await replaceCachedItem(cache, item.id, item);
-  cache.refresh('wish-items');
+  cache.scheduleRefresh('wish-items');
 }
 
 export const wishOutcomes = {
@@ -49,6 +49,6 @@ export const wishOutcomes = {
   'wish.update': cacheSavedItem,
   async 'wish.delete'(cache, response, { rowId }) {
     await replaceCachedItem(cache, rowId, null);
-    cache.refresh('wish-items');
+    cache.scheduleRefresh('wish-items');
   },
 };
