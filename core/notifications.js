@@ -26,7 +26,7 @@ const KINDS_BY_SWITCH = {
   ],
   wishList: ['wish_done'],
   cards: ['card_thanks', 'card_bottle', 'card_holiday'],
-  coupons: ['coupon_redeemed', 'coupon_given', 'coupon_cancelled'],
+  coupons: ['coupon_offered', 'coupon_redeemed', 'coupon_given', 'coupon_cancelled'],
   nudges: NUDGE_KINDS,
   calendar: ['event_created', 'event_updated', 'event_skipped', 'event_deleted'],
   eventReminders: ['event_reminder'],

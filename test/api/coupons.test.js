@@ -24,6 +24,17 @@ describe('coupons', () => {
     assert.deepEqual([await getBalance(ben), await getBalance(ana)], [20, 0]);
   });
 
+  it('notify the partner when offered', async () => {
+    const { ben } = await createCoupleWithCoupon(stack);
+    assert.deepEqual(await notificationKinds(ben), ['pickup_requested', 'coupon_offered']);
+  });
+
+  it('lose that notification when deleted', async () => {
+    const { ana, ben, coupon } = await createCoupleWithCoupon(stack);
+    await ana.delete(`/coupons/${coupon.id}`);
+    assert.deepEqual(await notificationKinds(ben), ['pickup_requested']);
+  });
+
   it('notify the giver when redeemed', async () => {
     const { ana } = await createOwedRedemption();
     assert.equal((await notificationKinds(ana)).at(-1), 'coupon_redeemed');

@@ -31,6 +31,7 @@ export const en = {
     card_thanks: 'You have a new card.',
     card_holiday: 'You have a new card.',
     card_bottle: 'A drift bottle has washed ashore.',
+    coupon_offered: 'There is a new coupon for you.',
     coupon_redeemed: 'One of your coupons was redeemed.',
     coupon_given: 'There is news about a coupon.',
     coupon_cancelled: 'There is news about a coupon.',

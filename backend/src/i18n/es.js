@@ -29,6 +29,7 @@ export const es = {
     card_thanks: 'Tienes una tarjeta nueva.',
     card_holiday: 'Tienes una tarjeta nueva.',
     card_bottle: 'Una botella ha llegado a la orilla.',
+    coupon_offered: 'Hay un vale nuevo para ti.',
     coupon_redeemed: 'Se ha canjeado uno de tus vales.',
     coupon_given: 'Hay novedades sobre un vale.',
     coupon_cancelled: 'Hay novedades sobre un vale.',

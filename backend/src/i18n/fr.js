@@ -29,6 +29,7 @@ export const fr = {
     card_thanks: 'Tu as une nouvelle carte.',
     card_holiday: 'Tu as une nouvelle carte.',
     card_bottle: 'Une bouteille s’est échouée sur le rivage.',
+    coupon_offered: 'Un nouveau bon t’attend.',
     coupon_redeemed: 'Un de tes bons a été utilisé.',
     coupon_given: 'Il y a du nouveau sur un bon.',
     coupon_cancelled: 'Il y a du nouveau sur un bon.',

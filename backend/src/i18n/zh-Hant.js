@@ -29,6 +29,7 @@ export const zhHant = {
     card_thanks: '你有一張新卡片。',
     card_holiday: '你有一張新卡片。',
     card_bottle: '有個漂流瓶漂上岸了。',
+    coupon_offered: '有一張給你的新兌換券。',
     coupon_redeemed: '你的一張兌換券被兌換了。',
     coupon_given: '有一張兌換券有新進展。',
     coupon_cancelled: '有一張兌換券有新進展。',

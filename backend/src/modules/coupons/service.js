@@ -5,6 +5,7 @@ import { now } from '../../support/clock.js';
 import { ownRow, requireRepeatedCreate } from '../../support/membership.js';
 import { cursorBy, toPage } from '../../support/paging.js';
 import { Refusal } from '../../support/refusal.js';
+import { deleteNotificationsAbout, notifyPartner } from '../notifications/index.js';
 
 export const lockCoupon = async (db, caller, id) =>
   ownRow(caller, await db.coupons.lock(id), 'no_such_coupon');
@@ -36,6 +37,11 @@ export async function createCoupon(db, caller, fields) {
   if (couponCount > LIMITS.couponsPerUser)
     throw new Refusal(422, 'too_many_coupons', { max: LIMITS.couponsPerUser });
   await announceToCouple(db, caller, ['coupons']);
+  await notifyPartner(db, caller, {
+    kind: 'coupon_offered',
+    refId: coupon.id,
+    subject: coupon.title,
+  });
   return coupon;
 }
 
@@ -48,5 +54,6 @@ export async function updateCoupon(db, caller, id, changes) {
 export async function deleteCoupon(db, caller, id) {
   await lockOwnCoupon(db, caller, id);
   await db.coupons.delete(id);
+  await deleteNotificationsAbout(db, caller, id);
   await announceToCouple(db, caller, ['coupons']);
 }

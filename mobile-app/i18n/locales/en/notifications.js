@@ -37,6 +37,8 @@ export const notificationMessages = {
     card_thanks: '{{name}} sent you a thank-you card',
     card_holiday: '{{name}} sent you a holiday card',
     card_bottle: 'A drift bottle has washed ashore',
+    coupon_offered: '{{name}} offers a new coupon',
+    coupon_offered_subject: '{{name}} offers “{{subject}}”',
     coupon_redeemed: '{{name}} redeemed a coupon',
     coupon_redeemed_subject: '{{name}} redeemed “{{subject}}”',
     coupon_given: '{{name}} marked a coupon as given',

@@ -26,7 +26,7 @@ export const settingsMessages = {
       shopping: { label: 'Shopping', hint: 'Requests, and each step' },
       wishList: { label: 'Wish list', hint: 'When an item is ticked off' },
       cards: { label: 'Cards', hint: 'Cards and drift bottles' },
-      coupons: { label: 'Coupons', hint: 'Redeemed, given or called off' },
+      coupons: { label: 'Coupons', hint: 'Offered, redeemed, given or called off' },
       nudges: { label: 'Nudges', hint: 'Like “I’m outside”' },
       calendar: { label: 'Calendar changes', hint: 'New, changed or deleted events' },
       eventReminders: { label: 'Event reminders', hint: 'Before an event begins' },

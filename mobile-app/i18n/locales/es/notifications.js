@@ -37,6 +37,8 @@ export const notificationMessages = {
     card_thanks: '{{name}} te envió una tarjeta de agradecimiento',
     card_holiday: '{{name}} te envió una tarjeta festiva',
     card_bottle: 'Una botella ha llegado a la orilla',
+    coupon_offered: '{{name}} te ofrece un vale nuevo',
+    coupon_offered_subject: '{{name}} te ofrece «{{subject}}»',
     coupon_redeemed: '{{name}} canjeó un vale',
     coupon_redeemed_subject: '{{name}} canjeó «{{subject}}»',
     coupon_given: '{{name}} marcó un vale como cumplido',

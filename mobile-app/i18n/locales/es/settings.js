@@ -26,7 +26,7 @@ export const settingsMessages = {
       shopping: { label: 'Compras', hint: 'Peticiones y cada paso' },
       wishList: { label: 'Deseos', hint: 'Cuando se tacha algo' },
       cards: { label: 'Tarjetas', hint: 'Tarjetas y botellas' },
-      coupons: { label: 'Vales', hint: 'Canjeados, cumplidos o anulados' },
+      coupons: { label: 'Vales', hint: 'Ofrecidos, canjeados, cumplidos o anulados' },
       nudges: { label: 'Toques', hint: 'Como «En la puerta»' },
       calendar: { label: 'Calendario', hint: 'Eventos nuevos, cambiados o eliminados' },
       eventReminders: { label: 'Recordatorios de eventos', hint: 'Antes de que empiecen' },

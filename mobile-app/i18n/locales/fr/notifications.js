@@ -37,6 +37,8 @@ export const notificationMessages = {
     card_thanks: '{{name}} t’a envoyé une carte de remerciement',
     card_holiday: '{{name}} t’a envoyé une carte de fête',
     card_bottle: 'Une bouteille s’est échouée sur le rivage',
+    coupon_offered: '{{name}} te propose un nouveau bon',
+    coupon_offered_subject: '{{name}} te propose le bon « {{subject}} »',
     coupon_redeemed: '{{name}} a utilisé un bon',
     coupon_redeemed_subject: '{{name}} a utilisé le bon « {{subject}} »',
     coupon_given: '{{name}} a marqué un bon comme honoré',

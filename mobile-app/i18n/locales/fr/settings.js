@@ -27,7 +27,7 @@ export const settingsMessages = {
       shopping: { label: 'Achats', hint: 'Les demandes et leurs étapes' },
       wishList: { label: 'Envies', hint: 'Quand un article est coché' },
       cards: { label: 'Cartes', hint: 'Cartes et bouteilles' },
-      coupons: { label: 'Bons', hint: 'Utilisés, honorés ou annulés' },
+      coupons: { label: 'Bons', hint: 'Proposés, utilisés, honorés ou annulés' },
       nudges: { label: 'Coucous', hint: 'Comme « Je suis devant »' },
       calendar: { label: 'Calendrier', hint: 'Ajouts, changements et suppressions' },
       eventReminders: { label: 'Rappels d’événements', hint: 'Avant leur début' },

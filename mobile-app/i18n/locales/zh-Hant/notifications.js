@@ -37,6 +37,8 @@ export const notificationMessages = {
     card_thanks: '{{name}} 寄了感謝卡給你',
     card_holiday: '{{name}} 寄了節日卡給你',
     card_bottle: '有個漂流瓶漂上岸了',
+    coupon_offered: '{{name}} 新增了一張兌換券',
+    coupon_offered_subject: '{{name}} 新增了兌換券「{{subject}}」',
     coupon_redeemed: '{{name}} 兌換了一張兌換券',
     coupon_redeemed_subject: '{{name}} 兌換了「{{subject}}」',
     coupon_given: '{{name}} 將一張兌換券標示為已兌現',

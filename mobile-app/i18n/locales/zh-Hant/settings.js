@@ -26,7 +26,7 @@ export const settingsMessages = {
       shopping: { label: '代買', hint: '請求和每個步驟' },
       wishList: { label: '想買清單', hint: '有項目被勾掉時' },
       cards: { label: '卡片', hint: '卡片和漂流瓶' },
-      coupons: { label: '兌換券', hint: '兌換、兌現或取消' },
+      coupons: { label: '兌換券', hint: '新增、兌換、兌現或取消' },
       nudges: { label: '小提示', hint: '例如「我在外面了」' },
       calendar: { label: '行事曆變動', hint: '新增、修改或刪除行程' },
       eventReminders: { label: '行程提醒', hint: '在行程開始之前' },
