@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { spacing } from '../constants/theme.js';
 import { Button } from './Button.jsx';
 import { Confirmation } from './ConfirmSheet.jsx';
 import { IconButton } from './IconButton.jsx';
+import { Notice } from './Notice.jsx';
 import { Row } from './Row.jsx';
 import { Sheet } from './Sheet.jsx';
 
@@ -54,6 +56,9 @@ export function FormSheet({ form, title, submitLabel, deletion, onClose, childre
   );
   return (
     <Sheet title={title} footer={footer} onClose={onClose}>
+      {form.isDraftRestored && (
+        <Notice icon={Pencil} tone="info" text={t('resetForm.draftRestored')} />
+      )}
       {children}
     </Sheet>
   );

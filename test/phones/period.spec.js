@@ -73,6 +73,15 @@ test("shows a newer note in place of the proxy's emptied draft", async ({
   await expect(ben.find('textbox', 'Note (optional)')).toHaveValue('Mine');
 });
 
+test("says that a day's unsaved note is a draft", async ({ couple: { ana } }) => {
+  await openHomeEntry(ana, 'Period');
+  await ana.tap(/^Today, /);
+  await ana.type('Note (optional)', 'Tired');
+  await ana.tap('Close');
+  await ana.tap(/^Today, /);
+  await ana.sees('This is a draft that you left earlier.');
+});
+
 test('clears a day on both phones', async ({ couple: { ana, ben } }) => {
   for (const phone of [ana, ben]) await openHomeEntry(phone, 'Period');
   await logFlowOn(ana, '1 March');
