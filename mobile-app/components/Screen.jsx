@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_BAR_SPACE, GUTTER, spacing } from '../constants/theme.js';
 import { useFontScale } from '../context/FontScaleContext.jsx';
+import { useScrollerRef } from '../context/ScrollerContext.jsx';
 import { useTheme } from '../context/ThemeContext.jsx';
 
 /**
@@ -23,6 +24,7 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { isShort } = useFontScale();
+  const scrollerRef = useScrollerRef();
   const hasFixedFooter = Boolean(footer) && !isShort;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const footPadding = Math.max(insets.bottom, spacing.md);
@@ -40,6 +42,7 @@ export function Screen({
     >
       {header}
       <Scroller
+        ref={scrollerRef}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

@@ -34,3 +34,12 @@ test('the empty state leaves Recent activity in view', async ({ couple: { ana, b
   await openHomeEntry(ana, 'Nudge');
   await expect(ben.text('Ana is thinking of you')).toBeInViewport();
 });
+
+test("a tap on the current screen's link scrolls to the top", async ({ couple: { ana } }) => {
+  const firstRow = ana.find('button', /^Profile/);
+  await ana.tap('Settings', 'link');
+  await ana.find('button', /^Delete/).scrollIntoViewIfNeeded();
+  await expect(firstRow).not.toBeInViewport();
+  await ana.tap('Settings', 'link');
+  await expect(firstRow).toBeInViewport();
+});

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoubleTapGuard, Row, Text, Touchable, useIsSheetOpen } from '../../components/index.js';
 import { BAR_MAX_FONT_SCALE, GUTTER, radii, spacing } from '../../constants/theme.js';
 import { useFontScale } from '../../context/FontScaleContext.jsx';
+import { useScrollerRef } from '../../context/ScrollerContext.jsx';
 import { useTheme } from '../../context/ThemeContext.jsx';
 import { AddSheet } from './AddSheet.jsx';
 import { MAIN_ROUTES } from './mainRoutes.js';
@@ -76,12 +77,14 @@ const BarLink = memo(function BarLink({ name, isCurrent }) {
   const { colors, tones } = useTheme();
   const navigation = useNavigation();
   const { isCompact } = useFontScale();
+  const scrollerRef = useScrollerRef();
   const { icon: Icon } = MAIN_ROUTES[name];
+  const scrollToTop = () => scrollerRef.current.getScrollResponder().scrollTo({ y: 0 });
   return (
     <Touchable
       role="link"
       accessibilityState={{ selected: isCurrent }}
-      onPress={() => navigation.navigate(name)}
+      onPress={isCurrent ? scrollToTop : () => navigation.navigate(name)}
       style={[styles.link, isCurrent && { backgroundColor: tones.accent.tint }]}
     >
       <Icon size={20} strokeWidth={1.8} color={isCurrent ? tones.accent.ink : colors.soft} />

@@ -7,6 +7,7 @@ import {
 } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { ScrollerProvider } from '../../context/ScrollerContext.jsx';
 import { useTheme } from '../../context/ThemeContext.jsx';
 import { NotificationLink } from '../../features/notifications/index.js';
 import { PairingScreen } from '../../features/pairing/index.js';
@@ -87,10 +88,10 @@ const Deferred = ({ children }) => useDeferredValue(true, false) && children;
 const withErrorBoundary = ({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
 
 const underFloatingBar = ({ children, route }) => (
-  <>
+  <ScrollerProvider>
     <ScreenErrorBoundary hasFloatingBar>{children}</ScreenErrorBoundary>
     <FloatingBar current={route.name} />
-  </>
+  </ScrollerProvider>
 );
 
 // A drawer keeps its screens mounted, which would carry one task's state over to the next.

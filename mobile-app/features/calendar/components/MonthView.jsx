@@ -1,11 +1,12 @@
 import { getMonthRange, listOccurrences } from '@kissmile/core';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Button, ListScreen, MonthGrid, Section } from '../../../components/index.js';
 import { useLocale } from '../../../context/LocaleContext.jsx';
+import { useScrollerRef } from '../../../context/ScrollerContext.jsx';
 import { useTheme } from '../../../context/ThemeContext.jsx';
 import { EVENT_TYPE_STYLES } from './eventStyles.js';
 import { OccurrenceRow } from './OccurrenceRow.jsx';
@@ -28,7 +29,7 @@ export function MonthView({ events, today, selectedDate, onSelectDate, ...screen
   const { format, timeZone } = useLocale();
   const { colors, tones } = useTheme();
   const navigation = useNavigation();
-  const listRef = useRef(null);
+  const listRef = useScrollerRef();
   const isShortWindow = useWindowDimensions().height < MIN_WINDOW_HEIGHT;
   const month = selectedDate.slice(0, 7);
   const occurrencesByDate = useMemo(
@@ -62,7 +63,6 @@ export function MonthView({ events, today, selectedDate, onSelectDate, ...screen
   return (
     <ListScreen
       {...screenProps}
-      ref={listRef}
       // Few rows fit below the grid, and each month change renders all that are mounted.
       initialNumToRender={4}
       windowSize={3}
