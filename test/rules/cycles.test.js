@@ -148,6 +148,18 @@ describe('an edit of a day that has changed since it was seen', () => {
     ['does not restore a note that was erased', ['Secret', '', 'Secret Bought tea'], 'Bought tea'],
     ['does not erase a newer note', ['Old', 'New', ''], 'New'],
     ['adds nothing when it is applied twice', ['', 'Hers\nHis', 'His'], 'Hers\nHis'],
+    [
+      'corrects its line above a newer one',
+      ['Took 20', 'Took 20\nHis', 'Took 200'],
+      'Took 200\nHis',
+    ],
+    ['erases its line above a newer one', ['Secret', 'Secret\nHis', ''], 'His'],
+    [
+      'does not split a word',
+      ['Took 20', 'Took 20 at noon', 'Took 200'],
+      'Took 20 at noon\nTook 200',
+    ],
+    ['does not split a decimal', ['37', '37 at noon', '37.5'], '37 at noon\n37.5'],
   ]) {
     it(idea, () => {
       const changes = { note: edited, base: { note: base } };
