@@ -45,6 +45,15 @@ describe('the period log', () => {
     assert.equal((await getCycleLog(user)).forecast.nextStart, '2027-06-21');
   });
 
+  it('keeps a cycle out after its first day is cleared', async () => {
+    clock.set('2027-05-30T12:00:00Z');
+    const user = await newPerson(stack);
+    await logFlow(user, ['2027-01-05', '2027-02-02', '2027-03-01', '2027-03-02', '2027-05-24']);
+    await user.patch('/cycle-days/2027-03-01/review', { isCycleExcluded: true });
+    await user.delete('/cycle-days/2027-03-01');
+    assert.equal((await getCycleLog(user)).forecast.cycleLength, 28);
+  });
+
   it('lists only the days changed after a version', async () => {
     const user = await newPerson(stack);
     await logFlow(user, ['2027-03-01', '2027-03-02']);

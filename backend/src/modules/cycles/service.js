@@ -1,4 +1,10 @@
-import { CYCLE_DAY_DEFAULTS, mergeCycleDayChanges, TEXT_RULES, textProblem } from '@kissmile/core';
+import {
+  CYCLE_DAY_DEFAULTS,
+  listPeriods,
+  mergeCycleDayChanges,
+  TEXT_RULES,
+  textProblem,
+} from '@kissmile/core';
 import { v7 as createId } from 'uuid';
 import { announce } from '../../support/announce.js';
 import { toPage } from '../../support/paging.js';
@@ -103,10 +109,23 @@ export async function updateCycleDay(db, caller, { ownerId, date, ...fields }) {
   return serializeDay(saved, owner, caller);
 }
 
+/** Stores the decision on every flow day of `date`'s period, so that clearing one does not lose it. */
+async function saveCycleExclusion(db, owner, date, isCycleExcluded) {
+  const periods = listPeriods(await db.cycleDays.listFlowDays(owner.id));
+  const period = periods.find(({ start, end }) => start <= date && date <= end);
+  for (const flowDay of period?.flowDays ?? []) {
+    const { id } = await db.cycleDays.find(owner.id, flowDay.date);
+    await db.cycleDays.update(id, { isCycleExcluded, version: getNextVersion(owner) });
+  }
+}
+
 export async function reviewCycleDay(db, caller, { ownerId, date, ...review }) {
   assertIsOwner(caller, ownerId);
   const owner = await lockOwner(db, caller, ownerId);
-  await saveDayChanges(db, owner, await requireDay(db, owner, date), review);
+  const day = await requireDay(db, owner, date);
+  if (review.isCycleExcluded !== undefined)
+    await saveCycleExclusion(db, owner, date, review.isCycleExcluded);
+  await saveDayChanges(db, owner, day, review);
 }
 
 export async function clearCycleDay(db, caller, { ownerId, date }) {
