@@ -18,6 +18,7 @@ async function deleteBusyAccount(stack) {
   const proxyDay = { ownerId: ana.id, date: '2027-03-02', flow: 'heavy', symptoms: ['cramps'] };
   await sendWithKey(ben, 'POST', '/cycle-days', proxyDay);
   await sendWithKey(ana, 'DELETE', '/pair');
+  await sendWithKey(ana, 'PATCH', '/me', { nickname: 'Ana' });
 
   const cleo = await newPerson(stack, 'Cleo');
   await sendWithKey(cleo, 'POST', '/pair', { code: (await ben.post('/pair/invite')).inviteCode });

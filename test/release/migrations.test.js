@@ -33,7 +33,7 @@ describe('a database with rows of every release, after migration', () => {
         await readFile(new URL(`rows-${release}.sql`, import.meta.url), 'utf8'),
       );
     }
-    stack = await startStack(options);
+    stack = { ...(await startStack(options)), options };
     ben = await signIn(stack, 'ben@example.com');
   });
 
@@ -91,6 +91,17 @@ describe('a database with rows of every release, after migration', () => {
       new Set([partnerCanViewCycle, ...Object.values(notificationSwitches)]),
       new Set([true]),
     );
+  });
+
+  it("keeps only a former couple's dates in a stored response", async () => {
+    const query = "SELECT answer FROM receipts WHERE key = 'after-unpairing'";
+    const [{ answer }] = await queryDatabase(stack, query);
+    assert.deepEqual(answer, {
+      couple: null,
+      formerCouples: [
+        { endedAt: '2027-01-01T12:00:00.000Z', exportableUntil: '2027-01-31T12:00:00.000Z' },
+      ],
+    });
   });
 
   it('does not celebrate its medals again', async () => {

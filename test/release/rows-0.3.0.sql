@@ -17,3 +17,9 @@ BEGIN
   INSERT INTO coin_entries VALUES (gen_random_uuid(), ben_id, -10, 'coupon', redemption_id, instant);
   INSERT INTO places VALUES (gen_random_uuid(), ben_id, 'Office', 45, 10, instant);
 END $$;
+
+INSERT INTO receipts (user_id, key, request_hash, created_at, answer)
+SELECT id, 'after-unpairing', 'hash', now(), '{"couple": null, "formerCouples": [{
+  "petNames": {"00000000-0000-4000-8000-00000000000c": "Bear"},
+  "endedAt": "2027-01-01T12:00:00.000Z", "exportableUntil": "2027-01-31T12:00:00.000Z"}]}'
+FROM users WHERE auth_id = 'ben@example.com';

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { describeAccount } from '../people/index.js';
+import { describeAccount, listExportableCouples } from '../people/index.js';
 import { generateArchive } from './archive.js';
 
 export async function registerExportRoutes(app, { store }) {
@@ -10,7 +10,10 @@ export async function registerExportRoutes(app, { store }) {
       description: 'Rows have the form of their own routes. The last field is `isComplete`.',
     },
     async handler({ caller }, reply) {
-      const archive = generateArchive(store, await describeAccount(store, caller));
+      const archive = generateArchive(store, {
+        ...(await describeAccount(store, caller)),
+        formerCouples: await listExportableCouples(store, caller.id),
+      });
       return reply
         .type('application/json; charset=utf-8')
         .header('content-disposition', 'attachment; filename="kissmile.json"')

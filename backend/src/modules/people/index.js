@@ -5,5 +5,6 @@ export {
   findOrAddUser,
   formCouple,
   getCoupleDeletionTime,
+  listExportableCouples,
   lockUsers,
 } from './service.js';

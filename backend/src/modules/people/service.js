@@ -40,7 +40,7 @@ export async function lockUsers(db, ids) {
 export const getCoupleDeletionTime = ({ endedAt }) =>
   toInstant(Date.parse(endedAt) + SHARED_ROW_RETENTION_DAYS * DAY_MS);
 
-async function listExportableCouples(db, userId) {
+export async function listExportableCouples(db, userId) {
   const couples = await db.people.listFormerCouples(userId);
   return couples
     .map((couple) => ({ ...couple, exportableUntil: getCoupleDeletionTime(couple) }))
@@ -53,7 +53,10 @@ export async function describeAccount(db, person) {
     ...(await addBalance(person)),
     notificationSwitches: getNotificationSwitches(person),
   };
-  const formerCouples = await listExportableCouples(db, user.id);
+  // A write's receipt stores this result for longer than an ex-partner's id and pet names may stay.
+  const formerCouples = (await listExportableCouples(db, user.id)).map(
+    ({ endedAt, exportableUntil }) => ({ endedAt, exportableUntil }),
+  );
   // The partner may have deleted their account since `person` was read.
   const partner = user.partnerId && (await db.people.findUser(user.partnerId));
   if (!partner) return { user, partner: null, couple: null, formerCouples };
