@@ -53,11 +53,15 @@ export function createPhone(pushToken, getNowMs = () => Date.now()) {
     if (!push.tokens.includes(pushToken)) return;
     if (state.network !== 'online') return void heldPushes.push(push);
     if (push.expiration * 1000 < getNowMs()) return;
+    if (push.push_type === 'alert') await presentPush(push);
+    if (push.content_available) await app?.emit('backgroundPush');
+  }
+
+  async function presentPush(push) {
     const notification = { title: push.title, body: push.message, data: push.data.body };
     const [shows] = app && state.isAppInFront ? await app.emit('push', notification.data) : [true];
     const kept = state.tray.filter(({ data }) => data.id !== push.collapse_id);
     if (shows) set({ tray: [...kept, notification] });
-    if (push.content_available) await app?.emit('backgroundPush');
   }
 
   /** Shows the scheduled notifications that are due at `nowMs`, whether or not the app runs. */

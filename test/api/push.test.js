@@ -97,6 +97,36 @@ describe('pushes through the relay', () => {
     assert.match((await getAlmostTherePush('android')).android.ttl, /^5[1-4]\ds$/);
   });
 
+  async function getSilentPush(platform) {
+    const { ana } = await newCouple(stack);
+    await ana.put('/push-token', { token: 'anas-phone', platform });
+    await ana.delete('/pair');
+    await eventually(() => assert.equal(relay.calls.length, 1));
+    const { data, ...push } = relay.calls[0].body.notifications[0];
+    return { ...push, dataKeys: Object.keys(data) };
+  }
+
+  it('wakes iOS silently with a background push', async () => {
+    assert.deepEqual(await getSilentPush('ios'), {
+      tokens: ['anas-phone'],
+      platform: 1,
+      topic: 'app.kissmile',
+      push_type: 'background',
+      priority: 'normal',
+      content_available: true,
+      dataKeys: ['body'],
+    });
+  });
+
+  it('wakes Android silently with a data message that has no text', async () => {
+    assert.deepEqual(await getSilentPush('android'), {
+      tokens: ['anas-phone'],
+      platform: 2,
+      priority: 'normal',
+      dataKeys: ['body'],
+    });
+  });
+
   it('retries until the relay delivers, then stops', async () => {
     const failures = [[502, 'Bad gateway'], relayReport('ServiceUnavailable')];
     relay.answer = () => failures.shift() ?? relayReport();

@@ -112,6 +112,35 @@ describe("a phone's pending reminders", () => {
     await waitUntil(() => assert.deepEqual(listPending(phone), []));
   });
 
+  it('are cancelled without a banner if calendar notifications are off', async (t) => {
+    const { ana, ben, event, phone } = await createSyncedEvent(t);
+    await ben.patch('/me', { notificationSwitches: { calendar: false } });
+    await phone.account().sync();
+    stack.catchers.events.on('push', phone.receivePush);
+    phone.set({ isAppInFront: false, tray: [] });
+    await ana.delete(`/events/${event.id}`);
+    await waitUntil(() => assert.deepEqual(listPending(phone), []));
+    assert.deepEqual(phone.state.tray, []);
+  });
+
+  it("are cancelled on a locked phone when its user's other phone unpairs", async (t) => {
+    const { ben, phone } = await createSyncedEvent(t);
+    await phone.account().sync();
+    stack.catchers.events.on('push', phone.receivePush);
+    phone.set({ isAppInFront: false });
+    await ben.delete('/pair');
+    await waitUntil(() => assert.deepEqual(listPending(phone), []));
+  });
+
+  it("follow the partner's deletion in a background task that sends an event", async (t) => {
+    const { ana, event, phone } = await createSyncedEvent(t);
+    phone.set({ isAppInFront: false });
+    await ana.delete(`/events/${event.id}`);
+    await phone.account().outbox.add(createEventAddWrite(phone.me(), { ...DINNER, reminders: [] }));
+    await phone.wakeApp();
+    assert.deepEqual(listPending(phone), []);
+  });
+
   it('are cancelled by sign-out', async (t) => {
     const { phone } = await createSyncedEvent(t);
     await phone.app().signOut();

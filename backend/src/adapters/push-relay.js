@@ -37,14 +37,32 @@ export function createPushRelay(relayUrl, bundleId) {
     }),
   };
 
+  // These only run the app's push task. APNs and FCM reserve high priority for pushes that show.
+  const silentShapes = {
+    ios: ({ data }) => ({
+      platform: 1,
+      topic: bundleId,
+      push_type: 'background',
+      priority: 'normal',
+      content_available: true,
+      data: { body: data },
+    }),
+    android: ({ data }) => ({
+      platform: 2,
+      priority: 'normal',
+      data: { body: JSON.stringify(data) },
+    }),
+  };
+
   return {
     // One token a request, because Gorush masks the token in its report of a failure.
     async send({ token, platform }, content) {
+      const createShape = (content.isSilent ? silentShapes : shapes)[platform];
       const answer = await callService('Push relay', url, {
         method: 'POST',
         headers: { 'content-type': 'application/json' },
         body: JSON.stringify({
-          notifications: [{ tokens: [token], ...shapes[platform](content) }],
+          notifications: [{ tokens: [token], ...createShape(content) }],
         }),
       });
       if (!answer.ok) throw new DeliveryError(`Push relay refused with status ${answer.status}`);

@@ -14,7 +14,7 @@ const HEAD_START_MS = 2 * SECOND_MS;
 // The queue's back-off spreads these over about three and a half hours.
 const MAX_ATTEMPTS = 10;
 // After these, a closed app must run to cancel reminders that no longer apply.
-const WAKING_KINDS = ['event_updated', 'event_skipped', 'event_deleted', 'account_changed'];
+export const WAKING_KINDS = ['event_updated', 'event_skipped', 'event_deleted', 'account_changed'];
 
 const getJobKey = ({ id }) => `push/${id}`;
 
@@ -26,10 +26,10 @@ export const schedulePush = (db, notification) =>
   );
 
 /** This push has no notification row, which a later couple's activity list would show. */
-export const scheduleAccountChangePush = (db, user) =>
+export const scheduleAccountChangePush = (db, user, { isSilent }) =>
   db.jobs.add(
     'pushAccountChange',
-    { userId: user.id },
+    { userId: user.id, isSilent },
     { runAt: now(), key: getJobKey(user), maxAttempts: MAX_ATTEMPTS },
   );
 
@@ -37,13 +37,14 @@ export const scheduleAccountChangePush = (db, user) =>
 export const cancelPushes = (db, subjects) => db.jobs.remove(subjects.map(getJobKey));
 
 /** Returns whether a phone was reached. Throws, so that the job is retried, if none was but may be. */
-async function pushToPhones({ store, push }, user, { kind, id, expiryMs = Infinity }) {
+async function pushToPhones({ store, push }, user, { kind, id, isSilent, expiryMs = Infinity }) {
   const t = getTranslator(resolveLanguage([user.locale]));
   const content = {
     title: t('push.title'),
     message: t(`push.${kind}`),
     data: { kind, id },
     expiryMs,
+    isSilent,
     shouldWakeApp: WAKING_KINDS.includes(kind),
   };
   let isDelivered = false;
@@ -65,23 +66,26 @@ async function pushToPhones({ store, push }, user, { kind, id, expiryMs = Infini
 
 export async function pushNotification({ store, push }, { notificationId }) {
   const notification = push && (await store.notifications.find(notificationId));
-  if (!notification || notification.deliveredAt) return;
-
-  const expiryMs = getNotificationExpiryMs(notification);
-  if (expiryMs <= Date.now()) return;
+  const user = notification && (await store.people.findUser(notification.userId));
+  if (!user) return;
 
   const { id, userId } = notification;
-  const user = await store.people.findUser(userId);
-  // The switch may have been turned off while the push waited for a retry.
-  if (!user || !isNotificationEnabled(user, notification.kind)) return;
-
   // The relay, Apple and Google can read a push, so a cycle reminder looks like any other reminder.
   const kind = notification.kind === 'cycle_reminder' ? 'event_reminder' : notification.kind;
+  if (!isNotificationEnabled(user, notification.kind)) {
+    if (WAKING_KINDS.includes(kind))
+      await pushToPhones({ store, push }, user, { kind, id, isSilent: true });
+    return;
+  }
+
+  const expiryMs = getNotificationExpiryMs(notification);
+  if (notification.deliveredAt || expiryMs <= Date.now()) return;
   if (await pushToPhones({ store, push }, user, { kind, id, expiryMs }))
     await store.notifications.stamp(userId, [id], { deliveredAt: now(), readAt: null });
 }
 
-export async function pushAccountChange({ store, push }, { userId }) {
+export async function pushAccountChange({ store, push }, { userId, isSilent }) {
   const user = push && (await store.people.findUser(userId));
-  if (user) await pushToPhones({ store, push }, user, { kind: 'account_changed', id: createId() });
+  if (!user) return;
+  await pushToPhones({ store, push }, user, { kind: 'account_changed', id: createId(), isSilent });
 }

@@ -6,12 +6,12 @@ import { ownRow } from '../../support/membership.js';
 import { cursorBy, toPage } from '../../support/paging.js';
 import { spend } from '../../support/rate-limits.js';
 import { Refusal } from '../../support/refusal.js';
-import { cancelPushes, schedulePush } from './push.js';
+import { cancelPushes, schedulePush, WAKING_KINDS } from './push.js';
 
 /**
  * Call this inside the transaction that makes the change, so that both happen or neither. `fields`
  * has `kind`, and may have `taskId`, `refId`, `subject`, and an `id` that makes the call idempotent.
- * With `deliveredAt`, or if the user has switched `kind` off, it is listed without a banner or push.
+ * With `deliveredAt`, or if the user has switched `kind` off, it is listed without a banner.
  */
 export async function notifyUser(db, user, fields) {
   const recipient = await db.people.findUser(user.id);
@@ -32,9 +32,10 @@ export async function notifyUser(db, user, fields) {
   if (!isNotificationEnabled(recipient, fields.kind))
     notification.deliveredAt = notification.createdAt;
   if (!(await db.notifications.addIfNew(notification))) return;
-  if (notification.deliveredAt) return announce(db, [user.id], ['notifications']);
-  await db.live.publish({ to: [user.id], message: { type: 'notification', notification } });
-  await schedulePush(db, notification);
+  if (notification.deliveredAt) await announce(db, [user.id], ['notifications']);
+  else await db.live.publish({ to: [user.id], message: { type: 'notification', notification } });
+  if (!notification.deliveredAt || WAKING_KINDS.includes(fields.kind))
+    await schedulePush(db, notification);
 }
 
 export const notifyPartner = (db, author, fields) =>

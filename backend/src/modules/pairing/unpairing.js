@@ -39,7 +39,9 @@ export async function endCouple(db, member) {
     { runAt: getCoupleDeletionTime(couple), key: getDeletionJobKey(coupleId) },
   );
   await announceToCouple(db, member, ['me']);
-  await scheduleAccountChangePush(db, { id: member.partnerId });
+  await scheduleAccountChangePush(db, { id: member.partnerId }, { isSilent: false });
+  // For any other phone of `member`, which holds the couple's rows and reminders too.
+  await scheduleAccountChangePush(db, member, { isSilent: true });
 }
 
 export async function unpairUser(db, caller) {
