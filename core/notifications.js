@@ -1,4 +1,4 @@
-import { MINUTE_MS } from './time.js';
+import { HOUR_MS, MINUTE_MS } from './time.js';
 
 export const NUDGE_KINDS = ['outside', 'running_late', 'thinking_of_you', 'heading_to_shop'];
 
@@ -48,7 +48,13 @@ export function isNotificationEnabled(user, kind) {
 }
 
 // These kinds describe the present moment, and would mislead if they were shown later.
-const TIME_TO_LIVE_MS_BY_KIND = { pickup_almost_there: 10 * MINUTE_MS, pickup_due: 30 * MINUTE_MS };
+const TIME_TO_LIVE_MS_BY_KIND = {
+  pickup_almost_there: 10 * MINUTE_MS,
+  pickup_due: 30 * MINUTE_MS,
+  outside: HOUR_MS,
+  running_late: HOUR_MS,
+  heading_to_shop: HOUR_MS,
+};
 
 /** Returns the time in ms from which a notification is only listed, or Infinity if there is none. */
 export const getNotificationExpiryMs = ({ kind, createdAt }) =>

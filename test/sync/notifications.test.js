@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { MINUTE_MS } from '@kissmile/core';
+import { MINUTE_MS, NUDGE_KINDS } from '@kissmile/core';
 import { eventually } from '../support/eventually.js';
 import { phoneOf } from '../support/headless-phone.js';
 import { latAfter, notificationKinds, PICKUP, pointAt, startedRide } from '../support/rides.js';
@@ -56,6 +56,18 @@ describe('a notification shows once', () => {
       assert.doesNotMatch(phone.banners().join(), /almost there/);
     });
   }
+
+  it('unless it is a nudge about a moment that has passed', async (t) => {
+    const { ana, ben } = await newCouple(stack);
+    const phone = await phoneOf(t, stack, ben);
+    phone.set({ network: 'airplane' });
+    for (const kind of NUDGE_KINDS)
+      await ana.post('/notify', { userId: ben.id, payload: { kind } });
+    clock.advance(61 * MINUTE_MS);
+    phone.set({ network: 'online' });
+    await phone.account().sync();
+    assert.deepEqual(phone.banners(), ['Ana is thinking of you']);
+  });
 
   it('after being offline', async (t) => {
     const { phone, ask } = await bensPhone(t);
