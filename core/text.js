@@ -41,7 +41,7 @@ export function normalizeDigits(typed) {
     .replace(/\u066C/g, ' ');
 }
 
-/** Reads a sign-in or invite code regardless of case, spaces and dashes. */
+/** Reads a sign-in or invite code regardless of case, spaces, dashes and the digits' script. */
 export function readCode(typed) {
-  return plainForm(typed).replace(SEPARATORS, '').toUpperCase();
+  return normalizeDigits(typed).replace(SEPARATORS, '').toUpperCase();
 }

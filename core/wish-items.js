@@ -5,7 +5,7 @@ export const ORDER_GAP = 2 ** 24;
 
 const LINE_BREAK = /[\n\r\u2028\u2029]/;
 // A bullet or list number, a checkbox, or both: "- ", "2. ", "•", "- [ ] ". "-18" and "1.5" are numbers.
-const LIST_MARKER = /^([-*+–—](?!\d)|\d{1,3}[.)](?!\d)|[•◦▪☐])?\s*(\[[ xX]?\]\s*)?/;
+const LIST_MARKER = /^([-–—](?!\d)|[*+](?!\S)|\d{1,3}[.)](?!\d)|[•◦▪☐])?\s*(\[[ xX]?\]\s*)?/;
 
 /** Splits pasted text into one item text per line, without blank lines and list markers. */
 export function splitItemLines(text) {

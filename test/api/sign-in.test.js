@@ -75,6 +75,12 @@ describe('sign-in', () => {
     assert.deepEqual(answers.map(({ status }) => status).sort(), [200, 422]);
   });
 
+  it('takes a code typed in Arabic digits', async () => {
+    const email = newEmail();
+    const typed = (await codeFor(email)).replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
+    assert.equal((await verify({ email }, typed)).status, 200);
+  });
+
   it('ends a code after 10 minutes', async () => {
     const [early, late] = [newEmail(), newEmail()];
     const codes = [await codeFor(early), await codeFor(late)];

@@ -34,7 +34,7 @@ describe('pasted wish items', () => {
   });
 
   it('keep a leading quantity or sign', () => {
-    const lines = ['2 lemons', '1.5 kg flour', '-18° ice packs'];
+    const lines = ['2 lemons', '1.5 kg flour', '-18° ice packs', '+size tights', '*NSYNC album'];
     assert.deepEqual(splitItemLines(lines.join('\n')), lines);
   });
 
