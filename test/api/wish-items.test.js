@@ -117,6 +117,13 @@ describe('ticking a wish item', () => {
     assert.deepEqual(await notificationKinds(ana), []);
   });
 
+  it('has its notification deleted with the item', async () => {
+    const { ana, ben, cola } = await createList();
+    await updateWishItem(ben, cola, { done: true });
+    await ben.delete(`/wish-items/${cola.id}`);
+    assert.deepEqual(await notificationKinds(ana), []);
+  });
+
   it("is not undone by the undo of the partner's own, later tick", async () => {
     const { ana, ben, cola } = await createList();
     await updateWishItem(ana, cola, { done: true });
@@ -164,6 +171,21 @@ describe('the default category of a wish item', () => {
     const item = await ana.post('/wish-items', { text: 'Oat milk', category: 'groceries' });
     await updateWishItem(ana, item, { category: 'drinks' });
     assert.equal(await addAndGetCategory(ben, ' OAT  MILK'), 'drinks');
+  });
+
+  it('survives the correction of a typo', async () => {
+    const { ana } = await newCouple(stack);
+    await ana.post('/wish-items', { text: 'milk', category: 'groceries' });
+    await updateWishItem(ana, await ana.post('/wish-items', { text: 'mlik' }), { text: 'milk' });
+    assert.equal(await addAndGetCategory(ana, 'milk'), 'groceries');
+  });
+
+  it("survives an edit of an older request's quantity", async () => {
+    const { ana } = await newCouple(stack);
+    const { id } = await requestPurchase(ana, { item: 'milk', category: 'drinks' });
+    await ana.post('/wish-items', { text: 'milk', category: 'groceries' });
+    await ana.patch(`/tasks/${id}`, { action: 'edit', changes: { qty: 3 } });
+    assert.equal(await addAndGetCategory(ana, 'milk'), 'groceries');
   });
 
   it('outlives the item that it was chosen for', async () => {

@@ -20,6 +20,8 @@ export const shoppingKind = {
     if (step.action === 'buy') return rewardPurchase(db, task);
     if (step.action === 'request' || step.action === 'edit') {
       await replaceAttachedPhoto(db, caller, previousTask?.photoId ?? null, task.photoId);
+    }
+    if (step.action === 'request' || task.category !== previousTask.category) {
       await saveItemCategory(db, caller, task.item, task.category);
       await announceToCouple(db, caller, ['item-categories']);
     }

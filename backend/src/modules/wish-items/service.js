@@ -56,8 +56,12 @@ export async function updateWishItem(db, caller, id, request) {
     ...doneChanges,
     version: item.version + 1,
   });
-  if (isEdited) await saveItemCategory(db, caller, text, category);
-  await announceToCouple(db, caller, isEdited ? ['wish-items', 'item-categories'] : ['wish-items']);
+  if (request.category) await saveItemCategory(db, caller, text, category);
+  await announceToCouple(
+    db,
+    caller,
+    request.category ? ['wish-items', 'item-categories'] : ['wish-items'],
+  );
   if (doneChanges.done === true)
     await notifyPartner(db, caller, { kind: 'wish_done', refId: id, subject: text });
   if (doneChanges.done === false) await deleteNotificationsAbout(db, caller, id);
@@ -67,5 +71,6 @@ export async function updateWishItem(db, caller, id, request) {
 export async function deleteWishItem(db, caller, id) {
   await lockWishItem(db, caller, id);
   await db.wishItems.delete(id);
+  await deleteNotificationsAbout(db, caller, id);
   await announceToCouple(db, caller, ['wish-items']);
 }
