@@ -51,6 +51,19 @@ describe('the live connection', () => {
     assert.equal(await connection.closeCode, 4401);
   });
 
+  it('closes on a sign-out during its greeting', async (t) => {
+    const pat = await newPerson(stack);
+    const { findSessionUser } = stack.store.auth;
+    async function findThenSignOut(...values) {
+      const caller = await findSessionUser(...values);
+      await stack.store.auth.deleteSessionsOf(pat.id);
+      return caller;
+    }
+    t.mock.method(stack.store.auth, 'findSessionUser', findThenSignOut);
+    const { closeCode } = await openSocket(stack, JSON.stringify({ token: pat.token }));
+    assert.equal(await closeCode, 4401);
+  });
+
   it('admits no greeting that holds a bad value', async () => {
     const greetings = [
       ...BAD_JSON_TEXTS,

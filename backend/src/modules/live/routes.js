@@ -15,12 +15,16 @@ export async function liveRoutes(app, { store }) {
     const [greeting] = await once(socket, 'message', {
       signal: AbortSignal.timeout(TOKEN_DEADLINE_MS),
     });
-    const caller = await findCaller(store, String(JSON.parse(greeting).token));
+    const token = String(JSON.parse(greeting).token);
+    const caller = await findCaller(store, token);
     if (!caller) return socket.close(LIVE_SIGNED_OUT);
     if (socket.readyState !== socket.OPEN) return;
 
     hub.join(caller, socket);
     dropWhenSilent(socket);
+    // A sign-out between the look-up and the join found no socket to close.
+    if (!(await findCaller(store, token))) return socket.close(LIVE_SIGNED_OUT);
+
     // Phones cannot see protocol-level pings, so theirs are ordinary messages.
     socket.on('message', () => socket.send(JSON.stringify({ type: 'pong' })));
     socket.send(JSON.stringify({ type: 'ready' }));
