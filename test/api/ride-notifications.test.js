@@ -6,6 +6,7 @@ import {
   acceptedRide,
   latAfter,
   notificationKinds,
+  PICKUP,
   pointAt,
   startedRide,
   step,
@@ -46,6 +47,21 @@ describe('ride notifications', () => {
     it('is not sent for points that were uploaded minutes after they were recorded', async () => {
       assert.equal(await countAfterPoints([900, 400, 0], 3 * MINUTE_MS), 0);
     });
+  });
+
+  it('are sent for a ride whose id has no UUID version', async () => {
+    const { ana, ben } = await newCouple(stack);
+    const task = await ana.post('/tasks', {
+      ...PICKUP,
+      id: '11111111-1111-0111-1111-111111111111',
+    });
+    await step(ben, task, 'accept');
+    await runJobsDueAt(stack, '2027-03-10T12:15:00Z');
+    await step(ben, task, 'start');
+    const point = { ...pointAt(0, latAfter(100)), t: toInstant(Date.now()) };
+    await ben.post(`/routes/${task.id}/points`, { points: [point] });
+    assert.equal(await countNotifications(ben, 'pickup_due'), 1);
+    assert.equal(await countNotifications(ana, 'pickup_almost_there'), 1);
   });
 
   describe('the reminder of a ride that is due at 12:30', () => {

@@ -14,6 +14,6 @@ export async function notifyOfApproach(db, helper, task, points) {
       metresBetween(point, task.pickup) <= APPROACH_RADIUS_M,
   );
   if (!isApproaching || task.state !== 'in_progress') return;
-  const id = createNameBasedId('approach', task.id);
+  const id = createNameBasedId(`approach/${task.id}`, task.coupleId);
   await notifyPartner(db, helper, { id, kind: 'pickup_almost_there', taskId: task.id });
 }

@@ -24,7 +24,7 @@ export async function sendRideReminder(db, taskId) {
   if (task?.state !== 'accepted' || millisBetween(task.wantedAt, now()) > GRACE_PERIOD_MS) return;
   const helper = { id: task.helperId, coupleId: task.coupleId };
   await notifyUser(db, helper, {
-    id: createNameBasedId('due', taskId),
+    id: createNameBasedId(`due/${taskId}`, task.coupleId),
     kind: 'pickup_due',
     taskId,
   });
