@@ -1,4 +1,5 @@
-import { DAY_MS, millisBetween, getWallClock } from './time.js';
+import { countDaysBetween } from './calendar-dates.js';
+import { getWallClock } from './time.js';
 
 export const GENDERS = ['female', 'male', 'other'];
 export const DEFAULT_THEME_COLOR = '#D6336C';
@@ -17,5 +18,5 @@ export function mergeThemeChanges(couple, changes) {
 /** The start date is day 1. Until the couple sets one, the pairing day is. */
 export function daysTogether({ startDate, pairedAt }, now, timeZone) {
   const firstDay = startDate ?? getWallClock(pairedAt, timeZone).date;
-  return Math.max(1, millisBetween(firstDay, getWallClock(now, timeZone).date) / DAY_MS + 1);
+  return Math.max(1, countDaysBetween(firstDay, getWallClock(now, timeZone).date) + 1);
 }

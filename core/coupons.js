@@ -1,5 +1,5 @@
 import { LIMITS } from './limits.js';
-import { normalizeDigits } from './text.js';
+import { normalizeDigits, parsePositiveInteger } from './text.js';
 
 export const DEFAULT_COUPON_EMOJI = '💝';
 
@@ -9,6 +9,5 @@ export const REDEMPTION_STATE_BY_ACTION = { give: 'given', cancel: 'cancelled' }
 /** Returns `text` as a whole price within the limit, or null. It may have a thousands separator. */
 export function parseCouponPrice(text) {
   const digits = normalizeDigits(text).replace(/^([1-9])[\s,.'’](\d{3})$/, '$1$2');
-  const price = /^\d+$/.test(digits) ? Number(digits) : 0;
-  return price >= 1 && price <= LIMITS.maxCouponPrice ? price : null;
+  return parsePositiveInteger(digits, LIMITS.maxCouponPrice);
 }

@@ -41,6 +41,12 @@ export function normalizeDigits(typed) {
     .replace(/\u066C/g, ' ');
 }
 
+/** Returns the ASCII `digits` as an integer from 1 to `max`, or null. */
+export function parsePositiveInteger(digits, max) {
+  const value = /^\d+$/.test(digits) ? Number(digits) : 0;
+  return value >= 1 && value <= max ? value : null;
+}
+
 /** Reads a sign-in or invite code regardless of case, spaces, dashes and the digits' script. */
 export function readCode(typed) {
   return normalizeDigits(typed).replace(SEPARATORS, '').toUpperCase();

@@ -25,7 +25,6 @@ export function createMovableClock() {
     offsetMs: 0,
     advance: (millis) => (clock.offsetMs += millis),
     set: (time) => (clock.offsetMs = new RealDate(time) - RealDate.now()),
-    reset: () => (clock.offsetMs = 0),
   };
   shiftDate(() => clock.offsetMs);
   clampTimeouts();

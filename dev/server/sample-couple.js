@@ -50,9 +50,8 @@ const RIDES = [
   { daysAgo: 2, hour: 18, driver: 'maya', from: STATION },
 ];
 
-/** Makes a new couple and lives six weeks for them through the API. Returns their addresses. */
-export async function addSampleCouple(stack, clock, timeZone) {
-  const { offsetMs } = clock;
+/** Adds a couple with six weeks of history. It leaves `clock` in the past. */
+async function addCoupleWithHistory(stack, clock, timeZone) {
   const today = Date.now();
   const travelTo = ({ daysAgo, hour }) =>
     clock.set(today - daysAgo * DAY_MS + (hour - getWallClock(today, timeZone).hour) * HOUR_MS);
@@ -80,8 +79,15 @@ export async function addSampleCouple(stack, clock, timeZone) {
   }
   await addSampleShopping({ maya, theo }, travelTo);
   await addSampleCards({ maya, theo }, travelTo);
+  return { maya, theo };
+}
 
-  clock.offsetMs = offsetMs;
+/** Adds a couple with rows of every kind, through the API. Returns their addresses. */
+export async function addSampleCouple(stack, clock, timeZone) {
+  const { offsetMs } = clock;
+  const { maya, theo } = await addCoupleWithHistory(stack, clock, timeZone).finally(() => {
+    clock.offsetMs = offsetMs;
+  });
   await addSampleEvents({ maya, theo }, timeZone);
   await addSampleCycleLog({ maya, theo }, timeZone);
   await addSampleCoupons({ maya, theo });

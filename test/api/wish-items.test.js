@@ -184,7 +184,7 @@ describe('the default category of a wish item', () => {
     const { ana } = await newCouple(stack);
     const { id } = await requestPurchase(ana, { item: 'milk', category: 'drinks' });
     await ana.post('/wish-items', { text: 'milk', category: 'groceries' });
-    await ana.patch(`/tasks/${id}`, { action: 'edit', changes: { qty: 3 } });
+    await ana.patch(`/tasks/${id}`, { action: 'edit', qty: 3 });
     assert.equal(await addAndGetCategory(ana, 'milk'), 'groceries');
   });
 

@@ -1,10 +1,10 @@
 import { getCycleReminderTime } from '@kissmile/core';
 import { v5 as createNameBasedId } from 'uuid';
-import { now } from '../../support/clock.js';
+import { getToday, now } from '../../support/clock.js';
 import { notifyUser } from '../notifications/index.js';
 import { lockUsers } from '../people/index.js';
 import { canViewCycleLog } from './access.js';
-import { getOwnerToday, loadForecast } from './forecast.js';
+import { loadForecast } from './forecast.js';
 
 const getJobKey = (ownerId) => `cycle-reminder/${ownerId}`;
 
@@ -22,7 +22,7 @@ export const cancelCycleReminder = (db, ownerId) => db.jobs.remove([getJobKey(ow
 
 export async function sendCycleReminder(db, { ownerId, nextStart }) {
   const [owner] = await lockUsers(db, [ownerId]);
-  if (!owner || getOwnerToday(owner) > nextStart) return;
+  if (!owner || getToday(owner.timeZone) > nextStart) return;
   if ((await loadForecast(db, owner)).nextStart !== nextStart) return;
 
   const sendReminder = (recipient) =>

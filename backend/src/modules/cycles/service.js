@@ -7,11 +7,12 @@ import {
 } from '@kissmile/core';
 import { v7 as createId } from 'uuid';
 import { announce } from '../../support/announce.js';
+import { getToday } from '../../support/clock.js';
 import { toPage } from '../../support/paging.js';
 import { Refusal } from '../../support/refusal.js';
 import { lockUsers } from '../people/index.js';
 import { assertCanLog, assertCanView, listViewerIds } from './access.js';
-import { getOwnerToday, loadForecast } from './forecast.js';
+import { loadForecast } from './forecast.js';
 import { scheduleCycleReminder } from './reminders.js';
 
 const MAX_DATE = '9999-12-31';
@@ -74,7 +75,7 @@ async function saveDayChanges(db, owner, day, changes) {
 }
 
 async function addDay(db, owner, fields) {
-  if (fields.date > getOwnerToday(owner)) throw new Refusal(422, 'future_cycle_day');
+  if (fields.date > getToday(owner.timeZone)) throw new Refusal(422, 'future_cycle_day');
   const day = {
     ...CYCLE_DAY_DEFAULTS,
     ...fields,

@@ -22,12 +22,11 @@ export async function liveRoutes(app, { store }) {
 
     hub.join(caller, socket);
     dropWhenSilent(socket);
-    // A sign-out between the look-up and the join found no socket to close.
-    if (!(await findCaller(store, token))) return socket.close(LIVE_SIGNED_OUT);
-
     // Phones cannot see protocol-level pings, so theirs are ordinary messages.
     socket.on('message', () => socket.send(JSON.stringify({ type: 'pong' })));
     socket.send(JSON.stringify({ type: 'ready' }));
+    // A sign-out between the look-up and the join found no socket to close.
+    if (!(await findCaller(store, token))) socket.close(LIVE_SIGNED_OUT);
   }
 
   app.get('/live', {

@@ -1,6 +1,6 @@
-import { getWallClock, mergeProfileChanges } from '@kissmile/core';
+import { mergeProfileChanges } from '@kissmile/core';
 import { announceToCouple } from '../../support/announce.js';
-import { now } from '../../support/clock.js';
+import { getToday, now } from '../../support/clock.js';
 import { Refusal } from '../../support/refusal.js';
 import { scheduleCycleReminder } from '../cycles/index.js';
 import { deleteNotificationsAbout } from '../notifications/index.js';
@@ -15,7 +15,7 @@ async function rescheduleReminders(db, user) {
 export async function updateProfile(db, caller, changes) {
   const [previous] = await lockUsers(db, [caller.id]);
   const merged = mergeProfileChanges(previous, changes);
-  const today = getWallClock(now(), merged.timeZone).date;
+  const today = getToday(merged.timeZone);
   if (changes.birthday && changes.birthday > today) throw new Refusal(422, 'future_birthday');
   if (changes.proxyMode && !merged.proxyMode) throw new Refusal(422, 'proxy_mode_unavailable');
 

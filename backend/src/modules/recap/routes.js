@@ -9,7 +9,7 @@ const totalsSchema = z.object({
   rides: z.number(),
   distanceM: z.number(),
   errands: z.number().describe('Shopping requests that were bought'),
-  wishes: z.number().describe('Wish items that were ticked off'),
+  wishes: z.number().describe('Wish items that one partner ticked off for the other'),
   cards: z.number().describe('Counted when they are delivered'),
   coins: z.number().describe('Earned by both together, medals included'),
 });

@@ -1,10 +1,10 @@
-import { getInstantAt, getWallClock, listRecapBoundaries } from '@kissmile/core';
-import { now } from '../../support/clock.js';
+import { getInstantAt, listRecapBoundaries } from '@kissmile/core';
+import { getToday, now } from '../../support/clock.js';
 
 const EMPTY_TOTALS = { rides: 0, distanceM: 0, errands: 0, wishes: 0, cards: 0, coins: 0 };
 
 export async function getRecap(db, caller, { period, timeZone = caller.timeZone }) {
-  const dates = listRecapBoundaries(period ?? getWallClock(now(), timeZone).date.slice(0, 7));
+  const dates = listRecapBoundaries(period ?? getToday(timeZone).slice(0, 7));
   const boundaries = dates.map((date) => getInstantAt(date, '00:00:00', timeZone));
   const couple = {
     ...(await db.people.findCouple(caller.coupleId)),

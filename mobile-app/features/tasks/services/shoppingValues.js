@@ -1,4 +1,10 @@
-import { LIMITS, normalizeDigits, parseBudget, TEXT_RULES } from '@kissmile/core';
+import {
+  LIMITS,
+  normalizeDigits,
+  parseBudget,
+  parsePositiveInteger,
+  TEXT_RULES,
+} from '@kissmile/core';
 import { t } from '../../../i18n/index.js';
 import { textError } from '../../../i18n/textError.js';
 
@@ -11,11 +17,8 @@ export const EMPTY_SHOPPING_VALUES = {
 };
 
 /** Returns `text` as an integer from 1 to `LIMITS.maxQuantity`, or null. */
-export function parseQuantity(text) {
-  const digits = normalizeDigits(text);
-  const quantity = /^\d+$/.test(digits) ? Number(digits) : 0;
-  return quantity >= 1 && quantity <= LIMITS.maxQuantity ? quantity : null;
-}
+export const parseQuantity = (text) =>
+  parsePositiveInteger(normalizeDigits(text), LIMITS.maxQuantity);
 
 /** Returns the form values that request `task` again. A photo belongs to one task only. */
 export function getRepeatValues({ category, item, qty, budget, currency }) {
