@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,6 +38,10 @@ export function Sheet({ title, footer, onClose, children }) {
       setTimeout(() => changeOpenSheetCount(-1), SHEET_CLOSING_MS);
     };
   }, []);
+  // A tapped notification navigates away, and main screens stay mounted. The lock and set-up screens
+  // have no `navigation`.
+  const navigation = useContext(NavigationContext);
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   const heading = (
     <Text variant="title" role="heading">

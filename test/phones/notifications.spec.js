@@ -64,3 +64,12 @@ test('a reminder labels the time at which it was sent', async ({ page, couple: {
   await setClock(page, '2027-03-10T12:50');
   await ben.sees(/^Reminded: Today, /);
 });
+
+test('a tapped notification closes an open sheet', async ({ couple: { ana, ben } }) => {
+  await fillPickup(ana);
+  await ben.tap('Add');
+  await ana.tap('Ask Ben');
+  await ben.banner.click();
+  await expect(ben.app.getByRole('dialog')).toHaveCount(0);
+  await ben.sees('Ana asks for a ride');
+});
