@@ -65,6 +65,18 @@ describe("the app's English catalogue", () => {
     assertHasKeys(APP_CATALOGS.en, listMatches(firstArguments, /'(\w+(?:\.\w+)+)'/g));
   });
 
+  it('has no placeholder that a call of t with inline values omits', () => {
+    const messages = flattenCatalog(APP_CATALOGS.en);
+    const calls = [...source.matchAll(/\bt\('([\w.]+)'(?:, \{([^{}]*)\})?\)/g)];
+    const omissions = calls.flatMap(([, key, values = '']) =>
+      listMatches(messages[key] ?? messages[`${key}_other`], /\{\{(\w+)/g)
+        .filter((name) => !values.includes(name) && !values.includes('...'))
+        .map((name) => `${key}: ${name}`),
+    );
+    assert.ok(calls.length > 0);
+    assert.deepEqual(omissions, []);
+  });
+
   for (const [template, values] of Object.entries({
     'news.*': NOTIFICATION_KINDS,
     'nudges.*': core.NUDGE_KINDS,

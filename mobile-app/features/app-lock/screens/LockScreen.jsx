@@ -17,7 +17,6 @@ export function LockScreen() {
   return (
     <View style={StyleSheet.absoluteFill}>
       <Screen isCentered>
-        {' '}
         <PageIntro icon={LockKeyhole} title={t('appLock.title')} body={t('appLock.body')} />
         <Button title={t('appLock.unlock')} onPress={appLock.unlockApp} />
         <SignOutButton />

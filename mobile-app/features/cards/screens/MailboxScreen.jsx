@@ -38,7 +38,6 @@ export function MailboxScreen({ navigation, route }) {
       }
       query={query}
       items={cards}
-      windowSize={5}
       renderItem={(card) => <CardRow card={card} isSent={box === 'sent'} />}
       empty={
         <EmptyState
