@@ -151,13 +151,16 @@ export async function openAccount({
     },
 
     async syncInBackground() {
-      await sync();
+      // Not in parallel, because a write's response cancels the fetches that are under way.
+      await outbox.retryNow();
+      await fetchChanges();
       await prefetchForOffline();
       await outbox.flush();
     },
 
     /** Shows no notifications, because the system has just shown the push. */
     async syncAfterPush() {
+      await outbox.flush();
       await cache.refreshAll();
       await reminders.syncReminders();
       await prefetchForOffline();

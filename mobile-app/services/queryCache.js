@@ -1,6 +1,7 @@
-import { LIMITS, SECOND_MS } from '@kissmile/core';
+import { SECOND_MS } from '@kissmile/core';
 import { hashKey, QueryClient } from '@tanstack/react-query';
-import { keepFirstPage, openStoredQueries } from './storedQueries.js';
+import { keepFirstPage } from './pages.js';
+import { openStoredQueries } from './storedQueries.js';
 
 const RETRY_EVERY_MS = 10 * SECOND_MS;
 // The live message about a write reaches its author at about the same time as the response.
@@ -20,39 +21,6 @@ export function createQueryClient() {
       },
     },
   });
-}
-
-/** Options for `useInfiniteQuery` over one of the server's lists. */
-export const pagedQuery = (queryKey, fetchPage) => ({
-  queryKey,
-  queryFn: ({ pageParam, client }) => fetchPage({ cursor: pageParam }, client),
-  initialPageParam: null,
-  getNextPageParam: (page) => page.nextCursor,
-});
-
-export const itemsOf = (paged) => paged?.pages.flatMap((page) => page.items);
-
-/** Follows `nextCursor` to the end of a list, and returns all of its items. */
-export async function fetchAllPages(fetchPage) {
-  const items = [];
-  let cursor;
-  do {
-    const page = await fetchPage({ limit: LIMITS.maxPageSize, cursor });
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return items;
-}
-
-export function removeFromPages({ pages, pageParams }, id) {
-  const removeItem = (page) => ({ ...page, items: page.items.filter((item) => item.id !== id) });
-  return { pages: pages.map(removeItem), pageParams };
-}
-
-/** Puts `item` first on the first page, and removes any other copy of it. */
-export function prependToPages(paged, item) {
-  const [firstPage, ...laterPages] = removeFromPages(paged, item.id).pages;
-  return { ...paged, pages: [{ ...firstPage, items: [item, ...firstPage.items] }, ...laterPages] };
 }
 
 /** The server's rows as last seen. A query's key starts with the resource that live messages name. */
@@ -103,6 +71,8 @@ export async function openQueryCache(storage) {
 
     dropLaterPages(queryKey) {
       client.setQueryData(queryKey, keepFirstPage);
+      // `setQueryData` marks the query as fresh, although a refresh may be waiting for an observer.
+      client.invalidateQueries({ queryKey, refetchType: 'none' });
     },
 
     refresh: (resource) => refetch([resource]),

@@ -1,10 +1,9 @@
+import { keepFirstPage } from './pages.js';
+
 // Android gives the app 6 MB in all and cannot read a row over 2 MB. The rest is the outbox's.
 const BUDGET_BYTES = 1_500_000;
 
 const sizeOf = (record) => new TextEncoder().encode(JSON.stringify(record)).length;
-
-export const keepFirstPage = (data) =>
-  data?.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
 
 /**
  * Keeps queries on the phone, one a key, within a budget. Those longest unchanged go first, and

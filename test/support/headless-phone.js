@@ -9,7 +9,7 @@ import {
   takeStep,
   applyUnsentTaskWrites,
 } from '@kissmile/mobile-app/features/tasks/services/index.js';
-import { itemsOf } from '@kissmile/mobile-app/services/queryCache.js';
+import { itemsOf } from '@kissmile/mobile-app/services/pages.js';
 import { QueryObserver } from '@tanstack/react-query';
 import { getAdapter } from 'axios';
 import { WebSocket } from 'ws';

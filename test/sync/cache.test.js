@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import { setImmediate as flushPromises } from 'node:timers/promises';
+import { itemsOf, pagedQuery } from '@kissmile/mobile-app/services/pages.js';
 import { openQueryCache } from '@kissmile/mobile-app/services/queryCache.js';
 import { createStorage } from '@kissmile/mobile-app/services/storage.js';
 import { QueryObserver } from '@tanstack/react-query';
@@ -66,5 +67,16 @@ describe('a scheduled refresh', () => {
     cache.scheduleRefresh('tasks');
     await cache.client.prefetchQuery(query);
     assert.equal(cache.client.getQueryData(query.queryKey), 'fetched');
+  });
+});
+
+describe('dropping the later pages of a list', () => {
+  it('keeps a refresh that was waiting for an observer', async () => {
+    const cache = await openQueryCache(createDiskStorage(new Map()));
+    const query = pagedQuery(['wish-items'], () => ({ items: ['tea'] }));
+    await cache.put(query.queryKey, { pages: [{ items: [] }], pageParams: [null] });
+    await cache.refresh('wish-items');
+    cache.dropLaterPages(query.queryKey);
+    assert.deepEqual(itemsOf(await cache.client.fetchInfiniteQuery(query)), ['tea']);
   });
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { processEventReminders } from '@kissmile/backend/src/modules/events/index.js';
 import { DAY_MS, toInstant } from '@kissmile/core';
 import { createEventAddWrite } from '@kissmile/mobile-app/features/calendar/services/index.js';
@@ -136,6 +137,11 @@ describe("a phone's pending reminders", () => {
     const { ana, event, phone } = await createSyncedEvent(t);
     phone.set({ isAppInFront: false });
     await ana.delete(`/events/${event.id}`);
+    // The write's response must arrive while a fetch of the events could be under way.
+    const { list } = stack.store.events;
+    t.mock.method(stack.store.events, 'list', (...values) =>
+      sleep(200).then(() => list(...values)),
+    );
     await phone.account().outbox.add(createEventAddWrite(phone.me(), { ...DINNER, reminders: [] }));
     await phone.wakeApp();
     assert.deepEqual(listPending(phone), []);

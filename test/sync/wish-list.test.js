@@ -9,7 +9,7 @@ import {
   createWishUpdateWrite,
   selectWishItems,
 } from '@kissmile/mobile-app/features/wish-list/services/index.js';
-import { itemsOf } from '@kissmile/mobile-app/services/queryCache.js';
+import { itemsOf } from '@kissmile/mobile-app/services/pages.js';
 import fc from 'fast-check';
 import { phoneOf } from '../support/headless-phone.js';
 import { addWishItems, listWishTexts } from '../support/shopping.js';

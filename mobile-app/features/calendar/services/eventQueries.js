@@ -1,6 +1,6 @@
 import { getEventsChecksum } from '@kissmile/core';
 import { cacheSavedRow, removeCachedRow } from '../../../services/cachedRows.js';
-import { fetchAllPages } from '../../../services/queryCache.js';
+import { fetchAllPages } from '../../../services/pages.js';
 
 export const EVENTS_KEY = ['events'];
 

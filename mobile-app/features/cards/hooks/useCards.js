@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useAccount, useWaitingWritesOfKind } from '../../../context/AccountContext.jsx';
-import { itemsOf } from '../../../services/queryCache.js';
+import { itemsOf } from '../../../services/pages.js';
 import {
   applyUnsentReads,
   createCardListQuery,

@@ -1,4 +1,4 @@
-import { itemsOf, pagedQuery, prependToPages } from '../../../services/queryCache.js';
+import { itemsOf, pagedQuery, prependToPages } from '../../../services/pages.js';
 
 const getListKey = (box) => ['cards', box];
 const getCardKey = (id) => ['cards', 'one', id];

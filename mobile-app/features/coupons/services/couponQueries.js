@@ -1,5 +1,5 @@
 import { cacheSavedRow, removeCachedRow } from '../../../services/cachedRows.js';
-import { fetchAllPages } from '../../../services/queryCache.js';
+import { fetchAllPages } from '../../../services/pages.js';
 import { ME_KEY } from '../../profile/services/index.js';
 
 const OFFERS_KEY = ['coupons', 'offers'];

@@ -1,4 +1,4 @@
-import { fetchAllPages } from '../../../services/queryCache.js';
+import { fetchAllPages } from '../../../services/pages.js';
 
 const EMPTY_LOG = { version: 0, days: [] };
 

@@ -1,7 +1,7 @@
 import { LIMITS } from '@kissmile/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useAccount, useWaitingWritesOfKind } from '../../../context/AccountContext.jsx';
-import { itemsOf } from '../../../services/queryCache.js';
+import { itemsOf } from '../../../services/pages.js';
 import { markWrite, notificationsQuery, withUnsentMarks } from '../services/index.js';
 
 /** Notifications that fail `isIncluded` cause no render. */

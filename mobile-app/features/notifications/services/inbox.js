@@ -1,7 +1,7 @@
 import { getNotificationExpiryMs } from '@kissmile/core';
 import pLimit from 'p-limit';
 import { t } from '../../../i18n/index.js';
-import { itemsOf } from '../../../services/queryCache.js';
+import { itemsOf } from '../../../services/pages.js';
 import { ME_KEY, nameOf } from '../../profile/services/index.js';
 import { getNotificationRoute } from './notificationRoutes.js';
 import {

@@ -1,5 +1,5 @@
 import { t } from '../../../i18n/index.js';
-import { pagedQuery } from '../../../services/queryCache.js';
+import { pagedQuery } from '../../../services/pages.js';
 
 export const NOTIFICATIONS_KEY = ['notifications'];
 

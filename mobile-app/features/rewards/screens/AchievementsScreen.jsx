@@ -4,7 +4,7 @@ import Coins from 'lucide-react-native/icons/coins';
 import { useTranslation } from 'react-i18next';
 import { BalanceCard, EmptyState, ListScreen, Section } from '../../../components/index.js';
 import { useAccount } from '../../../context/AccountContext.jsx';
-import { itemsOf } from '../../../services/queryCache.js';
+import { itemsOf } from '../../../services/pages.js';
 import { useRedemptions } from '../../coupons/index.js';
 import { useMe } from '../../profile/index.js';
 import { CoinEntryRow } from '../components/CoinEntryRow.jsx';

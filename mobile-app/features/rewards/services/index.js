@@ -1,4 +1,4 @@
-import { pagedQuery } from '../../../services/queryCache.js';
+import { pagedQuery } from '../../../services/pages.js';
 
 const MEDALS_KEY = ['rewards', 'medals'];
 

@@ -6,7 +6,7 @@ import {
   useWaitingWrites,
   useWaitingWritesOfKind,
 } from '../../../context/AccountContext.jsx';
-import { itemsOf } from '../../../services/queryCache.js';
+import { itemsOf } from '../../../services/pages.js';
 import {
   endedTasksQuery,
   openTasksQuery,

@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useAccount } from '../../../context/AccountContext.jsx';
-import { itemsOf } from '../../../services/queryCache.js';
+import { itemsOf } from '../../../services/pages.js';
 import { useActivity } from '../../notifications/index.js';
 import { endedTasksQuery } from '../services/index.js';
 

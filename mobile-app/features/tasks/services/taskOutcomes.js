@@ -1,5 +1,5 @@
 import { isOpen } from '@kissmile/core';
-import { prependToPages } from '../../../services/queryCache.js';
+import { prependToPages } from '../../../services/pages.js';
 import { EMPTY_TRACK, extendTrack, trackKey } from './routeTrack.js';
 import { cachedTask, ENDED_KEY, OPEN_KEY, taskKey } from './taskQueries.js';
 

@@ -1,4 +1,4 @@
-import { fetchAllPages, itemsOf, pagedQuery } from '../../../services/queryCache.js';
+import { fetchAllPages, itemsOf, pagedQuery } from '../../../services/pages.js';
 
 export const OPEN_KEY = ['tasks', 'open'];
 export const ENDED_KEY = ['tasks', 'ended'];

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAccount, useWaitingWritesOfKind } from '../../../context/AccountContext.jsx';
-import { itemsOf } from '../../../services/queryCache.js';
+import { itemsOf } from '../../../services/pages.js';
 import { createDoneWishQuery, createOpenWishQuery, selectWishItems } from '../services/index.js';
 
 export function useWishItems() {

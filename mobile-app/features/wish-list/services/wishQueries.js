@@ -4,7 +4,7 @@ import {
   pagedQuery,
   prependToPages,
   removeFromPages,
-} from '../../../services/queryCache.js';
+} from '../../../services/pages.js';
 
 const OPEN_KEY = ['wish-items', 'open'];
 export const DONE_KEY = ['wish-items', 'done'];
