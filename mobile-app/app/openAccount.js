@@ -22,6 +22,7 @@ import { openDrafts } from '../services/drafts.js';
 import { createLiveConnection } from '../services/liveConnection.js';
 import { openOutbox } from '../services/outbox.js';
 import { createPhotoStore } from '../services/photoStore.js';
+import { createPushRegistration } from '../services/pushRegistration.js';
 import { openQueryCache } from '../services/queryCache.js';
 import { openAccessWatcher } from './accessWatcher.js';
 
@@ -72,11 +73,19 @@ export async function openAccount({
   const reminders = await openReminderScheduler(services);
   const appLock = createAppLock({ device, preferences });
   const inbox = await openInbox({ ...services, pushGateway, reminders, appLock });
+  const pushRegistration = createPushRegistration({
+    notifications: device.notifications,
+    pushGateway,
+  });
   const recorder = await openRideRecorder({ ...services, location: device.location });
   const accessWatcher = await openAccessWatcher({ ...services, recorder });
 
   const fetchChanges = () =>
-    Promise.all([cache.refreshAll().then(reminders.syncReminders), inbox.catchUp()]);
+    Promise.all([
+      cache.refreshAll().then(reminders.syncReminders),
+      inbox.catchUp(),
+      pushRegistration.syncToken(),
+    ]);
   const sync = () => Promise.all([outbox.retryNow(), fetchChanges()]);
   let newsFetchedAt = 0;
 
@@ -169,7 +178,17 @@ export async function openAccount({
     async close() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
       live.disconnect();
-      const parts = [accessWatcher, appLock, recorder, reminders, inbox, outbox, cache, photos];
+      const parts = [
+        accessWatcher,
+        appLock,
+        recorder,
+        reminders,
+        inbox,
+        pushRegistration,
+        outbox,
+        cache,
+        photos,
+      ];
       await Promise.all(parts.map((part) => part.close()));
     },
 

@@ -84,7 +84,7 @@ test('an edit shows on the other phone', async ({ ana, ben }) => {
   await addWishItem(ana, 'tea');
   await ben.tap(/^Edit tea/);
   await ben.type('Item', 'green tea');
-  await ben.tap('Save changes');
+  await ben.tap('Save');
   await expectItems(ana, ['green tea']);
 });
 

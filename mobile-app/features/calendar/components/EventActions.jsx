@@ -5,28 +5,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, ConfirmSheet, Row } from '../../../components/index.js';
 import { spacing } from '../../../constants/theme.js';
-import { useAccount } from '../../../context/AccountContext.jsx';
 import { useGoBack } from '../../../hooks/useGoBack.js';
-import { useQueueing } from '../../../hooks/useQueueing.js';
+import { useQueueWrite } from '../../../hooks/useQueueWrite.js';
 import { useMe } from '../../profile/index.js';
 import { createEventDeleteWrite, createEventUpdateWrite } from '../services/index.js';
 
 export function EventActions({ occurrence: { event, date } }) {
   const { t } = useTranslation();
   const me = useMe();
-  const { outbox } = useAccount();
-  const queue = useQueueing();
+  const queueWrite = useQueueWrite();
   const goBack = useGoBack();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const isSeries = event.repeat !== 'none';
 
-  const skipOccurrence = () =>
-    queue(() => outbox.add(createEventUpdateWrite(me, event.id, { skipDate: date })));
+  const skipOccurrence = () => queueWrite(createEventUpdateWrite(me, event.id, { skipDate: date }));
 
   async function deleteEvent() {
     setIsConfirmingDelete(false);
     const write = createEventDeleteWrite(me, event.id);
-    if (await queue(() => outbox.add(write), t('event.deleted'))) goBack();
+    if (await queueWrite(write, t('event.deleted'))) goBack();
   }
 
   return (

@@ -1,7 +1,7 @@
 import { getMonthRange, listOccurrences } from '@kissmile/core';
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Button, ListScreen, MonthGrid, Section } from '../../../components/index.js';
@@ -37,11 +37,14 @@ export function MonthView({ events, today, selectedDate, onSelectDate, ...screen
     [events, month, timeZone],
   );
 
-  function selectDate(date) {
-    onSelectDate(date);
-    if (isShortWindow && occurrencesByDate[date])
-      listRef.current.scrollToOffset({ offset: DAY_LIST_SCROLL_OFFSET });
-  }
+  const selectDate = useCallback(
+    (date) => {
+      onSelectDate(date);
+      if (isShortWindow && occurrencesByDate[date])
+        listRef.current.scrollToOffset({ offset: DAY_LIST_SCROLL_OFFSET });
+    },
+    [onSelectDate, isShortWindow, occurrencesByDate, listRef],
+  );
 
   function describeDate(date) {
     const occurrences = occurrencesByDate[date] ?? [];

@@ -2,9 +2,8 @@ import { createOccurrence, isSeriesDate } from '@kissmile/core';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import { Button, ListRow } from '../../../components/index.js';
-import { useAccount } from '../../../context/AccountContext.jsx';
 import { useLocale } from '../../../context/LocaleContext.jsx';
-import { useQueueing } from '../../../hooks/useQueueing.js';
+import { useQueueWrite } from '../../../hooks/useQueueWrite.js';
 import { useToday } from '../../../hooks/useToday.js';
 import { useMe } from '../../profile/index.js';
 import { createEventUpdateWrite } from '../services/index.js';
@@ -14,8 +13,7 @@ export function SkippedDates({ event, shownDate }) {
   const { t } = useTranslation();
   const { format, timeZone } = useLocale();
   const me = useMe();
-  const { outbox } = useAccount();
-  const queue = useQueueing();
+  const queueWrite = useQueueWrite();
   const today = useToday();
 
   // After a series is moved, some skipped dates no longer match any occurrence.
@@ -25,7 +23,7 @@ export function SkippedDates({ event, shownDate }) {
     .filter(({ date, localDate }) => localDate >= today || date === shownDate);
 
   const restoreOccurrence = (restoreDate) =>
-    queue(() => outbox.add(createEventUpdateWrite(me, event.id, { restoreDate })));
+    queueWrite(createEventUpdateWrite(me, event.id, { restoreDate }));
 
   return skippedOccurrences.map(({ date, localDate }) => (
     <ListRow

@@ -1,6 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Tabs } from '../../../components/index.js';
 import { useToday } from '../../../hooks/useToday.js';
@@ -16,7 +16,7 @@ export function CalendarScreen({ navigation, route }) {
   const [view, setView] = useState('month');
   const chosenDate = view === 'month' ? route.params?.date : null;
   const selectedDate = chosenDate ?? today;
-  const selectDate = (date) => navigation.setParams({ date });
+  const selectDate = useCallback((date) => navigation.setParams({ date }), [navigation]);
 
   const screenProps = {
     title: t('navigation.Calendar'),

@@ -32,8 +32,6 @@ export async function openInbox({
 }) {
   const inTurn = pLimit(1);
   let shownIds = (await storage.read(KEY)) ?? [];
-  let token = null;
-  let registeredToken = null;
   let isClosed = false;
 
   /** True for the first caller only. Stored after `present`, so that a crash cannot swallow it. */
@@ -75,15 +73,6 @@ export async function openInbox({
     if (readIds.length > 0) await device.notifications.dismissPresented(readIds);
   }
 
-  async function registerToken() {
-    if (!token && (await device.notifications.isAllowed()))
-      return device.notifications.requestToken();
-    const latest = token;
-    if (latest === registeredToken) return;
-    await pushGateway.register(latest);
-    registeredToken = latest;
-  }
-
   async function showWhatIsWaiting() {
     const { items } = await api.get('/notifications');
     const isPending = (item) => !item.deliveredAt && getNotificationExpiryMs(item) > Date.now();
@@ -101,15 +90,11 @@ export async function openInbox({
     device.appState.onFocusChange(() =>
       dismissReadNotifications(getCachedNotifications()).catch(untilNextConnection),
     ),
-    device.notifications.onToken((reported) => {
-      token = reported;
-      registerToken().catch(untilNextConnection);
-    }),
   ];
 
   return {
     claim,
-    catchUp: () => Promise.all([showWhatIsWaiting(), registerToken()]).catch(untilNextConnection),
+    catchUp: () => showWhatIsWaiting().catch(untilNextConnection),
 
     /** Returns the route for a tapped notification, or null. A push has only `id` and `kind`. */
     async resolveRoute(tapped) {

@@ -4,6 +4,7 @@ import { useAccount } from '../../../context/AccountContext.jsx';
 import { useLocale } from '../../../context/LocaleContext.jsx';
 import { useForm } from '../../../hooks/useForm.js';
 import { textError } from '../../../i18n/textError.js';
+import { getChangedFields } from '../../../services/changedFields.js';
 import { useMe } from '../components/MeProvider.jsx';
 import { profileWrite } from '../services/index.js';
 
@@ -26,11 +27,9 @@ export function useProfileForm({ confirmation, onDone } = {}) {
         birthday > getWallClock(Date.now(), timeZone).date &&
         t('profile.birthdayAhead'),
     }),
-    save(values) {
-      const fields = Object.entries({ ...values, nickname: values.nickname.trim() });
-      return outbox.add(
-        profileWrite(Object.fromEntries(fields.filter(([field, value]) => value !== user[field]))),
-      );
+    async save(values) {
+      const changes = getChangedFields(user, { ...values, nickname: values.nickname.trim() });
+      if (changes) await outbox.add(profileWrite(changes));
     },
   });
 }
