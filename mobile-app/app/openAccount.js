@@ -116,7 +116,9 @@ export async function openAccount({
   }
 
   function refreshResources({ resources }) {
-    resources.forEach(cache.refreshUnlessScheduled);
+    // The message about this phone's own write may arrive just before the response, or just after.
+    const isAwaitingResponse = outbox.store.getState().waiting.length > 0;
+    resources.forEach(isAwaitingResponse ? cache.scheduleRefresh : cache.refreshUnlessScheduled);
     if (resources.some((name) => RECAP_SOURCE_RESOURCES.includes(name))) cache.refresh('recap');
   }
 

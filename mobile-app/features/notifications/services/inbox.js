@@ -82,7 +82,8 @@ export async function openInbox({
 
   const subscriptions = [
     pushGateway.onReceive((notification) => {
-      cache.refresh('notifications');
+      // The banner needs no fetch, so the rows that it is about are fetched first.
+      cache.scheduleRefresh('notifications');
       return inTurn(show, [notification]).catch(untilNextConnection);
     }),
     // Dismissing at the read itself would cut short the banner of a notification that is read on
