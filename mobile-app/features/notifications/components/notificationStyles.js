@@ -43,6 +43,7 @@ export const NOTIFICATION_STYLES = {
   card_thanks: { icon: Mail, tone: 'accent' },
   card_bottle: { icon: BottleWine, tone: 'teal' },
   card_holiday: { icon: Gift, tone: 'violet' },
+  coupon_offered: { icon: Ticket, tone: 'accent' },
   coupon_redeemed: { icon: Ticket, tone: 'violet' },
   coupon_given: { icon: Ticket, tone: 'success' },
   coupon_cancelled: { icon: Ticket, tone: 'neutral' },

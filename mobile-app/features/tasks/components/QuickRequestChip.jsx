@@ -30,7 +30,7 @@ export function QuickRequestChip({ item, category }) {
       { kind: 'shopping', category, item, qty: 1 },
       { text: item },
     );
-    queueWrite(write, t('nudges.sent', { label: item, name: me.partnerName }));
+    queueWrite(write, t('shopping.askedFor', { item, name: me.partnerName }));
   }
 
   return (

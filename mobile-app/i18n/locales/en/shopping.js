@@ -23,6 +23,7 @@ export const shoppingMessages = {
     title: 'Shopping',
     ask: 'Ask for a purchase',
     askHint: 'Something to buy on the way',
+    askedFor: 'Asked {{name}} for “{{item}}”',
     askFor: 'Ask for {{item}}',
     showRequestFor: 'Show your request for {{item}}',
     forMe: 'Your request',

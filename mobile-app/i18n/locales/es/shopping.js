@@ -23,6 +23,7 @@ export const shoppingMessages = {
     title: 'Compra',
     ask: 'Pedir una compra',
     askHint: 'Algo que comprar de camino',
+    askedFor: 'Le pediste «{{item}}» a {{name}}',
     askFor: 'Pedir {{item}}',
     showRequestFor: 'Ver tu petición de {{item}}',
     forMe: 'Tu petición',

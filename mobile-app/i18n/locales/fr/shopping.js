@@ -23,6 +23,7 @@ export const shoppingMessages = {
     title: 'Achat',
     ask: 'Demander un achat',
     askHint: 'À prendre en chemin',
+    askedFor: 'Tu as demandé « {{item}} » à {{name}}',
     askFor: 'Demander : {{item}}',
     showRequestFor: 'Voir ta demande : {{item}}',
     forMe: 'Ta demande',

@@ -23,6 +23,7 @@ export const shoppingMessages = {
     title: '代買',
     ask: '請對方代買',
     askHint: '順路買點東西',
+    askedFor: '已請 {{name}} 幫忙買「{{item}}」',
     askFor: '請對方買{{item}}',
     showRequestFor: '查看{{item}}的請求',
     forMe: '你的請求',
