@@ -1,4 +1,4 @@
-import { isNotificationEnabled, LIMITS } from '@kissmile/core';
+import { isNotificationEnabled, LIMITS, SECOND_MS } from '@kissmile/core';
 import { QueryObserver } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
@@ -13,6 +13,8 @@ import { applyUnsentEventWrites } from './eventWrites.js';
 import { planReminders } from './reminderPlan.js';
 
 const STORAGE_KEY = 'reminders';
+// Lets Home render first. The reminders from the last run are still pending meanwhile.
+const LAUNCH_DELAY_MS = 2 * SECOND_MS;
 
 const selectEventWrites = ({ waiting }) => waiting.filter(({ kind }) => kind.startsWith('event.'));
 
@@ -140,7 +142,7 @@ export async function openReminderScheduler({ device, userId, storage, api, cach
       syncReminders();
     }),
   ];
-  syncReminders();
+  const launchTimer = setTimeout(syncReminders, LAUNCH_DELAY_MS);
 
   return {
     syncReminders,
@@ -149,6 +151,7 @@ export async function openReminderScheduler({ device, userId, storage, api, cach
     /** Resolves once no more notifications will be scheduled, so that the caller can cancel all. */
     close() {
       isClosed = true;
+      clearTimeout(launchTimer);
       subscriptions.forEach((unsubscribe) => unsubscribe());
       return scheduleQueue(() => {});
     },
